@@ -1,0 +1,52 @@
+import type { Place } from '@/domain/place';
+import type { Preferences } from '@/domain/preferences';
+
+export interface Clock {
+  now(): number;
+  /** The IANA id of the phone's zone at this moment. */
+  zone(): string;
+  /** Calls back once, at `instant` or sooner, so the handler rereads the clock. Returns a cancel. */
+  wakeAt(instant: number, handler: () => void): () => void;
+}
+
+export interface Chance {
+  uuid(): string;
+  /** From 0 up to, but not including, 1. */
+  random(): number;
+}
+
+export interface About {
+  platform: 'ios' | 'android';
+  systemVersion: string;
+  appVersion: string;
+  supportAddress: string;
+}
+
+export interface Device {
+  about(): About;
+  preferences(): Preferences;
+  /** The app came back to the foreground. */
+  onResume(handler: () => void): () => void;
+}
+
+export interface LocationOnce {
+  /** Shows the system's prompt if needed, and tells whether a reading is allowed. */
+  requestPermission(): Promise<boolean>;
+  /** One coarse reading. It may take any time; the caller stops waiting. */
+  read(): Promise<Place>;
+}
+
+export interface Motion {
+  isAvailable(): Promise<boolean>;
+  /** Accelerometer samples in g, gravity included, timed by the sensor's own clock. */
+  onSample(
+    handler: (sample: { x: number; y: number; z: number; atMs: number }) => void,
+  ): () => void;
+}
+
+export interface Sharing {
+  /** Opens the share sheet with one PNG. */
+  shareImage(uri: string, title: string): Promise<void>;
+  /** Opens the mail composer. False means that the phone has no mail account. */
+  composeMail(mail: { to: string; subject: string; body: string }): Promise<boolean>;
+}
