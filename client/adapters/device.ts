@@ -1,0 +1,31 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState, Platform } from 'react-native';
+
+import type { Device } from '@/ports/device';
+
+import { appConfig } from './appConfig';
+
+export const device: Device = {
+  about: () => ({
+    platform: Platform.OS === 'android' ? 'android' : 'ios',
+    // On Android `Version` is the API level, which users would not recognise.
+    systemVersion: Platform.OS === 'android' ? Platform.constants.Release : `${Platform.Version}`,
+    appVersion: appConfig.version,
+    supportAddress: appConfig.extra.supportAddress,
+  }),
+  preferences() {
+    const [{ uses24hourClock, firstWeekday }] = getCalendars();
+    return {
+      languageTags: getLocales().map((locale) => locale.languageTag),
+      uses24hourClock,
+      // expo-localization counts Sunday as 1.
+      firstWeekday: firstWeekday === null ? null : firstWeekday - 1,
+    };
+  },
+  onResume(handler) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') handler();
+    });
+    return () => subscription.remove();
+  },
+};
