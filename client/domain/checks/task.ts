@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+
+import type { CheckMethod } from '../alarm';
+import type { Language } from '../preferences';
+import { dealProblems, PROBLEM_COUNT, problemSchema } from './math';
+import { pick } from './pick';
+import { sentencesIn } from './sentences';
+import { SHAKES_NEEDED } from './shake';
+import { matchesSentence } from './typing';
+
+/** What a check asks and how far the user has come. It is stored, so reopening deals nothing new. */
+export const checkTaskSchema = v.variant('method', [
+  v.object({ method: v.literal('tap') }),
+  v.object({
+    method: v.literal('math'),
+    problems: v.pipe(v.array(problemSchema), v.length(PROBLEM_COUNT)),
+  }),
+  v.object({
+    method: v.literal('type'),
+    sentence: v.pipe(v.string(), v.nonEmpty()),
+    typed: v.string(),
+  }),
+  v.object({ method: v.literal('shake'), count: v.pipe(v.number(), v.integer(), v.minValue(0)) }),
+]);
+
+export type CheckTask = v.InferOutput<typeof checkTaskSchema>;
+
+export interface DealOptions {
+  language: Language;
+  /** The sentence of the previous Type check, which is not dealt twice running. */
+  lastSentence: string | null;
+  random: () => number;
+}
+
+export function dealTask(
+  method: CheckMethod,
+  { language, lastSentence, random }: DealOptions,
+): CheckTask {
+  switch (method) {
+    case 'tap':
+      return { method };
+    case 'math':
+      return { method, problems: dealProblems(random) };
+    case 'type': {
+      const others = sentencesIn(language).filter((sentence) => sentence !== lastSentence);
+      return { method, sentence: pick(others, random), typed: '' };
+    }
+    case 'shake':
+      return { method, count: 0 };
+  }
+}
+
+/** Whether the stored progress finishes the task. Tap stores none: its button passes the check. */
+export function isComplete(task: CheckTask): boolean {
+  switch (task.method) {
+    case 'tap':
+      return false;
+    case 'math':
+      return task.problems.every(({ solved }) => solved);
+    case 'type':
+      return matchesSentence(task.typed, task.sentence);
+    case 'shake':
+      return task.count >= SHAKES_NEEDED;
+  }
+}

@@ -1,0 +1,64 @@
+import * as fc from 'fast-check';
+import * as v from 'valibot';
+
+import { CHECK_METHODS } from '@/domain/alarm';
+import { dealProblems } from '@/domain/checks/math';
+import { sentencesIn } from '@/domain/checks/sentences';
+import { checkTaskSchema, dealTask, isComplete } from '@/domain/checks/task';
+import { LANGUAGES } from '@/domain/preferences';
+
+import { randomSource, SEEDED } from '../support/chance';
+
+describe('dealTask', () => {
+  it.each(CHECK_METHODS)('deals an unfinished %s task that survives being stored', (method) => {
+    fc.assert(
+      fc.property(fc.constantFrom(...LANGUAGES), randomSource, (language, random) => {
+        const task = dealTask(method, { language, lastSentence: null, random });
+        expect(task.method).toBe(method);
+        expect(isComplete(task)).toBe(false);
+        expect(v.parse(checkTaskSchema, JSON.parse(JSON.stringify(task)))).toEqual(task);
+      }),
+      SEEDED,
+    );
+  });
+
+  it.each(LANGUAGES)('can deal every sentence in %s but the last one', (language) => {
+    const sentences = sentencesIn(language);
+    for (const lastSentence of sentences) {
+      const dealt = Array.from({ length: 100 }, (_, step) => {
+        const task = dealTask('type', { language, lastSentence, random: () => step / 100 });
+        return task.method === 'type' && task.sentence;
+      });
+      expect([...new Set(dealt)]).toEqual(sentences.filter((other) => other !== lastSentence));
+    }
+  });
+});
+
+describe('isComplete', () => {
+  it('needs all three problems solved', () => {
+    const solving = (count: number) =>
+      dealProblems(() => 0.5).map((problem, index) => ({ ...problem, solved: index < count }));
+    expect(isComplete({ method: 'math', problems: solving(2) })).toBe(false);
+    expect(isComplete({ method: 'math', problems: solving(3) })).toBe(true);
+  });
+
+  it('needs the sentence with its final mark', () => {
+    const task = { method: 'type', sentence: 'The sun is up.' } as const;
+    expect(isComplete({ ...task, typed: 'the sun is up' })).toBe(false);
+    expect(isComplete({ ...task, typed: 'the sun is up.' })).toBe(true);
+  });
+
+  it('needs fifteen shakes', () => {
+    expect(isComplete({ method: 'shake', count: 14 })).toBe(false);
+    expect(isComplete({ method: 'shake', count: 15 })).toBe(true);
+  });
+});
+
+test.each([
+  { method: 'math', problems: [] },
+  { method: 'type', sentence: '', typed: '' },
+  { method: 'shake', count: -1 },
+  { method: 'whistle' },
+])('the damaged task %j is not accepted from storage', (task) => {
+  expect(v.is(checkTaskSchema, task)).toBe(false);
+});
