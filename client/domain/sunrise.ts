@@ -1,0 +1,78 @@
+/** Sunrise with no network and no permission: each time zone stands for its reference city. */
+import { getTimes } from 'suncalc';
+
+import type { Place, SavedLocation } from './place';
+import { instantAt, MINUTE, zoneOffset } from './time';
+import { ZONE_ALIASES, ZONE_CITIES } from './zoneTable';
+
+const SEA_LEVEL = 0;
+
+function readTable(table: string): Map<string, string[]> {
+  const entries = table
+    .trim()
+    .split(/\s+/)
+    .map((entry) => entry.split(','));
+  return new Map(entries.map(([zone = '', ...fields]) => [zone, fields]));
+}
+
+const cities = readTable(ZONE_CITIES);
+const aliases = readTable(ZONE_ALIASES);
+
+/** Names that a zone id, being short and plain ASCII, does not spell properly. */
+const CITY_NAMES: Record<string, string> = {
+  Asuncion: 'Asunción',
+  Bahia_Banderas: 'Bahía de Banderas',
+  Belem: 'Belém',
+  Bogota: 'Bogotá',
+  Christmas: 'Christmas Island',
+  Cocos: 'Cocos Islands',
+  Cordoba: 'Córdoba',
+  Cuiaba: 'Cuiabá',
+  Curacao: 'Curaçao',
+  DumontDUrville: 'Dumont d’Urville',
+  Easter: 'Easter Island',
+  Faroe: 'Faroe Islands',
+  Ho_Chi_Minh: 'Ho Chi Minh City',
+  Maceio: 'Maceió',
+  Reunion: 'Réunion',
+  Sao_Paulo: 'São Paulo',
+  Sao_Tome: 'São Tomé',
+  St_Johns: 'St John’s',
+  Wake: 'Wake Island',
+};
+
+const currentId = (zone: string) => aliases.get(zone)?.[0] ?? zone;
+
+/** Where the zone's reference city lies, or null for a zone with none, such as UTC. */
+export function placeForZone(zone: string): Place | null {
+  const city = cities.get(currentId(zone));
+  return city ? { lat: Number(city[0]), lon: Number(city[1]) } : null;
+}
+
+/** The name of the zone's reference city, in English. */
+export function cityForZone(zone: string): string | null {
+  const id = currentId(zone);
+  if (!cities.has(id)) return null;
+  const name = id.slice(id.lastIndexOf('/') + 1);
+  return CITY_NAMES[name] ?? name.replaceAll('_', ' ');
+}
+
+/** The sunrise (zenith 90.833°) that falls on the zone's `date`, or null in polar day or night. */
+export function sunriseAt(date: string, { lat, lon }: Place, zone: string): number | null {
+  // Near the date line a zone's calendar is a day off its longitude, so the offset picks the day.
+  const noon = instantAt(date, 12, 0, zone);
+  const offsetMin = zoneOffset(noon, zone) / MINUTE;
+  return getTimes(new Date(noon), lat, lon, SEA_LEVEL, offsetMin).sunrise?.getTime() ?? null;
+}
+
+/** Sunrise at the saved location if it was taken in this zone, and else in the zone's city. */
+export function sunriseOn(
+  date: string,
+  zone: string,
+  location: SavedLocation | null,
+): number | 'polar' | 'unknown' {
+  // A system update can rename the zone, from Asia/Calcutta to Asia/Kolkata, with nobody moving.
+  const takenHere = location && currentId(location.zone) === currentId(zone);
+  const place = takenHere ? location : placeForZone(zone);
+  return place ? (sunriseAt(date, place, zone) ?? 'polar') : 'unknown';
+}
