@@ -1,0 +1,58 @@
+import type { Language } from '@/domain/preferences';
+
+type PermissionTexts = Record<
+  'NSAlarmKitUsageDescription' | 'NSLocationWhenInUseUsageDescription' | 'NSMotionUsageDescription',
+  string
+>;
+
+/**
+ * The reasons that iOS shows in its permission prompts. The app config writes them into
+ * `InfoPlist.strings` unescaped, so they may hold no straight double quote.
+ */
+export const permissionTexts: Record<Language, PermissionTexts> = {
+  en: {
+    NSAlarmKitUsageDescription:
+      'Surerise hands your alarms and their backups to the phone, so they ring in Silent mode and with the app closed.',
+    NSLocationWhenInUseUsageDescription:
+      'Your approximate location is read once to work out sunrise. It stays on this phone.',
+    NSMotionUsageDescription: 'Motion is used to count your shakes during a Wake-Up Check.',
+  },
+  'zh-Hant': {
+    NSAlarmKitUsageDescription:
+      'Surerise 會將鬧鐘和備用響鈴交給系統，即使開啟靜音模式或關閉 App 也會響起。',
+    NSLocationWhenInUseUsageDescription:
+      '只會讀取一次你的大致位置來計算日出時間。位置只會留在這支手機上。',
+    NSMotionUsageDescription: '動作資料用於在起床確認時計算搖動次數。',
+  },
+  ko: {
+    NSAlarmKitUsageDescription:
+      'Surerise는 알람과 예비 알람을 시스템에 등록해 무음 모드이거나 앱이 닫혀 있어도 울리게 합니다.',
+    NSLocationWhenInUseUsageDescription:
+      '일출 시각을 계산하기 위해 대략적인 위치를 한 번만 확인합니다. 위치는 이 휴대폰에만 저장됩니다.',
+    NSMotionUsageDescription: '기상 확인 중 흔든 횟수를 세는 데 동작 데이터를 사용합니다.',
+  },
+  it: {
+    NSAlarmKitUsageDescription:
+      'Surerise affida al telefono le tue sveglie e quelle di riserva, così suonano anche in modalità silenziosa e con l’app chiusa.',
+    NSLocationWhenInUseUsageDescription:
+      'La tua posizione approssimativa viene letta una sola volta per calcolare l’alba. Resta su questo telefono.',
+    NSMotionUsageDescription:
+      'Il movimento serve a contare quante volte scuoti il telefono durante la verifica del risveglio.',
+  },
+  pt: {
+    NSAlarmKitUsageDescription:
+      'O Surerise agenda seus alarmes e os toques de reserva no sistema, para que toquem mesmo no modo silencioso e com o app fechado.',
+    NSLocationWhenInUseUsageDescription:
+      'Sua localização aproximada é lida uma única vez para calcular o nascer do sol. Ela fica apenas neste telefone.',
+    NSMotionUsageDescription:
+      'O movimento é usado para contar quantas vezes você agita o telefone ao confirmar que acordou.',
+  },
+  ru: {
+    NSAlarmKitUsageDescription:
+      'Surerise передаёт будильники и резервные сигналы системе, чтобы они звонили даже в бесшумном режиме и при закрытом приложении.',
+    NSLocationWhenInUseUsageDescription:
+      'Примерная геопозиция определяется один раз, чтобы рассчитать время восхода. Она остаётся на этом телефоне.',
+    NSMotionUsageDescription:
+      'Данные о движении нужны, чтобы считать встряхивания во время проверки пробуждения.',
+  },
+};
