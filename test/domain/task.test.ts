@@ -10,12 +10,12 @@ import { LANGUAGES } from '@/domain/preferences';
 import { randomSource, SEEDED } from '../support/chance';
 
 describe('dealTask', () => {
-  it.each(CHECK_METHODS)('deals an unfinished %s task that survives being stored', (method) => {
+  it.each(CHECK_METHODS)('deals a fresh %s task that survives being stored', (method) => {
     fc.assert(
       fc.property(fc.constantFrom(...LANGUAGES), randomSource, (language, random) => {
         const task = dealTask(method, { language, lastSentence: null, random });
         expect(task.method).toBe(method);
-        expect(isComplete(task)).toBe(false);
+        expect(isComplete(task)).toBe(method === 'tap');
         expect(v.parse(checkTaskSchema, JSON.parse(JSON.stringify(task)))).toEqual(task);
       }),
       SEEDED,

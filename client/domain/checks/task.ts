@@ -50,11 +50,11 @@ export function dealTask(
   }
 }
 
-/** Whether the stored progress finishes the task. Tap stores none: its button passes the check. */
+/** Whether handing in this task passes the check. Tap has no steps, so handing it in is enough. */
 export function isComplete(task: CheckTask): boolean {
   switch (task.method) {
     case 'tap':
-      return false;
+      return true;
     case 'math':
       return task.problems.every(({ solved }) => solved);
     case 'type':
