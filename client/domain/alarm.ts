@@ -45,20 +45,21 @@ export const alarmSettingsSchema = v.object({
   backupCount: wholeNumber(BACKUP_RANGE),
 });
 
-export const alarmSchema = v.object({
-  id: v.string(),
-  ...alarmSettingsSchema.entries,
-  enabled: v.boolean(),
-  createdAt: instantField,
-  /** When it was last saved or switched on. It has no mornings before that. */
-  armedAt: instantField,
-  /** The date of a one-time alarm. */
-  onceDate: v.nullable(dateField),
-  /** The upcoming morning that a repeating alarm leaves out. */
-  skipDate: v.nullable(dateField),
-  /** The unanswered ring that switched a one-time alarm off, in case the clock was wrong. */
-  lapsedAt: v.nullable(instantField),
-});
+export const alarmSchema = v.pipe(
+  v.object({
+    id: v.string(),
+    ...alarmSettingsSchema.entries,
+    enabled: v.boolean(),
+    createdAt: instantField,
+    /** The date of a one-time alarm. */
+    onceDate: v.nullable(dateField),
+    /** The upcoming morning that a repeating alarm leaves out. */
+    skipDate: v.nullable(dateField),
+    /** The unanswered ring that switched a one-time alarm off, in case the clock was wrong. */
+    lapsedAt: v.nullable(instantField),
+  }),
+  v.check(({ repeatDays, onceDate }) => repeatDays.length > 0 === (onceDate === null)),
+);
 
 export type AlarmSettings = v.InferOutput<typeof alarmSettingsSchema>;
 export type Alarm = v.InferOutput<typeof alarmSchema>;
@@ -78,6 +79,9 @@ export const DEFAULT_SETTINGS: AlarmSettings = {
 
 export const settingsOf = (alarm: AlarmSettings): AlarmSettings =>
   v.parse(alarmSettingsSchema, alarm);
+
+export const sameSettings = (a: AlarmSettings, b: AlarmSettings) =>
+  JSON.stringify(settingsOf(a)) === JSON.stringify(settingsOf(b));
 
 export const repeats = (alarm: AlarmSettings) => alarm.repeatDays.length > 0;
 
@@ -108,6 +112,12 @@ export function nextOccurrence(alarm: Alarm, { now, zone }: Moment): Occurrence 
   }
 }
 
+/** The morning that the alarm skips, while that is still ahead. */
+export function skippedOccurrence(alarm: Alarm, { now, zone }: Moment): Occurrence | null {
+  const skipped = alarm.skipDate === null ? null : occurrenceOn(alarm, alarm.skipDate, zone);
+  return skipped && skipped.firstRingAt > now ? skipped : null;
+}
+
 /** The alarm that saving these settings gives: on, with its date or a skip that still applies. */
 export function armAlarm(
   base: Pick<Alarm, 'id' | 'createdAt' | 'skipDate'>,
@@ -125,7 +135,6 @@ export function armAlarm(
     repeatDays: [...new Set(settings.repeatDays)].sort(),
     enabled: true,
     createdAt: base.createdAt,
-    armedAt: now,
     onceDate: repeats(settings) ? null : addDays(today, isAhead(today) ? 0 : 1),
     skipDate: stillSkipped ? skipDate : null,
     lapsedAt: null,

@@ -1,5 +1,5 @@
-import { type AlarmSettings, INTENSITIES, type Intensity, type ToneId } from './alarm';
-import { MINUTE, type WallClock } from './time';
+import { type AlarmSettings, INTENSITIES, type Intensity, TONE_NAMES, type ToneId } from './alarm';
+import { MINUTE, type WallClock, wholeMinute } from './time';
 
 export const RING_KINDS = ['main', 'backup1', 'backup2'] as const;
 
@@ -92,3 +92,19 @@ export function ladder(
     intensity: INTENSITIES[INTENSITIES.indexOf(settings.intensity) + step] ?? 'strong',
   }));
 }
+
+/** Lines up the backups still to come behind a stop or a snoozed ring, clear of its check. */
+export const trail = <T extends { fireAt: number }>(
+  backups: T[],
+  anchor: number,
+  windowMin: number,
+) =>
+  backups.map((backup, index) => ({
+    ...backup,
+    fireAt: wholeMinute(anchor) + (index + 1) * backupGap(windowMin),
+  }));
+
+export const soundName = (toneId: ToneId, intensity: Intensity) =>
+  `${TONE_NAMES[toneId]}_${intensity}` as const;
+
+export const byFireTime = (a: { fireAt: number }, b: { fireAt: number }) => a.fireAt - b.fireAt;
