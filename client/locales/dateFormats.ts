@@ -1,0 +1,49 @@
+import { addDays } from '@/domain/time';
+
+import type { Translate } from './catalogue';
+
+const A_SUNDAY = '2023-01-01';
+
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Each takes a 'YYYY-MM-DD' date, or a weekday, and writes it in the locale's own order. */
+export function createDateFormats(tag: string, t: Translate) {
+  function dateFormat(options: Intl.DateTimeFormatOptions) {
+    let format: Intl.DateTimeFormat | undefined;
+    return (date: string) => {
+      format ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' });
+      return format.format(Date.parse(date));
+    };
+  }
+  const weekdayFormat = (weekday: 'long' | 'short' | 'narrow') => {
+    const format = dateFormat({ weekday });
+    return (index: number) => capitalised(format(addDays(A_SUNDAY, index)));
+  };
+  const day = dateFormat({ weekday: 'short', month: 'short', day: 'numeric' });
+  const monthAndYear = dateFormat({ month: 'long', year: 'numeric' });
+
+  /** "Today", "Tomorrow" or "Yesterday", or null for any other date. */
+  function nearDay(date: string, today: string) {
+    if (date === today) return t('time.today');
+    if (date === addDays(today, 1)) return t('time.tomorrow');
+    return date === addDays(today, -1) ? t('time.yesterday') : null;
+  }
+
+  return {
+    /** Fri, Mar 19 */
+    day,
+    /** Friday, March 19 */
+    longDay: dateFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
+    /** Mar 19 */
+    monthDay: dateFormat({ month: 'short', day: 'numeric' }),
+    /** Mar 19, 2027 */
+    fullDate: dateFormat({ year: 'numeric', month: 'short', day: 'numeric' }),
+    /** March 2027, from 'YYYY-MM' */
+    month: (month: string) => capitalised(monthAndYear(`${month}-01`)),
+    nearDay,
+    relativeDay: (date: string, today: string) => nearDay(date, today) ?? day(date),
+    weekdayName: weekdayFormat('long'),
+    weekdayShort: weekdayFormat('short'),
+    weekdayLetter: weekdayFormat('narrow'),
+  };
+}

@@ -1,0 +1,38 @@
+/** Wording that several screens put together from the domain's values. */
+import { TONE_NAMES, type ToneId } from '@/domain/alarm';
+import { presetOf } from '@/domain/repeatPresets';
+import { dateAt } from '@/domain/time';
+
+import type { Locale } from './locale';
+
+type Part = string | false | null | undefined;
+
+export const dotted = (...parts: Part[]) => parts.filter(Boolean).join(' · ');
+export const spoken = (...parts: Part[]) => parts.filter(Boolean).join(', ');
+
+/** Sentences in a row. A date can end in a full stop of its own, which then serves for both. */
+export const sentences = (...parts: Part[]) =>
+  parts.filter(Boolean).join(' ').replace(/\.\./g, '.').replace(/。 /g, '。');
+
+export const toneName = ({ t }: Locale, toneId: ToneId) => t(`tone.${TONE_NAMES[toneId]}`);
+
+/** "Weekdays", or the days one by one. */
+export function repeatName({ t, week, weekdayShort }: Locale, days: number[]): string {
+  const preset = presetOf(days);
+  const chosen = week.filter((day) => days.includes(day));
+  return preset ? t(`repeat.${preset}`) : chosen.map(weekdayShort).join(' ');
+}
+
+/** Sat, Mar 20 at 8:15 AM */
+export const dayAndTime = ({ t, day, timeAt }: Locale, instant: number, zone: string) =>
+  t('time.dayAt', { day: day(dateAt(instant, zone)), time: timeAt(instant, zone) });
+
+/** "Sunrise 6:12 AM", or why there is none. */
+export const sunrisePhrase = (
+  { t, timeAt }: Locale,
+  sunrise: number | 'polar' | 'unknown',
+  zone: string,
+) =>
+  typeof sunrise === 'number'
+    ? t('sunrise.at', { time: timeAt(sunrise, zone) })
+    : t(`sunrise.${sunrise}`);

@@ -1,0 +1,19 @@
+import type { Ring, RingTexts } from '@/domain/ring';
+
+import type { Locale } from './locale';
+import { dotted } from './phrases';
+
+/** What native code shows for a ring. A change of language changes it, and so rebooks the ring. */
+export function ringTexts({ t }: Locale, label: string, kind: Ring['kind']): RingTexts {
+  const name = label || t('common.alarm');
+  return {
+    title: dotted(kind !== 'test' && name, kind !== 'main' && t(`kind.${kind}`)),
+    stop: t('system.stop'),
+    snooze: t('system.snooze'),
+    snoozed: t('system.snoozed'),
+    check: t('check.title'),
+    confirmBy: t('system.confirmBy', { time: '{time}' }),
+    timeUp: t('check.timeUp'),
+    channel: t('system.channel'),
+  };
+}

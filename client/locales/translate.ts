@@ -1,0 +1,32 @@
+import { I18n, useMakePlural as pluralsBy } from 'i18n-js';
+import * as plurals from 'make-plural/cardinals';
+
+import type { Language } from '@/domain/preferences';
+
+import type { Catalogue, Translate } from './catalogue';
+import { en } from './catalogues/en';
+
+interface LanguagePack {
+  catalogue: Catalogue;
+  pluralizer(count: number): string;
+}
+
+/** Functions, so that only the language in use is loaded. */
+export const PACKS: Record<Language, () => LanguagePack> = {
+  en: () => ({ catalogue: en, pluralizer: plurals.en }),
+  'zh-Hant': () => ({ catalogue: en, pluralizer: plurals.zh }),
+  ko: () => ({ catalogue: en, pluralizer: plurals.ko }),
+  it: () => ({ catalogue: en, pluralizer: plurals.it }),
+  pt: () => ({ catalogue: en, pluralizer: plurals.pt }),
+  ru: () => ({ catalogue: en, pluralizer: plurals.ru }),
+};
+
+export function createTranslate(language: Language): Translate {
+  const { catalogue, pluralizer } = PACKS[language]();
+  const i18n = new I18n({ [language]: catalogue }, { locale: language });
+  i18n.pluralization.register(language, pluralsBy({ pluralizer }));
+  // In one sweep, so that a label that looks like a placeholder stays the user's text.
+  i18n.interpolate = (_, message, values) =>
+    message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
+  return (key, ...[values]) => i18n.t(key, values);
+}
