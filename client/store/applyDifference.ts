@@ -1,0 +1,70 @@
+import { currentMorningOf, isAmong, type MorningKey } from '@/domain/morning';
+import type { Readiness } from '@/domain/readiness';
+import type { RebookFailure } from '@/domain/reliability';
+import { byFireTime, type PendingRing } from '@/domain/ring';
+import type { RingDifference } from '@/domain/ringDifference';
+import type { PlannedRing } from '@/domain/ringPlan';
+import type { Ports } from '@/ports';
+import { RingRefused } from '@/ports/alarmScheduler';
+
+interface Circumstances {
+  held: PendingRing[];
+  readiness: Readiness;
+  confirmed: MorningKey[];
+  /** Whether the state behind the plan is stored. If not, a relaunch will want the old rings back. */
+  stored: boolean;
+}
+
+/** Books and cancels until the system holds the plan. One failed call does not stop the others. */
+export async function applyDifference(
+  { slots, surplus }: RingDifference,
+  { held, readiness, confirmed, stored }: Circumstances,
+  { scheduler, chance }: Pick<Ports, 'scheduler' | 'chance'>,
+): Promise<RebookFailure | null> {
+  const failures: RebookFailure[] = [];
+  const alarmsShort = new Set<string>();
+  let count = held.length;
+
+  const isConfirmed = (ring: PendingRing) => isAmong(currentMorningOf(ring), confirmed);
+
+  async function book(ring: PlannedRing) {
+    try {
+      if (readiness.permission !== 'granted') throw new RingRefused('PermissionDenied');
+      await scheduler.schedule({ ...ring, systemId: chance.uuid() });
+      count++;
+      return true;
+    } catch (error) {
+      const overLimit = error instanceof RingRefused && error.code === 'OverLimit';
+      failures.push(overLimit ? 'limit' : 'booking');
+      alarmsShort.add(ring.alarmId);
+      return false;
+    }
+  }
+
+  async function cancel(ring: PendingRing) {
+    await scheduler.cancel(ring.systemId).then(
+      () => count--,
+      () => failures.push('cancel'),
+    );
+  }
+
+  // An alarm that is short of a ring keeps its old ones: better the wrong time than silence.
+  const mayGo = (ring: PendingRing) =>
+    isConfirmed(ring) || (stored && !alarmsShort.has(ring.alarmId));
+  const leaving = [...surplus].sort(byFireTime);
+  async function cancelSurplus(enough: () => boolean) {
+    for (let ring; !enough() && (ring = leaving.pop());) if (mayGo(ring)) await cancel(ring);
+  }
+
+  for (const ring of held.filter((one) => one.soundingSince !== null && isConfirmed(one))) {
+    await scheduler.stop(ring.systemId).catch(() => failures.push('cancel'));
+  }
+  for (const { wanted, held: old, booked } of slots) {
+    if (booked || (!stored && old?.fireAt === wanted.fireAt)) continue;
+    await cancelSurplus(() => count <= readiness.budget);
+    if ((await book(wanted)) && old && stored) await cancel(old);
+    else if (old && isConfirmed(old)) leaving.push(old);
+  }
+  await cancelSurplus(() => false);
+  return failures[0] ?? null;
+}

@@ -1,0 +1,20 @@
+import { inListOrder, listAlarm } from '@/domain/alarmList';
+
+import { createSelector } from './createSelector';
+
+export const selectAlarmList = createSelector(
+  [
+    (state) => state.agenda.alarms,
+    (state) => state.agenda.confirmed,
+    (state) => state.agenda.seen,
+    (state) => state.system.held,
+  ],
+  (alarms, confirmed, moment, held) =>
+    inListOrder(alarms).map((alarm) => listAlarm(alarm, { confirmed, held, moment })),
+);
+
+/** The alarm that rings next. */
+export const selectNextAlarm = createSelector([selectAlarmList], (list) => {
+  const upcoming = list.flatMap(({ alarm, next }) => (next ? { alarm, next } : []));
+  return upcoming.sort((a, b) => a.next.firstRingAt - b.next.firstRingAt)[0] ?? null;
+});

@@ -1,0 +1,21 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { SavedLocation } from '@/domain/place';
+
+/** Stored under a key of its own, so that no copy of another damaged document holds it. */
+export interface PlaceState {
+  location: SavedLocation | null;
+}
+
+export const NO_PLACE: PlaceState = { location: null };
+
+const slice = createSlice({
+  name: 'place',
+  initialState: NO_PLACE,
+  reducers: {
+    placeChanged: (_, { payload }: PayloadAction<PlaceState>) => payload,
+  },
+});
+
+export const placeReducer = slice.reducer;
+export const { placeChanged } = slice.actions;

@@ -1,0 +1,36 @@
+import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { RebookFailure } from '@/domain/reliability';
+import type { Ports } from '@/ports';
+
+import type { Queue } from './queue';
+import { agendaReducer } from './slices/agenda';
+import { historyReducer } from './slices/history';
+import { placeReducer } from './slices/place';
+import { profileReducer } from './slices/profile';
+import { sessionReducer } from './slices/session';
+import { systemReducer } from './slices/system';
+import { tasksReducer } from './slices/tasks';
+import type { Shelf } from './storage/shelf';
+
+export const rootReducer = combineReducers({
+  agenda: agendaReducer,
+  history: historyReducer,
+  place: placeReducer,
+  profile: profileReducer,
+  session: sessionReducer,
+  system: systemReducer,
+  tasks: tasksReducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export interface Services extends Ports {
+  shelf: Shelf;
+  loadQueue: Queue<void>;
+  storeQueue: Queue<boolean>;
+  rebookQueue: Queue<RebookFailure | null>;
+}
+
+export type Thunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AsyncThunk<Result = void> = Thunk<Promise<Result>>;

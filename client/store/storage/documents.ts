@@ -1,0 +1,89 @@
+/** What is stored under which key. A change here is a change of the stored format. */
+import * as v from 'valibot';
+
+import {
+  type Agenda,
+  EMPTY_AGENDA,
+  findingSchema,
+  momentSchema,
+  rewindSchema,
+} from '@/domain/agenda/agenda';
+import { bookingSchema } from '@/domain/agenda/bookings';
+import { alarmSchema } from '@/domain/alarm';
+import { checkTaskSchema } from '@/domain/checks/task';
+import { instantField } from '@/domain/fields';
+import { morningKeySchema, morningSchema } from '@/domain/morning';
+import { savedLocationSchema } from '@/domain/place';
+import { type WakeEvent, wakeEventSchema } from '@/domain/wakeEvent';
+
+import { NO_PLACE, type PlaceState } from '../slices/place';
+import { NEW_PROFILE, type Profile } from '../slices/profile';
+import { NO_TASKS, type Tasks } from '../slices/tasks';
+import type { Shape } from './format';
+
+export interface Document<T> extends Shape<T> {
+  key: string;
+}
+
+export const agendaDocument: Document<Agenda> = {
+  key: 'surerise/agenda',
+  empty: EMPTY_AGENDA,
+  fields: {
+    seen: momentSchema,
+    alarms: alarmSchema,
+    mornings: morningSchema,
+    confirmed: morningKeySchema,
+    unfiled: wakeEventSchema,
+    observedAt: v.nullable(instantField),
+    rewind: v.nullable(rewindSchema),
+    lostRings: v.nullable(findingSchema),
+    damage: v.nullable(findingSchema),
+    orphans: v.nullable(v.array(v.string())),
+    bookings: bookingSchema,
+  },
+};
+
+export const tasksDocument: Document<Tasks> = {
+  key: 'surerise/tasks',
+  empty: NO_TASKS,
+  fields: {
+    dealt: v.object({ checkId: v.string(), task: checkTaskSchema }),
+    lastSentence: v.nullable(v.string()),
+  },
+};
+
+export const profileDocument: Document<Profile> = {
+  key: 'surerise/profile',
+  empty: NEW_PROFILE,
+  fields: {
+    unlocked: v.boolean(),
+    onboardingDone: v.boolean(),
+    installAt: v.nullable(instantField),
+    highestClock: instantField,
+    lastReceiptCheck: v.nullable(instantField),
+    ratingAsked: v.boolean(),
+  },
+};
+
+export const placeDocument: Document<PlaceState> = {
+  key: 'surerise/place',
+  empty: NO_PLACE,
+  fields: { location: v.nullable(savedLocationSchema) },
+};
+
+const EVENTS_PREFIX = 'surerise/events/';
+
+/** Events are stored a month to a key, so that saving one costs the same after ten years. */
+export const monthDocument = (month: string): Document<{ events: WakeEvent[] }> => ({
+  key: EVENTS_PREFIX + month,
+  empty: { events: [] },
+  fields: { events: wakeEventSchema },
+});
+
+export const monthsAmong = (keys: readonly string[]) =>
+  keys.filter((key) => key.startsWith(EVENTS_PREFIX)).map((key) => key.slice(EVENTS_PREFIX.length));
+
+export const asideKey = (key: string, at: number) => `damaged/${key}/${at}`;
+
+/** In secure storage. */
+export const INSTALL_DATE_KEY = 'surerise.installAt';

@@ -1,0 +1,87 @@
+import * as v from 'valibot';
+
+import { instantField } from '@/domain/fields';
+
+import { selectIsLoaded } from '../selectors/session';
+import { agendaLoaded, damageFound } from '../slices/agenda';
+import { monthsListed } from '../slices/history';
+import { placeChanged } from '../slices/place';
+import { profileLoaded } from '../slices/profile';
+import { readFailed, statusChanged } from '../slices/session';
+import { tasksLoaded } from '../slices/tasks';
+import type { AsyncThunk, Thunk } from '../state';
+import {
+  agendaDocument,
+  INSTALL_DATE_KEY,
+  monthsAmong,
+  placeDocument,
+  profileDocument,
+  tasksDocument,
+} from '../storage/documents';
+import type { Reading } from '../storage/shelf';
+import { stamp } from './stamp';
+
+const installDateSchema = v.fallback(
+  v.pipe(v.string(), v.digits(), v.transform(Number), instantField),
+  Infinity,
+);
+
+/** Tells the user of whatever could not be read. */
+export const reportReadings =
+  (readings: Reading<unknown>[]): Thunk =>
+  (dispatch, _, { clock }) => {
+    for (const { damaged, problem } of readings) {
+      if (damaged > 0) dispatch(damageFound({ count: damaged, at: clock.now() }));
+      if (problem) dispatch(readFailed(problem));
+    }
+  };
+
+const readDocuments =
+  (): AsyncThunk =>
+  async (dispatch, getState, { shelf, storage, secureStorage, clock }) => {
+    if (selectIsLoaded(getState())) return;
+    const [agenda, tasks, profile, place, keys, secured] = await Promise.all([
+      shelf.read(agendaDocument),
+      shelf.read(tasksDocument),
+      shelf.read(profileDocument),
+      shelf.read(placeDocument),
+      storage.keys().catch(() => null),
+      secureStorage.read(INSTALL_DATE_KEY).catch(() => undefined),
+    ]);
+    if (agenda.problem || !keys) {
+      dispatch(statusChanged(agenda.problem ?? 'unreadable'));
+      return;
+    }
+
+    const known = Math.min(
+      profile.value.installAt ?? Infinity,
+      v.parse(installDateSchema, secured),
+    );
+    const installAt = Number.isFinite(known) ? known : clock.now();
+    dispatch(agendaLoaded({ agenda: agenda.value, damaged: agenda.damaged > 0 }));
+    dispatch(tasksLoaded(tasks.value));
+    dispatch(placeChanged(place.value));
+    dispatch(monthsListed(monthsAmong(keys)));
+    dispatch(
+      profileLoaded({
+        ...profile.value,
+        // An unreadable profile may hold the unlock, so without it no trial runs and nothing locks.
+        installAt: profile.problem ? null : installAt,
+        onboardingDone: profile.value.onboardingDone || agenda.value.alarms.length > 0,
+      }),
+    );
+    dispatch(reportReadings([agenda, tasks, profile, place]));
+    dispatch(stamp());
+    dispatch(statusChanged('loaded'));
+
+    if (!profile.problem && secured !== undefined && secured !== String(installAt)) {
+      // The profile holds the date too, and the next launch tries again.
+      secureStorage.write(INSTALL_DATE_KEY, String(installAt)).catch(() => {});
+    }
+  };
+
+/** Reads stored state, unless that has been done. Until it succeeds nothing is written or cancelled. */
+export const load =
+  (): AsyncThunk =>
+  (dispatch, _, { loadQueue }) =>
+    loadQueue(() => dispatch(readDocuments()));

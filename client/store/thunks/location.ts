@@ -1,0 +1,36 @@
+import { coarsen } from '@/domain/place';
+import { SECOND } from '@/domain/time';
+import type { Clock } from '@/ports/device';
+
+import { placeChanged } from '../slices/place';
+import type { AsyncThunk } from '../state';
+import { persist } from './persist';
+import { stamp } from './stamp';
+
+const PATIENCE = 10 * SECOND;
+
+export type LocationResult = 'taken' | 'refused' | 'unavailable';
+
+/** Null if the work fails or outlasts our patience. */
+function inTime<T>(work: Promise<T>, clock: Clock) {
+  return new Promise<T | null>((resolve) => {
+    const cancel = clock.wakeAt(clock.now() + PATIENCE, () => resolve(null));
+    work.then(resolve, () => resolve(null)).finally(cancel);
+  });
+}
+
+export const takeLocation =
+  (): AsyncThunk<LocationResult> =>
+  async (dispatch, _, { location, clock }) => {
+    if (!(await location.requestPermission().catch(() => false))) return 'refused';
+    const place = await inTime(location.read(), clock);
+    if (!place) return 'unavailable';
+    dispatch(placeChanged({ location: coarsen(place, dispatch(stamp()).moment) }));
+    await dispatch(persist());
+    return 'taken';
+  };
+
+export const eraseLocation = (): AsyncThunk => async (dispatch) => {
+  dispatch(placeChanged({ location: null }));
+  await dispatch(persist());
+};

@@ -1,0 +1,33 @@
+import { dealTask } from '@/domain/checks/task';
+
+import { selectActiveCheck, selectLeadMorning, selectTask } from '../selectors/mornings';
+import { selectLocale } from '../selectors/session';
+import { morningWatched, wakeUpLeft } from '../slices/session';
+import { taskDealt } from '../slices/tasks';
+import type { Thunk } from '../state';
+
+/** Deals each new check its task, and puts the morning that needs the user on screen. */
+export const presentCheck =
+  (): Thunk =>
+  (dispatch, getState, { chance }) => {
+    const { mornings } = getState().agenda;
+    const openCheckIds = mornings.flatMap(({ check }) => check?.id ?? []);
+    for (const { check, settings } of mornings) {
+      if (!check || selectTask(getState(), check.id)) continue;
+      const task = dealTask(settings.checkMethod, {
+        language: selectLocale(getState()).language,
+        lastSentence: getState().tasks.lastSentence,
+        random: chance.random,
+      });
+      dispatch(taskDealt({ checkId: check.id, task, openCheckIds }));
+    }
+
+    const { status, watched } = getState().session;
+    const active = selectActiveCheck(getState());
+    const lead = selectLeadMorning(getState());
+    if (active) dispatch(morningWatched(active));
+    else if (lead?.phase === 'snoozed' && watched) dispatch(wakeUpLeft());
+    else if (lead && lead.phase !== 'snoozed' && status !== 'ready') {
+      dispatch(morningWatched(lead.morning));
+    }
+  };

@@ -1,0 +1,111 @@
+/** The rebooking pass: the one place where the app's rings are booked and cancelled. */
+import { bookingsIn } from '@/domain/agenda/bookings';
+import type { RebookFailure } from '@/domain/reliability';
+import { ringTexts } from '@/locales/ringTexts';
+import type { Ports } from '@/ports';
+
+import { systemObserved } from '../actions';
+import { applyDifference } from '../applyDifference';
+import { selectActiveCheck } from '../selectors/mornings';
+import { selectDifference, selectIsSettled } from '../selectors/rings';
+import { selectIsLoaded, selectLocale } from '../selectors/session';
+import { bookingsNoted } from '../slices/agenda';
+import { statusChanged } from '../slices/session';
+import { countdownShown, passEnded, passRequested } from '../slices/system';
+import type { AsyncThunk } from '../state';
+import { persist } from './persist';
+import { presentCheck } from './presentCheck';
+import { stamp } from './stamp';
+
+/** The system and the user can both act mid-pass, so each step gets a few tries to catch up. */
+const TRIES = 3;
+
+/** Reads the journal and the rings as they stood together, with no ring or stop in between. */
+async function readSystem({ scheduler, clock }: Ports) {
+  const readiness = await scheduler.getReadiness();
+  let journal = await scheduler.readJournal();
+  for (let attempt = 1; ; attempt++) {
+    const before = { entries: journal.length, now: clock.now(), zone: clock.zone() };
+    const held = await scheduler.listPending();
+    journal = await scheduler.readJournal();
+    const now = clock.now();
+    const steady =
+      journal.length === before.entries &&
+      clock.zone() === before.zone &&
+      !held.some(({ fireAt }) => fireAt > before.now && fireAt <= now);
+    if (steady || attempt === TRIES) return { readiness, journal, held };
+  }
+}
+
+const observeSystem =
+  (): AsyncThunk<Awaited<ReturnType<typeof readSystem>>> => async (dispatch, getState, ports) => {
+    const { userPresent } = getState().system;
+    try {
+      const system = await readSystem(ports);
+      dispatch(systemObserved({ ...dispatch(stamp()), ...system, userPresent }));
+      dispatch(bookingsNoted(bookingsIn(selectDifference(getState()))));
+      return system;
+    } finally {
+      dispatch(presentCheck());
+      dispatch(statusChanged('ready'));
+    }
+  };
+
+const syncCountdown =
+  (mayBeStale: boolean): AsyncThunk =>
+  async (dispatch, getState, { scheduler }) => {
+    const active = selectActiveCheck(getState());
+    const checkId = active?.check.id ?? null;
+    if (!mayBeStale && checkId === getState().system.countdownFor) return;
+    try {
+      if (active) {
+        const { startedAt, deadline } = active.check;
+        const texts = ringTexts(selectLocale(getState()), active.settings.label, 'main');
+        await scheduler.showCountdown({ startedAt, deadline, texts });
+      } else {
+        await scheduler.endCountdown();
+      }
+      dispatch(countdownShown(checkId));
+    } catch {
+      // No ring depends on the countdown, it runs out by itself, and the next pass tries again.
+    }
+  };
+
+const runPass = (): AsyncThunk<RebookFailure | null> => async (dispatch, getState, ports) => {
+  let failure: RebookFailure | null = null;
+  let eventful = false;
+  for (let round = 0; ; round++) {
+    const { journal, held, readiness } = await dispatch(observeSystem());
+    // The difference is taken before storing, so that nothing unstored is acted on.
+    const observed = getState();
+    const stored = await dispatch(persist());
+    if (stored && journal.length > 0) {
+      // An entry that stays is replayed to no effect and acknowledged next time.
+      await ports.scheduler.acknowledge(journal.map(({ id }) => id)).catch(() => {});
+    }
+    eventful ||= journal.length > 0;
+
+    if (selectIsSettled(observed)) failure = null;
+    else if (round === TRIES) failure ??= 'system';
+    else if (!failure && (stored || round === 0)) {
+      const circumstances = { held, readiness, stored, confirmed: observed.agenda.confirmed };
+      failure = await applyDifference(selectDifference(observed), circumstances, ports);
+      eventful = true;
+      continue;
+    }
+    await dispatch(syncCountdown(eventful));
+    return failure;
+  }
+};
+
+/** Queues a pass and waits for it. Resolves with what went wrong, which is also on show. */
+export const rebook =
+  (): AsyncThunk<RebookFailure | null> =>
+  async (dispatch, getState, { rebookQueue }) => {
+    if (!selectIsLoaded(getState())) return null;
+    dispatch(passRequested());
+    dispatch(stamp());
+    const failure = await rebookQueue(() => dispatch(runPass()).catch(() => 'system'));
+    dispatch(passEnded(failure));
+    return failure;
+  };
