@@ -19,7 +19,6 @@ const publisher = {
 const buildNumber = 1;
 
 const page = '#0C0A09';
-const orange = '#FB923C';
 
 /** Expo's template and libraries ask for these, and the app uses none of them. */
 const blockedPermissions = [
@@ -29,8 +28,6 @@ const blockedPermissions = [
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
-  'com.google.android.c2dm.permission.RECEIVE',
-  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
 const config: ExpoConfig = {
@@ -41,7 +38,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: page,
-  primaryColor: orange,
+  primaryColor: '#FB923C',
   icon: './assets/images/icon.png',
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, { ios: permissionTexts[language] }]),
@@ -97,7 +94,6 @@ const config: ExpoConfig = {
       'expo-location',
       { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false },
     ],
-    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: orange }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

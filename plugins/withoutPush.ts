@@ -1,9 +1,6 @@
 import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
 
-/**
- * expo-notifications adds the push entitlement, but our one notice is local. Mods run in the
- * reverse of their order in the app config, so this plugin is listed before that one.
- */
+/** Installing expo-notifications adds the push entitlement, but our one notice is local. */
 const withoutPush: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
