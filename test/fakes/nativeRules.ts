@@ -1,6 +1,6 @@
 /** What native code decides alone. The vectors in test/cases hold this and the Kotlin together. */
 
-import { type JournalEntry, type Ring, trail } from '@/domain/ring';
+import { byFireTime, type JournalEntry, type Ring, trail } from '@/domain/ring';
 import { MINUTE, type Moment, nextShowing } from '@/domain/time';
 
 type NewRing = Omit<Ring, 'systemId'>;
@@ -25,7 +25,7 @@ export function answerRing(
     .filter((ring) => ring.kind === 'backup1' || ring.kind === 'backup2')
     .filter((ring) => ring.alarmId === answered.alarmId && ring.systemId !== answered.systemId)
     .filter((ring) => ring.fireAt - ring.afterFirstMs === firstRingAt && ring.fireAt > at)
-    .sort((a, b) => a.fireAt - b.fireAt);
+    .sort(byFireTime);
 
   const anchor = action === 'snooze' ? at + answered.snoozeMin * MINUTE : at;
   const snoozed = action === 'snooze' ? [{ ...answered, fireAt: anchor }] : [];
