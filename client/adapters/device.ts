@@ -1,5 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState, Platform } from 'react-native';
+import { AppState, PixelRatio, Platform } from 'react-native';
 
 import type { Device } from '@/ports/device';
 
@@ -20,6 +20,7 @@ export const device: Device = {
       uses24hourClock,
       // expo-localization counts Sunday as 1.
       firstWeekday: firstWeekday === null ? null : firstWeekday - 1,
+      textScale: PixelRatio.getFontScale(),
     };
   },
   onResume(handler) {
