@@ -120,6 +120,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...phoneSyntax],
     },
   },
+  { files: ['client/locales/catalogues/**'], rules: { 'max-lines': 'off' } },
   {
     files: ['client/**'],
     ignores: ['client/adapters/**'],

@@ -65,14 +65,15 @@ export function sunriseAt(date: string, { lat, lon }: Place, zone: string): numb
   return getTimes(new Date(noon), lat, lon, SEA_LEVEL, offsetMin).sunrise?.getTime() ?? null;
 }
 
+/** A system update can rename the zone, from Asia/Calcutta to Asia/Kolkata, with nobody moving. */
+export const appliesIn = (location: SavedLocation, zone: string) =>
+  currentId(location.zone) === currentId(zone);
+
+/** An instant, or why there is none: polar day or night, or a zone with no city. */
+export type Sunrise = number | 'polar' | 'unknown';
+
 /** Sunrise at the saved location if it was taken in this zone, and else in the zone's city. */
-export function sunriseOn(
-  date: string,
-  zone: string,
-  location: SavedLocation | null,
-): number | 'polar' | 'unknown' {
-  // A system update can rename the zone, from Asia/Calcutta to Asia/Kolkata, with nobody moving.
-  const takenHere = location && currentId(location.zone) === currentId(zone);
-  const place = takenHere ? location : placeForZone(zone);
+export function sunriseOn(date: string, zone: string, location: SavedLocation | null): Sunrise {
+  const place = location && appliesIn(location, zone) ? location : placeForZone(zone);
   return place ? (sunriseAt(date, place, zone) ?? 'polar') : 'unknown';
 }

@@ -1,6 +1,7 @@
 /** Wording that several screens put together from the domain's values. */
 import { TONE_NAMES, type ToneId } from '@/domain/alarm';
 import { presetOf } from '@/domain/repeatPresets';
+import type { Sunrise } from '@/domain/sunrise';
 import { dateAt } from '@/domain/time';
 
 import type { Locale } from './locale';
@@ -28,11 +29,7 @@ export const dayAndTime = ({ t, day, timeAt }: Locale, instant: number, zone: st
   t('time.dayAt', { day: day(dateAt(instant, zone)), time: timeAt(instant, zone) });
 
 /** "Sunrise 6:12 AM", or why there is none. */
-export const sunrisePhrase = (
-  { t, timeAt }: Locale,
-  sunrise: number | 'polar' | 'unknown',
-  zone: string,
-) =>
+export const sunrisePhrase = ({ t, timeAt }: Locale, sunrise: Sunrise, zone: string) =>
   typeof sunrise === 'number'
     ? t('sunrise.at', { time: timeAt(sunrise, zone) })
     : t(`sunrise.${sunrise}`);

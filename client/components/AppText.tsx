@@ -1,0 +1,56 @@
+import { Text, type TextProps } from 'react-native';
+
+import {
+  type ColorName,
+  colors,
+  nunito,
+  systemFace,
+  type TextSize,
+  typeScale,
+  type Weight,
+} from '@/constants/theme';
+import { useLocale } from '@/locales/locale';
+
+export interface Typography {
+  size?: TextSize;
+  weight?: Weight;
+  color?: ColorName;
+  /** Digits only, which keep Nunito in every language. */
+  digits?: boolean;
+  /** A tighter limit on the text size setting, for text in a box that cannot grow. */
+  maxScale?: number;
+}
+
+/** The app applies the phone's text size itself, so that layouts can follow the same figure. */
+export function useTypography({
+  size = 'body',
+  weight,
+  color = 'text',
+  digits,
+  maxScale,
+}: Typography) {
+  const { language, textScale } = useLocale();
+  const step = typeScale[size];
+  const scale = Math.min(textScale, maxScale ?? step.maxScale);
+  const face = !digits && (language === 'ko' || language === 'zh-Hant') ? systemFace : nunito;
+  return {
+    ...face[weight ?? step.weight],
+    fontSize: step.size * scale,
+    lineHeight: Math.round(step.line * scale),
+    color: colors[color],
+  };
+}
+
+type Props = TextProps & Typography & { center?: boolean };
+
+export function AppText({ size, weight, color, digits, maxScale, center, style, ...rest }: Props) {
+  const typography = useTypography({ size, weight, color, digits, maxScale });
+  return (
+    <Text
+      allowFontScaling={false}
+      lineBreakStrategyIOS="hangul-word"
+      style={[typography, { flexShrink: 1 }, center && { textAlign: 'center' }, style]}
+      {...rest}
+    />
+  );
+}

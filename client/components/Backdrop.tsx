@@ -1,0 +1,56 @@
+import { type PropsWithChildren, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+
+import { type Accent, colors } from '@/constants/theme';
+
+const REACH = 250;
+const RINGS = [
+  { r: 110, opacity: 0.17 },
+  { r: 165, opacity: 0.12 },
+  { r: 225, opacity: 0.06 },
+];
+
+export interface BackdropProps extends PropsWithChildren {
+  accent?: Accent;
+  /** How far down the page its centre lies. */
+  centerY?: number;
+}
+
+/** The glow and rings behind every page. Children are centred on it. */
+export function Backdrop({ accent = 'orange', centerY = 126, children }: BackdropProps) {
+  const id = useId();
+  const color = colors[accent];
+  return (
+    <View aria-hidden style={[styles.backdrop, { top: centerY - REACH }]}>
+      <Svg
+        width={2 * REACH}
+        height={2 * REACH}
+        viewBox={`${-REACH} ${-REACH} ${2 * REACH} ${2 * REACH}`}
+      >
+        <Defs>
+          <RadialGradient id={id}>
+            <Stop offset={0} stopColor={color} stopOpacity={0.24} />
+            <Stop offset={0.55} stopColor={color} stopOpacity={0.11} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle r={REACH} fill={`url(#${id})`} />
+        {RINGS.map((ring) => (
+          <Circle key={ring.r} {...ring} fill="none" stroke={color} strokeWidth={2} />
+        ))}
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    position: 'absolute',
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,82 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { type Accent, colors, radius, space, tint } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { type IconName, IconTile } from './Icon';
+import { Column } from './Layout';
+import { Overlay } from './Overlay';
+import { useArmed } from './useArmed';
+import { useRoom } from './useRoom';
+
+const CONFIRM_LOOKS = { orange: 'primary', green: 'confirm', red: 'danger' } as const;
+
+interface Props extends PropsWithChildren {
+  icon: IconName;
+  accent?: Accent;
+  title: string;
+  body: string;
+  confirm?: { label: string; onPress(): void };
+  closeLabel: string;
+  onClose(): void;
+  /** Keeps its buttons away from one at the foot of the screen. */
+  atTop?: boolean;
+}
+
+export function Dialog(props: Props) {
+  const { icon, accent = 'orange', title, body, confirm, closeLabel, onClose, atTop } = props;
+  const { top, bottom, short } = useRoom();
+  const armed = useArmed();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <ScrollView
+        style={styles.scrim}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.frame,
+          atTop && styles.atTop,
+          { paddingTop: top, paddingBottom: bottom },
+        ]}
+      >
+        <View style={styles.dialog}>
+          <Column center gap={space.sm} style={styles.texts}>
+            {!short && <IconTile name={icon} accent={accent} disc={64} />}
+            <AppText center role="heading" size="title">
+              {title}
+            </AppText>
+            <AppText center color="secondary">
+              {body}
+            </AppText>
+            {props.children}
+          </Column>
+          {confirm && <Button look={CONFIRM_LOOKS[accent]} inert={!armed} {...confirm} />}
+          <Button look="secondary" label={closeLabel} onPress={onClose} />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: tint('black', 0.7) },
+  frame: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+  },
+  atTop: { justifyContent: 'flex-start' },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: space.md,
+    padding: space.xl,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  texts: { marginBottom: space.sm },
+});

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, space, tint } from '@/constants/theme';
+import type { Rung } from '@/domain/ring';
+import { localTime } from '@/domain/time';
+import { useLocale } from '@/locales/locale';
+import { spoken } from '@/locales/phrases';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IntensityBars } from './IntensityBars';
+import { Row } from './Layout';
+import { useRoom } from './useRoom';
+
+interface Props {
+  rungs: (Rung & { booked?: boolean })[];
+  zone: string;
+}
+
+/** A morning's rings side by side: time, kind and strength. */
+export function RingLadder({ rungs, zone }: Props) {
+  const { t, digits, timeAt } = useLocale();
+  const { narrow, largeText } = useRoom();
+  return (
+    <View style={[styles.ladder, !largeText && styles.across, narrow && styles.close]}>
+      {rungs.map(({ kind, fireAt, intensity, booked = true }) => {
+        const name = kind === 'main' ? t('common.alarm') : t(`kind.${kind}`);
+        const label = spoken(
+          name,
+          timeAt(fireAt, zone),
+          booked ? t(`intensity.${intensity}`) : t('alarms.notBooked'),
+        );
+        return (
+          <View
+            key={kind}
+            accessible
+            role="img"
+            aria-label={label}
+            style={[
+              styles.rung,
+              !largeText && styles.third,
+              narrow && styles.tight,
+              !booked && styles.missing,
+            ]}
+          >
+            <Row spread gap={2}>
+              <AppText digits size={narrow ? 'small' : 'body'} weight="heavy">
+                {digits(localTime(fireAt, zone))}
+              </AppText>
+              {booked ? (
+                <IntensityBars intensity={intensity} />
+              ) : (
+                <Icon name="alert-triangle" size={15} color="redText" />
+              )}
+            </Row>
+            <AppText size="caption" color={booked ? 'secondary' : 'redText'}>
+              {name}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ladder: { gap: space.sm },
+  across: { flexDirection: 'row' },
+  close: { gap: 6 },
+  rung: {
+    paddingVertical: 10,
+    paddingHorizontal: space.md,
+    borderRadius: radius.tile,
+    backgroundColor: colors.border,
+  },
+  third: { flex: 1 },
+  tight: { paddingHorizontal: space.sm },
+  missing: { backgroundColor: tint('red', 0.13) },
+});

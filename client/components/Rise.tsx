@@ -1,0 +1,15 @@
+import type { PropsWithChildren } from 'react';
+import { Animated } from 'react-native';
+
+import { useEased } from './useEased';
+
+/** Rises and fades in when it first appears, `order` steps after the first of its kind. */
+export function Rise({ order = 0, children }: PropsWithChildren<{ order?: number }>) {
+  const shown = useEased(1, { from: 0, duration: 400, delay: order * 60 });
+  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [16, 0] });
+  return (
+    <Animated.View style={{ opacity: shown, transform: [{ translateY }] }}>
+      {children}
+    </Animated.View>
+  );
+}

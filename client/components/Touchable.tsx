@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { buzz, type Haptic } from './haptics';
+import { onKeys } from './keys';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+  /** What a screen reader calls it. */
+  label: string;
+  onPress(): void;
+  haptic?: Haptic | null;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Everything that can be pressed: it has a name and a role, and shows and feels the press. */
+export function Touchable({
+  label,
+  role = 'button',
+  haptic = 'light',
+  onPress,
+  style,
+  ...rest
+}: TouchableProps) {
+  const press = () => {
+    if (haptic) buzz(haptic);
+    onPress();
+  };
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...(role !== 'button' && !rest.disabled && onKeys({ ' ': press }))}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.85, transform: [{ scale: 0.97 }] },
+});

@@ -1,0 +1,39 @@
+import { Component, type PropsWithChildren } from 'react';
+
+import { useLocale } from '@/locales/locale';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Page, PageScroll } from './Page';
+
+interface Props {
+  cause: 'unreadable' | 'newer' | 'crash';
+  onRetry(): void;
+}
+
+/** Takes the app's place when it cannot go on. */
+export function Trouble({ cause, onRetry }: Props) {
+  const { t } = useLocale();
+  return (
+    <Page footer={<Button label={t('common.retry')} onPress={onRetry} />}>
+      <PageScroll foot="footer">
+        <EmptyState
+          icon="alert-triangle"
+          title={t(`trouble.${cause}Title`)}
+          body={t(`trouble.${cause}Body`)}
+        />
+      </PageScroll>
+    </Page>
+  );
+}
+
+export class CrashGuard extends Component<PropsWithChildren> {
+  state = { crashed: false };
+
+  static getDerivedStateFromError = () => ({ crashed: true });
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    return <Trouble cause="crash" onRetry={() => this.setState({ crashed: false })} />;
+  }
+}
