@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+import type { HeldRung } from '@/domain/alarmList';
+import { lastRingAt, type Morning, type Phase } from '@/domain/morning';
+import { localTime, type Moment } from '@/domain/time';
+import { useLocale } from '@/locales/locale';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ClockText } from '../ClockText';
+import { RingLadder } from '../RingLadder';
+import { Eyebrow } from '../Section';
+
+export interface LiveMorning {
+  morning: Morning;
+  phase: Phase;
+  toCome: HeldRung[];
+}
+
+interface Props {
+  live: LiveMorning;
+  moment: Moment;
+  onStop(): void;
+  onCheckNow(): void;
+}
+
+/** A morning under way: ringing, snoozed, or waiting for its backup. */
+export function LiveMorningCard({
+  live: { morning, phase, toCome },
+  moment,
+  onStop,
+  onCheckNow,
+}: Props) {
+  const { t } = useLocale();
+  const next = phase === 'ringing' ? undefined : toCome[0];
+  const heading = (() => {
+    if (!next) return t('alarms.ringing');
+    if (next.kind === 'main') return t('alarms.snoozedUntil');
+    return t('check.backupAt', { kind: t(`kind.${next.kind}`) });
+  })();
+  return (
+    <Card lead style={styles.card}>
+      <View>
+        <Eyebrow>{heading}</Eyebrow>
+        <ClockText
+          time={localTime(next?.fireAt ?? lastRingAt(morning, moment.now), moment.zone)}
+          size="display"
+        />
+        <AppText size="small" color="secondary">
+          <AppText size="small" weight="semibold">
+            {morning.settings.label || t('common.alarm')}
+          </AppText>
+          {` · ${t('alarms.unconfirmed')}`}
+        </AppText>
+      </View>
+      {toCome.length > 0 && <RingLadder rungs={toCome} zone={moment.zone} />}
+      {phase === 'ringing' && <Button icon="square" label={t('system.stop')} onPress={onStop} />}
+      {phase === 'snoozed' && <Button label={t('alarms.checkNow')} onPress={onCheckNow} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+});

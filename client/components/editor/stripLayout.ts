@@ -1,0 +1,31 @@
+import type { TimeOfDay } from '@/domain/time';
+
+const FIRST_HOUR = 4;
+const HOURS_SHOWN = 6;
+const LABEL_GAP = 14;
+
+export const AXIS_HOURS = Array.from({ length: HOURS_SHOWN + 1 }, (_, step) => FIRST_HOUR + step);
+
+/** Where a time lies along the axis: from 0 to 1 if it is on it. */
+export const axisShare = ({ hour, minute }: TimeOfDay) =>
+  (hour + minute / 60 - FIRST_HOUR) / HOURS_SHOWN;
+
+export const clamp = (value: number, min: number, max: number) =>
+  Math.max(min, Math.min(max, value));
+
+interface Label {
+  /** Its marker. */
+  x: number;
+  width: number;
+}
+
+/** Centres two labels on their markers, pushed apart where they would touch, and stacked if they cannot fit. */
+export function labelStarts(left: Label, right: Label, room: number) {
+  const centred = ({ x, width }: Label) => clamp(x - width / 2, 0, room - width);
+  const pair = left.width + LABEL_GAP + right.width;
+  const overlap = centred(left) + left.width + LABEL_GAP - centred(right);
+  const stacked = room > 0 && pair > room;
+  if (stacked || overlap <= 0) return { starts: [centred(left), centred(right)], stacked };
+  const start = clamp(centred(left) - overlap / 2, 0, room - pair);
+  return { starts: [start, start + left.width + LABEL_GAP], stacked };
+}
