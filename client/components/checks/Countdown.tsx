@@ -1,0 +1,144 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { colors, space } from '@/constants/theme';
+import type { Intensity } from '@/domain/alarm';
+import { SECOND } from '@/domain/time';
+import { useLocale } from '@/locales/locale';
+import { countdown } from '@/locales/timeFormats';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IntensityBars } from '../IntensityBars';
+import { Column, Row } from '../Layout';
+import { Eyebrow } from '../Section';
+import { useRoom } from '../useRoom';
+
+export const isUrgent = (leftMs: number) => leftMs <= 30 * SECOND;
+
+export interface CountdownProps {
+  title: string;
+  leftMs: number;
+  totalMs: number;
+  /** What happens when the time runs out. */
+  after: { text: string; ring?: { time: string; intensity: Intensity } };
+}
+
+const shareLeft = ({ leftMs, totalMs }: CountdownProps) =>
+  Math.min(1, Math.max(0, leftMs / totalMs));
+
+function After({ text, ring }: CountdownProps['after']) {
+  return (
+    <>
+      <AppText size="small" maxScale={1.3} color="secondary" style={styles.right}>
+        {text}
+      </AppText>
+      {ring && (
+        <Row>
+          <AppText size="small" maxScale={1.3} weight="heavy">
+            {ring.time}
+          </AppText>
+          <IntensityBars intensity={ring.intensity} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+/** The time left as a line across the top, leaving the screen to the task. */
+export function CountdownBar(props: CountdownProps) {
+  const urgent = isUrgent(props.leftMs);
+  const { short } = useRoom();
+  return (
+    <View>
+      <Eyebrow maxScale={1.2}>{props.title}</Eyebrow>
+      <Row spread>
+        <Row>
+          <AppText
+            role="timer"
+            digits
+            size={short ? 'hero' : 'numeral'}
+            color={urgent ? 'redText' : 'text'}
+          >
+            {countdown(props.leftMs)}
+          </AppText>
+          {urgent && <Icon name="alert-circle" size={22} color="redText" />}
+        </Row>
+        <View accessible style={styles.after}>
+          <After {...props.after} />
+        </View>
+      </Row>
+      <View style={[styles.track, { marginTop: short ? space.xs : space.md }]}>
+        <View
+          style={[
+            styles.fill,
+            {
+              width: `${shareLeft(props) * 100}%`,
+              backgroundColor: urgent ? colors.red : colors.orange,
+            },
+          ]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const RADIUS = 47;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+
+/** The time left as a large dial, for a task that needs no room. */
+export function CountdownDial({ size, ...props }: CountdownProps & { size: number }) {
+  const { t } = useLocale();
+  const urgent = isUrgent(props.leftMs);
+  return (
+    <Column center gap={size / 10}>
+      <Eyebrow maxScale={1.2} center>
+        {props.title}
+      </Eyebrow>
+      <View style={[styles.dial, { width: size, height: size }]}>
+        <Svg aria-hidden viewBox="-50 -50 100 100" width={size} height={size} style={styles.ring}>
+          <Circle r={RADIUS} fill="none" stroke={colors.border} strokeWidth={4.6} />
+          <Circle
+            r={RADIUS}
+            fill="none"
+            stroke={urgent ? colors.red : colors.orange}
+            strokeWidth={4.6}
+            strokeLinecap="round"
+            strokeDasharray={[shareLeft(props) * CIRCUMFERENCE, CIRCUMFERENCE]}
+            transform="rotate(-90)"
+          />
+        </Svg>
+        <AppText
+          role="timer"
+          digits
+          size={size < 200 ? 'numeral' : 'display'}
+          color={urgent ? 'redText' : 'text'}
+        >
+          {countdown(props.leftMs)}
+        </AppText>
+        <AppText
+          center
+          size={size < 200 ? 'caption' : 'small'}
+          maxScale={1.2}
+          weight={urgent ? 'heavy' : 'regular'}
+          color="secondary"
+        >
+          {t('check.left')}
+        </AppText>
+      </View>
+      <Row accessible wrap style={styles.centered}>
+        <After {...props.after} />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  after: { flex: 1, alignItems: 'flex-end' },
+  right: { textAlign: 'right' },
+  track: { height: 8, borderRadius: 4, backgroundColor: colors.border },
+  fill: { height: 8, borderRadius: 4 },
+  dial: { alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  ring: { position: 'absolute' },
+  centered: { justifyContent: 'center' },
+});

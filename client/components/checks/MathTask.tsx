@@ -1,0 +1,85 @@
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import type { Accent } from '@/constants/theme';
+import { submitAnswer } from '@/domain/checks/math';
+import { useLocale } from '@/locales/locale';
+
+import { Announcer } from '../Announcer';
+import { buzz } from '../haptics';
+import { Notice } from '../Notice';
+import { Keypad } from './Keypad';
+import { problemInWords, ProblemRow } from './ProblemRow';
+import { TaskBody, type TaskProps } from './TaskBody';
+
+/** Three for the largest answer, and one for a leading zero. */
+const MAX_DIGITS = 4;
+
+interface Props extends TaskProps<'math'> {
+  notice: string | null;
+  random(): number;
+  onVerdict(accent: Accent): void;
+}
+
+export function MathTask({ task, notice, random, onChange, onVerdict }: Props) {
+  const locale = useLocale();
+  const [chosen, setChosen] = useState(0);
+  const [drafts, setDrafts] = useState<Record<number, string>>({});
+  const [said, setSaid] = useState('');
+  const active = task.problems[chosen]?.solved
+    ? task.problems.findIndex(({ solved }) => !solved)
+    : chosen;
+  const typed = drafts[active] ?? '';
+
+  const body = useRef<ScrollView>(null);
+  const rowTops = useRef<number[]>([]);
+  useEffect(() => {
+    body.current?.scrollTo({ y: rowTops.current[active] ?? 0 });
+  }, [active]);
+
+  const type = (text: string) =>
+    setDrafts({
+      ...drafts,
+      [active]: text.normalize('NFKC').replace(/\D/g, '').slice(0, MAX_DIGITS),
+    });
+
+  function submit() {
+    const { verdict, problems } = submitAnswer(task.problems, active, typed, random);
+    if (verdict === 'empty') return;
+    const next = verdict === 'wrong' ? problems[active] : problems.find(({ solved }) => !solved);
+    type('');
+    onChange({ ...task, problems });
+    if (!next) return;
+    buzz(verdict === 'right' ? 'success' : 'error');
+    onVerdict(verdict === 'right' ? 'green' : 'red');
+    setSaid(locale.t(`math.${verdict}`, { problem: problemInWords(locale, next) }));
+  }
+
+  return (
+    <>
+      <TaskBody ref={body} title={locale.t('math.title')}>
+        {notice !== null && <Notice accent="orange" text={notice} />}
+        {task.problems.map((problem, index) => (
+          <ProblemRow
+            key={index}
+            problem={problem}
+            active={index === active}
+            typed={drafts[index] ?? ''}
+            onFocus={() => setChosen(index)}
+            onType={type}
+            onSubmit={submit}
+            onLayout={({ nativeEvent }) => {
+              rowTops.current[index] = nativeEvent.layout.y;
+            }}
+          />
+        ))}
+      </TaskBody>
+      <Keypad
+        onDigit={(digit) => type(typed + digit)}
+        onErase={() => type(typed.slice(0, -1))}
+        onSubmit={submit}
+      />
+      <Announcer message={said} />
+    </>
+  );
+}

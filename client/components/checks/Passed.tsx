@@ -1,0 +1,71 @@
+import { type PropsWithChildren, useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { colors, space, tint } from '@/constants/theme';
+import { useLocale } from '@/locales/locale';
+
+import { useAnnouncement } from '../Announcer';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { buzz } from '../haptics';
+import { Icon } from '../Icon';
+import { Column } from '../Layout';
+import { Page, PageScroll } from '../Page';
+import { useRoom } from '../useRoom';
+import { useReaction } from './useReaction';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  onDone(): void;
+}
+
+/** The page that follows a passed check. */
+export function Passed({ title, subtitle, onDone, children }: Props) {
+  const { t } = useLocale();
+  const { short, top } = useRoom();
+  const reaction = useReaction();
+  const arrive = useEffectEvent(() => {
+    buzz('success');
+    reaction.pop();
+  });
+  useEffect(() => arrive(), []);
+  useAnnouncement(title);
+
+  const size = short ? 76 : 104;
+  const above = short ? 0 : 40;
+  return (
+    <Page
+      backdrop={{ accent: 'green', centerY: top + space.md + above + size / 2 }}
+      footer={<Button look="confirm" label={t('common.done')} onPress={onDone} />}
+    >
+      <PageScroll foot="footer">
+        <Column center gap={space.xs} style={{ paddingTop: above, paddingBottom: above / 2 }}>
+          <Animated.View style={[styles.disc, { width: size, height: size }, reaction.style]}>
+            <Icon name="check" size={size / 2} color="green" />
+          </Animated.View>
+          <AppText center role="heading" aria-live="polite" size="hero">
+            {title}
+          </AppText>
+          <AppText center color="secondary">
+            {subtitle}
+          </AppText>
+        </Column>
+        {children}
+      </PageScroll>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.lg,
+    borderRadius: 52,
+    borderWidth: 3,
+    borderColor: colors.green,
+    backgroundColor: tint('green', 0.14),
+  },
+});

@@ -1,0 +1,101 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { type LayoutChangeEvent, StyleSheet, type TextInput } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { colors, radius, space, tint, TOUCH_TARGET } from '@/constants/theme';
+import { answerTo, type Problem } from '@/domain/checks/math';
+import { type Locale, useLocale } from '@/locales/locale';
+
+import { AppText } from '../AppText';
+import { Field } from '../Field';
+import { Icon } from '../Icon';
+import { Row } from '../Layout';
+import { useRoom } from '../useRoom';
+import { useReaction } from './useReaction';
+
+const OPERATOR_NAMES = { '+': 'plus', '−': 'minus', '×': 'times' } as const;
+
+export const problemInWords = ({ t }: Locale, { left, operator, right }: Problem) =>
+  t(`math.${OPERATOR_NAMES[operator]}`, { left, right });
+
+interface Props {
+  problem: Problem;
+  active: boolean;
+  typed: string;
+  onFocus(): void;
+  onType(text: string): void;
+  onSubmit(): void;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+export function ProblemRow({ problem, active, typed, onFocus, onType, onSubmit, onLayout }: Props) {
+  const { left, operator, right, solved } = problem;
+  const words = problemInWords(useLocale(), problem);
+  const { short } = useRoom();
+  const field = useRef<TextInput>(null);
+  const reaction = useReaction(1.04);
+
+  // The field keeps the focus, also past a press on the keypad, so that a hardware keyboard reaches it.
+  useEffect(() => {
+    if (active) field.current?.focus();
+  }, [active, typed]);
+
+  const state = `${words} ${solved}`;
+  const shown = useRef(state);
+  const react = useEffectEvent(() => (solved ? reaction.pop() : reaction.wobble()));
+  useEffect(() => {
+    if (shown.current !== state) react();
+    shown.current = state;
+  }, [state]);
+
+  const type = { digits: true, size: short ? 'title' : 'hero', maxScale: 1.15 } as const;
+  return (
+    <Animated.View
+      onLayout={onLayout}
+      style={[styles.row, short && styles.low, active && styles.active, reaction.style]}
+    >
+      <AppText aria-hidden {...type} color={active ? 'text' : 'secondary'}>
+        {left}
+        <AppText {...type} color={active ? 'orange' : 'secondary'}>{` ${operator} `}</AppText>
+        {right}
+      </AppText>
+      <Row gap={0} style={[styles.answer, solved && styles.solved]}>
+        <Field
+          ref={field}
+          label={words}
+          typography={{ ...type, color: solved ? 'green' : 'text' }}
+          inputMode="none"
+          contextMenuHidden
+          readOnly={solved}
+          value={solved ? String(answerTo(problem)) : typed}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          onFocus={onFocus}
+          onChangeText={onType}
+          onSubmitEditing={onSubmit}
+          style={[styles.field, { height: short ? TOUCH_TARGET : 52 }]}
+        />
+        {solved && <Icon name="check" size={20} color="green" />}
+      </Row>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: 9,
+    paddingLeft: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  low: { padding: 2, paddingLeft: space.lg, borderRadius: radius.control },
+  active: { borderColor: colors.orange },
+  answer: { width: 112, borderRadius: radius.tile, backgroundColor: colors.recessed },
+  solved: { paddingRight: space.lg, paddingLeft: space.xs, backgroundColor: tint('green', 0.12) },
+  field: { flex: 1, textAlign: 'center' },
+});

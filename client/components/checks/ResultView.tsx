@@ -1,0 +1,73 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { localTime } from '@/domain/time';
+import type { WakeEvent } from '@/domain/wakeEvent';
+import { useLocale } from '@/locales/locale';
+import { dayAndTime, sentences } from '@/locales/phrases';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Eyebrow } from '../Section';
+import { Stats, streakStat } from '../Stats';
+import { useRoom } from '../useRoom';
+import { Passed } from './Passed';
+
+interface Props extends PropsWithChildren {
+  event: WakeEvent;
+  /** There were backups to come, and the system no longer holds them. */
+  backupsCancelled: boolean;
+  streak: number | null;
+  nextRingAt: number | null;
+  zone: string;
+  onDone(): void;
+}
+
+export function ResultView({
+  event,
+  backupsCancelled,
+  streak,
+  nextRingAt,
+  zone,
+  onDone,
+  children,
+}: Props) {
+  const locale = useLocale();
+  const { t, timeAt } = locale;
+  const { narrow } = useRoom();
+  const sunrise = event.sunriseAt === null ? null : timeAt(event.sunriseAt, zone);
+  return (
+    <Passed
+      title={t(localTime(event.closedAt, zone).hour < 12 ? 'result.morning' : 'result.otherTime')}
+      subtitle={sentences(
+        t('result.confirmedAt', { time: timeAt(event.closedAt, zone) }),
+        backupsCancelled && t('result.backupsCancelled'),
+      )}
+      onDone={onDone}
+    >
+      {children}
+      <Card lead accessible style={styles.rise}>
+        <Eyebrow center>{t('result.timeToRise')}</Eyebrow>
+        <AppText center size={narrow ? 'hero' : 'numeral'} color="orange">
+          {locale.duration(event.timeToRiseSec ?? 0)}
+        </AppText>
+      </Card>
+      <Stats
+        stats={[
+          streakStat(locale, streak),
+          { icon: 'sunrise', name: t('sunrise.name'), value: sunrise },
+        ]}
+      />
+      <AppText center size="small" color="secondary">
+        {nextRingAt === null
+          ? t('result.noNextRing')
+          : t('result.nextRing', { when: dayAndTime(locale, nextRingAt, zone) })}
+      </AppText>
+    </Passed>
+  );
+}
+
+const styles = StyleSheet.create({
+  rise: { alignItems: 'center', gap: space.xs, paddingVertical: space.xl },
+});

@@ -1,0 +1,128 @@
+import { useRef, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+
+import { colors, space } from '@/constants/theme';
+import { METER_MARK, SHAKES_NEEDED } from '@/domain/checks/shake';
+import { useLocale } from '@/locales/locale';
+
+import { Announcer } from '../Announcer';
+import { AppText } from '../AppText';
+import { buzz } from '../haptics';
+import { Column } from '../Layout';
+import { useRoom } from '../useRoom';
+import { TaskBody, type TaskProps } from './TaskBody';
+import { useReaction } from './useReaction';
+import { type Accelerometer, useShakes } from './useShakes';
+
+const RADIUS = 47;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const SEGMENT = (CIRCUMFERENCE / SHAKES_NEEDED) * 0.52;
+const METER_WIDTH = 200;
+
+interface Props extends TaskProps<'shake'> {
+  sensor: Accelerometer;
+  onNoSensor(): void;
+}
+
+export function ShakeTask({ task, sensor, onChange, onNoSensor }: Props) {
+  const { t } = useLocale();
+  const { short } = useRoom();
+  const [countAtStart] = useState(task.count);
+  const reaction = useReaction();
+  const strength = useSharedValue({ level: 0, tooWeak: false });
+  const hinting = useRef(false);
+
+  useShakes(sensor, {
+    onNoSensor,
+    onCount(count) {
+      buzz('light');
+      reaction.pop();
+      onChange({ ...task, count: Math.min(SHAKES_NEEDED, countAtStart + count) });
+    },
+    onStrength(next) {
+      if (next.tooWeak && !hinting.current)
+        AccessibilityInfo.announceForAccessibility(t('shake.harder'));
+      hinting.current = next.tooWeak;
+      strength.set(next);
+    },
+  });
+
+  const hint = useAnimatedStyle(() => ({ display: strength.get().tooWeak ? 'flex' : 'none' }));
+  const level = useAnimatedStyle(() => ({
+    transform: [{ translateX: (strength.get().level - 1) * METER_WIDTH }],
+  }));
+  const size = short ? 190 : 250;
+  const total = t('shake.of', { total: SHAKES_NEEDED });
+  return (
+    <TaskBody title={t('shake.title')}>
+      <Column center gap={space.sm} style={styles.stage}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('shake.counter')}
+          aria-valuemin={0}
+          aria-valuemax={SHAKES_NEEDED}
+          aria-valuenow={task.count}
+          style={[styles.counter, { width: size, height: size }]}
+        >
+          <Svg viewBox="-50 -50 100 100" width={size} height={size} style={styles.ring}>
+            {Array.from({ length: SHAKES_NEEDED }, (_, index) => (
+              <Circle
+                key={index}
+                r={RADIUS}
+                fill="none"
+                stroke={index < task.count ? colors.green : colors.border}
+                strokeWidth={5.5}
+                strokeLinecap="round"
+                strokeDasharray={[SEGMENT, CIRCUMFERENCE]}
+                transform={`rotate(${(360 * index) / SHAKES_NEEDED - 84})`}
+              />
+            ))}
+          </Svg>
+          <Animated.View style={reaction.style}>
+            <AppText digits size={short ? 'display' : 'giant'}>
+              {task.count}
+            </AppText>
+          </Animated.View>
+          <AppText color="secondary" maxScale={1.4}>
+            {total}
+          </AppText>
+        </View>
+        <View style={styles.hint}>
+          <Animated.View style={hint}>
+            <AppText color="secondary" maxScale={1.4}>
+              {t('shake.harder')}
+            </AppText>
+          </Animated.View>
+        </View>
+        <View aria-hidden style={styles.meter}>
+          <View style={styles.track}>
+            <Animated.View style={[styles.level, level]} />
+          </View>
+          <View style={styles.mark} />
+        </View>
+      </Column>
+      <Announcer message={task.count > 0 && task.count % 5 === 0 ? `${task.count} ${total}` : ''} />
+    </TaskBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, justifyContent: 'center' },
+  counter: { alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute' },
+  hint: { height: 40, justifyContent: 'flex-end' },
+  meter: { width: METER_WIDTH, height: 16, justifyContent: 'center' },
+  track: { height: 8, borderRadius: 4, overflow: 'hidden', backgroundColor: colors.border },
+  level: { height: 8, borderRadius: 4, backgroundColor: colors.orange },
+  mark: {
+    position: 'absolute',
+    left: METER_MARK * METER_WIDTH - 1.5,
+    width: 3,
+    height: 16,
+    borderRadius: 2,
+    backgroundColor: colors.text,
+  },
+});
