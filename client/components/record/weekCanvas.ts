@@ -1,0 +1,12 @@
+/** The week image is laid out on 360 × 450 units, and captured at three pixels a unit. */
+import type { WeekChart } from '@/domain/weekChart';
+
+export const CANVAS = { width: 360, height: 450, pixelsPerUnit: 3 };
+
+export const PLOT = { left: 58, right: 334, top: 122, bottom: 276 };
+export const COLUMN = (PLOT.right - PLOT.left) / 7;
+
+export const columnX = (day: number) => PLOT.left + (day + 0.5) * COLUMN;
+
+export const minuteY = ({ from, to }: WeekChart, minute: number) =>
+  PLOT.top + ((minute - from) / (to - from)) * (PLOT.bottom - PLOT.top);

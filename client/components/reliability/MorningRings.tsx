@@ -1,0 +1,86 @@
+import { StyleSheet } from 'react-native';
+
+import { space, tint } from '@/constants/theme';
+import type { ReportedMorning, ReportedRing } from '@/domain/reliability';
+import { useLocale } from '@/locales/locale';
+import { spoken, toneName } from '@/locales/phrases';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { IntensityBars } from '../IntensityBars';
+import { Row } from '../Layout';
+
+function RingLine({ ring, zone }: { ring: ReportedRing; zone: string }) {
+  const { t, timeAt, uses24Hours } = useLocale();
+  const right = ring.status === 'booked';
+  const time = timeAt(ring.fireAt, zone);
+  const kind = t(`kind.${ring.kind}`);
+  const intensity = t(`intensity.${ring.intensity}`);
+  const status = t(`reliability.status.${ring.status}`, { time: timeAt(ring.wantedAt, zone) });
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={spoken(time, kind, intensity, status)}
+      testID="ring"
+      spread
+      wrap
+    >
+      <Row wrap>
+        <Icon
+          name={right ? 'check-circle' : 'alert-triangle'}
+          size={17}
+          color={right ? 'green' : 'redText'}
+        />
+        <AppText weight="heavy" style={{ minWidth: uses24Hours ? 50 : 72 }}>
+          {time}
+        </AppText>
+        <AppText size="small">{kind}</AppText>
+      </Row>
+      <Row>
+        <AppText
+          size="caption"
+          weight={right ? 'regular' : 'semibold'}
+          color={right ? 'secondary' : 'redText'}
+        >
+          {right ? intensity : status}
+        </AppText>
+        {ring.status !== 'missing' && <IntensityBars intensity={ring.intensity} />}
+      </Row>
+    </Row>
+  );
+}
+
+interface Props {
+  morning: ReportedMorning;
+  label: string;
+  zone: string;
+}
+
+/** The rings that the system holds, or should hold, for one morning. */
+export function MorningRings({ morning, label, zone }: Props) {
+  const locale = useLocale();
+  const amiss = morning.rings.some(({ status }) => status !== 'booked');
+  return (
+    <Card style={[styles.card, amiss && styles.amiss]}>
+      <Row spread wrap>
+        <AppText weight="heavy">{label}</AppText>
+        <Row gap={5}>
+          <Icon name="music" size={13} />
+          <AppText size="small" color="secondary">
+            {toneName(locale, morning.toneId)}
+          </AppText>
+        </Row>
+      </Row>
+      {morning.rings.map((ring, index) => (
+        <RingLine key={index} ring={ring} zone={zone} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 11, paddingTop: space.md },
+  amiss: { borderColor: tint('red', 0.5) },
+});

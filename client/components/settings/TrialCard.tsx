@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, space } from '@/constants/theme';
+import { TRIAL_DAYS } from '@/domain/trial';
+import { useLocale } from '@/locales/locale';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Row } from '../Layout';
+import { Eyebrow } from '../Section';
+
+interface Props {
+  unlocked: boolean;
+  pending: boolean;
+  daysLeft: number;
+  onUnlock(): void;
+}
+
+export function TrialCard({ unlocked, pending, daysLeft, onUnlock }: Props) {
+  const { t } = useLocale();
+  if (unlocked) {
+    return (
+      <Card lead>
+        <Eyebrow>{t('settings.purchase')}</Eyebrow>
+        <AppText size="hero">{t('settings.unlocked')}</AppText>
+        <AppText size="small" color="secondary">
+          {t('settings.unlockedBody')}
+        </AppText>
+      </Card>
+    );
+  }
+  return (
+    <Card lead>
+      <Eyebrow>{t('settings.trial')}</Eyebrow>
+      <AppText size="hero">
+        {daysLeft > 0 ? t('settings.daysLeft', { count: daysLeft }) : t('settings.trialEnded')}
+      </AppText>
+      <Row aria-hidden gap={space.xs}>
+        {Array.from({ length: TRIAL_DAYS }, (_, day) => (
+          <View key={day} style={[styles.day, day < daysLeft && styles.left]} />
+        ))}
+      </Row>
+      <AppText size="small" color="secondary">
+        {t(pending ? 'ownership.pending' : 'settings.pitch')}
+      </AppText>
+      <Button label={t('settings.unlock')} onPress={onUnlock} style={styles.unlock} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flex: 1, height: 8, borderRadius: 4, backgroundColor: colors.border },
+  left: { backgroundColor: colors.orange },
+  unlock: { marginTop: space.xs },
+});
