@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import type { Sharing } from '@/ports/device';
 
 export const sharing: Sharing = {
+  imageAs: 'tmpfile',
   shareImage: (uri, title) =>
     shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: title }),
   async composeMail({ to, subject, body }) {

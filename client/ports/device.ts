@@ -45,6 +45,8 @@ export interface Motion {
 }
 
 export interface Sharing {
+  /** The form in which the share sheet takes an image. */
+  imageAs: 'tmpfile' | 'data-uri';
   /** Opens the share sheet with one PNG. */
   shareImage(uri: string, title: string): Promise<void>;
   /** Opens the mail composer. False means that the phone has no mail account. */

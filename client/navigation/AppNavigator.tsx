@@ -1,0 +1,66 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+
+import { colors } from '@/constants/theme';
+import { useIsFirstRun } from '@/hooks/usePermission';
+import { useWakeUpStage } from '@/hooks/useWakeUp';
+import AlarmEditorScreen from '@/screens/AlarmEditorScreen';
+import PaywallScreen from '@/screens/PaywallScreen';
+import PracticeScreen from '@/screens/PracticeScreen';
+import WakeUpScreen from '@/screens/WakeUpScreen';
+import WelcomeScreen from '@/screens/WelcomeScreen';
+
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
+
+export function AppNavigator() {
+  const container = useNavigationContainerRef<StackRoutes>();
+  const wakingUp = useWakeUpStage() !== null;
+  const home = useIsFirstRun() ? 'Welcome' : 'Tabs';
+
+  // The store decides when the check shows. It goes on top, so a half-edited alarm is still there after it.
+  useEffect(() => {
+    if (!container.isReady() || wakingUp === (container.getCurrentRoute()?.name === 'WakeUp'))
+      return;
+    Keyboard.dismiss();
+    if (wakingUp) container.navigate('WakeUp');
+    else
+      container.dispatch(container.canGoBack() ? StackActions.pop() : StackActions.replace(home));
+  }, [container, wakingUp, home]);
+
+  return (
+    <NavigationContainer ref={container} theme={THEME} documentTitle={{ enabled: false }}>
+      {/* With `getComponent`, a screen's code runs only when it is first opened. */}
+      <Stack.Navigator
+        initialRouteName={wakingUp ? 'WakeUp' : home}
+        screenOptions={{
+          headerShown: false,
+          animation: 'fade_from_bottom',
+          animationDuration: 250,
+        }}
+      >
+        <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+        <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+        <Stack.Screen name="AlarmEditor" getComponent={() => AlarmEditorScreen} />
+        <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Stack.Screen
+          name="WakeUp"
+          getComponent={() => WakeUpScreen}
+          options={{ gestureEnabled: false }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import AlarmsScreen from '@/screens/AlarmsScreen';
+import RecordScreen from '@/screens/RecordScreen';
+import ReliabilityScreen from '@/screens/ReliabilityScreen';
+import SettingsScreen from '@/screens/SettingsScreen';
+
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Alarms" getComponent={() => AlarmsScreen} />
+      <Tabs.Screen name="Record" getComponent={() => RecordScreen} />
+      <Tabs.Screen name="Reliability" getComponent={() => ReliabilityScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

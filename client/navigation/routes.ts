@@ -1,0 +1,33 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { AlarmSettings } from '@/domain/alarm';
+
+export type TabRoutes = {
+  Alarms: undefined;
+  Record: undefined;
+  Reliability: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Tabs: undefined;
+  /** With no id it makes a new alarm. */
+  AlarmEditor: { id?: string };
+  Practice: Pick<AlarmSettings, 'checkMethod' | 'windowMin'>;
+  /** `blocked` says that it stands between the user and an alarm. */
+  Paywall: { blocked: boolean };
+  WakeUp: undefined;
+};
+
+export type StackProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
+
+export type TabProps<Route extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Route>,
+  StackProps<'Tabs'>
+>;

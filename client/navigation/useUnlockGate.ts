@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useTrial } from '@/hooks/usePurchase';
+
+import type { StackProps } from './routes';
+import { useOnFocus } from './useOnFocus';
+
+/** Runs an action that the trial's end gates: at once, or on coming back from the Paywall unlocked. */
+export function useUnlockGate() {
+  const navigation = useNavigation<StackProps<'Tabs'>['navigation']>();
+  const { checkLockedOut } = useTrial();
+  const waiting = useRef<(() => void) | null>(null);
+
+  useOnFocus(() => {
+    const action = waiting.current;
+    waiting.current = null;
+    if (action && !checkLockedOut()) action();
+  });
+
+  return (action: () => void) => {
+    if (!checkLockedOut()) return action();
+    waiting.current = action;
+    navigation.navigate('Paywall', { blocked: true });
+  };
+}

@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Page, PageScroll } from '@/components/Page';
+import { Pitch } from '@/components/Pitch';
+import { useRoom } from '@/components/useRoom';
+import { radius, space, tint } from '@/constants/theme';
+import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
+import { useLocale } from '@/locales/locale';
+import type { StackProps } from '@/navigation/routes';
+
+export default function PaywallScreen({ navigation, route }: StackProps<'Paywall'>) {
+  const { t } = useLocale();
+  const { top } = useRoom();
+  const { unlocked, pending } = useTrial();
+  const { busy, answer, buy, restore } = usePurchase();
+  const price = usePrice();
+
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (unlocked && focused) navigation.goBack();
+  }, [unlocked, focused, navigation]);
+
+  function buyLabel() {
+    if (busy) return t('paywall.waiting');
+    if (answer === 'error') return t('common.retry');
+    return price ? t('paywall.unlockFor', { price }) : t('settings.unlock');
+  }
+
+  const said = pending ? 'pending' : answer;
+  return (
+    <Page
+      footer={
+        <>
+          {said && (
+            <Notice
+              accent={said === 'error' ? 'red' : 'orange'}
+              text={t(said === 'error' ? 'paywall.error' : `ownership.${said}`)}
+            />
+          )}
+          <Button label={buyLabel()} busy={busy} onPress={buy} />
+          <Button look="secondary" label={t('paywall.restore')} inert={busy} onPress={restore} />
+        </>
+      }
+    >
+      <PageScroll foot="footer">
+        <Pitch
+          title={t('paywall.title')}
+          subtitle={t(route.params.blocked ? 'paywall.blocked' : 'settings.pitch')}
+          points={[
+            { icon: 'unlock', title: t('paywall.onceTitle'), detail: t('paywall.onceBody') },
+            { icon: 'bell', title: t('paywall.allTitle'), detail: t('paywall.allBody') },
+            { icon: 'eye-off', title: t('paywall.privateTitle'), detail: t('paywall.privateBody') },
+          ]}
+        />
+      </PageScroll>
+      <Button
+        iconOnly
+        look="quiet"
+        icon="x"
+        label={t('common.close')}
+        onPress={navigation.goBack}
+        style={[styles.close, { top }]}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  close: {
+    position: 'absolute',
+    right: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: tint('border', 0.72),
+  },
+});

@@ -1,0 +1,128 @@
+import { useState } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { CardList } from '@/components/Card';
+import { Dialog } from '@/components/Dialog';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Page, PageScroll } from '@/components/Page';
+import { Section } from '@/components/Section';
+import { TrialCard } from '@/components/settings/TrialCard';
+import { Switch } from '@/components/Switch';
+import { TitleBar } from '@/components/TitleBar';
+import { appliesIn, cityForZone } from '@/domain/sunrise';
+import { dateAt } from '@/domain/time';
+import { useZone } from '@/hooks/useMoment';
+import { usePorts } from '@/hooks/usePorts';
+import { usePurchase, useTrial } from '@/hooks/usePurchase';
+import { useLocationOnce } from '@/hooks/useSunrise';
+import { useLocale } from '@/locales/locale';
+import type { TabProps } from '@/navigation/routes';
+import { useOnFocus } from '@/navigation/useOnFocus';
+
+const SYSTEM_NAMES = { ios: 'iOS', android: 'Android' };
+
+function SunriseSection() {
+  const { t, monthDay } = useLocale();
+  const zone = useZone();
+  const { location, locating, failure, take, erase } = useLocationOnce();
+
+  function source() {
+    if (locating) return t('sunrise.locating');
+    if (location && !appliesIn(location, zone)) return t('sunrise.elsewhere');
+    if (location) return t('sunrise.located', { day: monthDay(dateAt(location.takenAt, zone)) });
+    const city = cityForZone(zone);
+    return city ? t('sunrise.estimated', { city }) : t('sunrise.noCity');
+  }
+
+  return (
+    <Section title={t('sunrise.name')}>
+      <CardList>
+        <ListRow icon="map-pin" title={t('sunrise.useLocation')} detail={source()}>
+          <Switch
+            label={t('sunrise.useLocation')}
+            on={location !== null || locating}
+            busy={locating}
+            onChange={(on) => (on ? take() : erase())}
+          />
+        </ListRow>
+      </CardList>
+      {failure && <Notice accent="orange" text={t(`sunrise.${failure}`)} />}
+    </Section>
+  );
+}
+
+export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
+  const { t } = useLocale();
+  const { unlocked, pending, daysLeft, checkLockedOut } = useTrial();
+  const { busy, answer, restore, forgetAnswer } = usePurchase();
+  const { device, sharing } = usePorts();
+  const { platform, systemVersion, appVersion, supportAddress } = device.about();
+  const version = `${t('common.appName')} ${appVersion}`;
+  const [noMail, setNoMail] = useState(false);
+  useOnFocus(checkLockedOut);
+
+  async function contactSupport() {
+    const body = `\n\n${version}\n${SYSTEM_NAMES[platform]} ${systemVersion}`;
+    const mail = { to: supportAddress, subject: t('settings.supportSubject'), body };
+    setNoMail(!(await sharing.composeMail(mail).catch(() => false)));
+  }
+
+  return (
+    <Page header={<TitleBar icon="settings" title={t('tabs.settings')} />}>
+      <PageScroll foot="tabBar">
+        <TrialCard
+          unlocked={unlocked}
+          pending={pending}
+          daysLeft={daysLeft}
+          onUnlock={() => navigation.navigate('Paywall', { blocked: false })}
+        />
+        <SunriseSection />
+        <Section title={t('settings.app')}>
+          <CardList>
+            <ListRow
+              icon="globe"
+              title={t('settings.language')}
+              value={t('settings.followsSystem')}
+            />
+            <ListRow
+              icon="refresh-cw"
+              title={t('paywall.restore')}
+              detail={busy ? t('paywall.waiting') : undefined}
+              busy={busy}
+              onPress={restore}
+            />
+            <ListRow icon="mail" title={t('settings.support')} onPress={contactSupport} />
+          </CardList>
+        </Section>
+        <AppText center size="caption" color="secondary">
+          {`${t('settings.promise')}\n${version}`}
+        </AppText>
+      </PageScroll>
+
+      {answer && answer !== 'error' && (
+        <Dialog
+          icon={answer === 'owned' ? 'check' : 'shopping-bag'}
+          accent={answer === 'owned' ? 'green' : 'orange'}
+          title={t('paywall.restore')}
+          body={t(`ownership.${answer}`)}
+          closeLabel={t('common.ok')}
+          onClose={forgetAnswer}
+        />
+      )}
+      {noMail && (
+        <Dialog
+          icon="mail"
+          title={t('settings.noMailTitle')}
+          body={t('settings.noMailBody')}
+          closeLabel={t('common.ok')}
+          onClose={() => setNoMail(false)}
+        >
+          <AppText center selectable weight="heavy" maxScale={1.2} color="orange">
+            {supportAddress}
+          </AppText>
+        </Dialog>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,116 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { LiveMorningCard } from '@/components/alarms/LiveMorningCard';
+import { CheckView } from '@/components/checks/CheckView';
+import { LapsedView } from '@/components/checks/LapsedView';
+import { ResultView } from '@/components/checks/ResultView';
+import { HonestExitDialog } from '@/components/HonestExitDialog';
+import { Notices } from '@/components/Notice';
+import { SECOND } from '@/domain/time';
+import { useNextMorning } from '@/hooks/useAlarms';
+import { useMoment, useZone } from '@/hooks/useMoment';
+import { usePorts } from '@/hooks/usePorts';
+import { useStreak } from '@/hooks/useRecord';
+import { useTrouble } from '@/hooks/useTrouble';
+import {
+  useActiveCheck,
+  useLeaveWakeUp,
+  useLiveMorning,
+  useResult,
+  useWakeUpStage,
+  useWatchedLabel,
+} from '@/hooks/useWakeUp';
+import { useLocale } from '@/locales/locale';
+import { dotted } from '@/locales/phrases';
+
+function Check({
+  check,
+  settings,
+  task,
+  nextRing,
+  update,
+  exitHonestly,
+}: NonNullable<ReturnType<typeof useActiveCheck>>) {
+  const { t, timeAt } = useLocale();
+  const { motion, chance } = usePorts();
+  const { now, zone } = useMoment(SECOND, check.deadline);
+  const [asking, setAsking] = useState(false);
+
+  const after = nextRing && {
+    text:
+      nextRing.kind === 'main'
+        ? t('check.snoozeEndsAt')
+        : t('check.backupAt', { kind: t(`kind.${nextRing.kind}`) }),
+    ring: { time: timeAt(nextRing.fireAt, zone), intensity: nextRing.intensity },
+  };
+  return (
+    <>
+      <CheckView
+        title={dotted(t('check.title'), settings.label)}
+        leftMs={check.deadline - now}
+        totalMs={check.deadline - check.startedAt}
+        after={after ?? { text: t('check.noBackup') }}
+        method={settings.checkMethod}
+        task={task}
+        onChange={update}
+        exit={{ label: t('check.reallyUp'), onPress: () => setAsking(true) }}
+        sensor={motion}
+        random={chance.random}
+      />
+      {asking && <HonestExitDialog onConfirm={exitHonestly} onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+function Lapsed() {
+  const { t } = useLocale();
+  const live = useLiveMorning();
+  const moment = useMoment();
+  const frame = { heading: dotted(t('check.title'), useWatchedLabel()), onClose: useLeaveWakeUp() };
+  if (!live)
+    return (
+      <LapsedView {...frame} icon="moon" title={t('check.overTitle')} body={t('check.overBody')} />
+    );
+  const ringing = live.live.phase === 'ringing';
+  return (
+    <LapsedView
+      {...frame}
+      icon={ringing ? 'bell' : 'clock'}
+      title={t(ringing ? 'check.ringingTitle' : 'check.timeUp')}
+      body={t('check.timeUpBody')}
+    >
+      <LiveMorningCard {...live} moment={moment} />
+    </LapsedView>
+  );
+}
+
+function Result() {
+  const { event, backupsCancelled } = useResult();
+  const figures = {
+    streak: useStreak(),
+    nextRingAt: useNextMorning()?.firstRingAt ?? null,
+    zone: useZone(),
+  };
+  const notices = useTrouble();
+  const leave = useLeaveWakeUp();
+  return (
+    event && (
+      <ResultView event={event} backupsCancelled={backupsCancelled} {...figures} onDone={leave}>
+        <Notices notices={notices} />
+      </ResultView>
+    )
+  );
+}
+
+/** From a stopped ring to the result. The store opens and closes it; Back cannot leave a check. */
+export default function WakeUpScreen() {
+  const stage = useWakeUpStage();
+  const active = useActiveCheck();
+  const leave = useLeaveWakeUp();
+  usePreventRemove(stage !== null, () => stage !== 'check' && leave());
+
+  if (active) return <Check key={active.check.id} {...active} />;
+  if (stage === 'lapsed') return <Lapsed />;
+  return stage === 'result' && <Result />;
+}

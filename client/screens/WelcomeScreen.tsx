@@ -1,0 +1,45 @@
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Page, PageScroll } from '@/components/Page';
+import { Pitch } from '@/components/Pitch';
+import { useBusy } from '@/hooks/useBusy';
+import { usePermission } from '@/hooks/usePermission';
+import { useLocale } from '@/locales/locale';
+import type { StackProps } from '@/navigation/routes';
+
+export default function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
+  const { t } = useLocale();
+  const permission = usePermission();
+  const [asking, run] = useBusy();
+  const allow = () => run(() => permission.ask().then(() => navigation.replace('Tabs')));
+  return (
+    <Page
+      footer={
+        <>
+          <AppText center size="small" maxScale={1.2} color="secondary">
+            {t('welcome.permission')}
+          </AppText>
+          <Button label={t('welcome.allow')} busy={asking} onPress={allow} />
+          <AppText center size="caption" maxScale={1.3} color="secondary">
+            {t('welcome.trial')}
+          </AppText>
+        </>
+      }
+    >
+      <PageScroll foot="footer">
+        <Pitch
+          title={t('welcome.title')}
+          points={[
+            { icon: 'bell', title: t('welcome.ringsTitle'), detail: t('welcome.ringsBody') },
+            {
+              icon: 'check-circle',
+              title: t('welcome.confirmTitle'),
+              detail: t('welcome.confirmBody'),
+            },
+            { icon: 'volume-2', title: t('welcome.backupTitle'), detail: t('welcome.backupBody') },
+          ]}
+        />
+      </PageScroll>
+    </Page>
+  );
+}
