@@ -1,0 +1,10 @@
+/** The dev entry: the real app on a simulated phone, whose ports stand in for the real ones. */
+import { registerRootComponent } from 'expo';
+
+import { createSimulatedPhone } from './phone/simulatedPhone';
+import { openingState } from './scenes';
+import { Simulator } from './ui/Simulator';
+
+const phone = createSimulatedPhone(openingState());
+
+registerRootComponent(() => <Simulator phone={phone} />);

@@ -1,0 +1,16 @@
+import { placeForZone } from '@/domain/sunrise';
+import type { LocationOnce } from '@/ports/device';
+
+export type LocationAnswer = 'allowed' | 'refused' | 'slow';
+
+const GREENWICH = { lat: 51.4779, lon: 0 };
+
+/** Finds the phone some way out of its zone's city, so that sunrise visibly moves. */
+export const createLocation = (answer: () => LocationAnswer, zone: () => string): LocationOnce => ({
+  requestPermission: async () => answer() !== 'refused',
+  async read() {
+    if (answer() === 'slow') return new Promise(() => {});
+    const { lat, lon } = placeForZone(zone()) ?? GREENWICH;
+    return { lat: lat - 0.41372, lon: lon - (lon < -178 ? -1.23456 : 1.23456) };
+  },
+});

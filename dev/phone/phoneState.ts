@@ -1,0 +1,67 @@
+/** Everything about the simulated phone that outlasts a page reload. */
+import type { Storage } from '@/ports/storage';
+
+import { type AlarmSystemState, newAlarmSystemState } from '../../test/fakes/alarmSystem';
+import { type AppStoreState, newAppStoreState } from '../../test/fakes/appStore';
+import type { LocationAnswer } from './location';
+
+/** An empty text means that the browser's own setting applies. */
+export interface PhoneSettings {
+  /** How far the phone's clock is ahead of the computer's. */
+  clockAhead: number;
+  zone: string;
+  language: string;
+  hourCycle: '' | '12' | '24';
+  textScale: number;
+  platform: 'ios' | 'android';
+  locationAnswer: LocationAnswer;
+  hasSensor: boolean;
+  hasMailAccount: boolean;
+  app: 'open' | 'locked' | 'quit';
+}
+
+export interface PhoneState {
+  settings: PhoneSettings;
+  system: AlarmSystemState;
+  appStore: AppStoreState;
+}
+
+export const newPhoneState = (): PhoneState => ({
+  settings: {
+    clockAhead: 0,
+    zone: '',
+    language: '',
+    hourCycle: '',
+    textScale: 1,
+    platform: 'android',
+    locationAnswer: 'allowed',
+    hasSensor: true,
+    hasMailAccount: true,
+    app: 'open',
+  },
+  system: newAlarmSystemState(),
+  appStore: newAppStoreState(),
+});
+
+const PHONE_KEY = 'simulated-phone';
+
+export const savePhoneState = (state: PhoneState) =>
+  localStorage.setItem(PHONE_KEY, JSON.stringify(state));
+
+export const savedPhoneState = (): PhoneState | null =>
+  JSON.parse(localStorage.getItem(PHONE_KEY) ?? 'null');
+
+/** Removes the phone and the app's data, and nothing that another project keeps on this origin. */
+export function wipePhone() {
+  const ours = Object.keys(localStorage).filter(
+    (key) => key === PHONE_KEY || key.includes('surerise'),
+  );
+  ours.forEach((key) => localStorage.removeItem(key));
+}
+
+/** Stands in for both the app's storage and the keychain, whose keys differ. */
+export const browserStorage: Storage = {
+  keys: async () => Object.keys(localStorage),
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, text) => localStorage.setItem(key, text),
+};
