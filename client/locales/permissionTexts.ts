@@ -26,26 +26,26 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
   },
   ko: {
     NSAlarmKitUsageDescription:
-      'Surerise는 알람과 예비 알람을 시스템에 등록해 무음 모드이거나 앱이 닫혀 있어도 울리게 합니다.',
+      'Surerise는 알람과 예비 벨을 시스템에 예약해 무음 모드이거나 앱이 닫혀 있어도 울리게 합니다.',
     NSLocationWhenInUseUsageDescription:
       '일출 시각을 계산하기 위해 대략적인 위치를 한 번만 확인합니다. 위치는 이 휴대폰에만 저장됩니다.',
     NSMotionUsageDescription: '기상 확인 중 흔든 횟수를 세는 데 동작 데이터를 사용합니다.',
   },
   it: {
     NSAlarmKitUsageDescription:
-      'Surerise affida al telefono le tue sveglie e quelle di riserva, così suonano anche in modalità silenziosa e con l’app chiusa.',
+      'Surerise affida al telefono le sveglie e gli squilli di riserva, così suonano anche in modalità silenziosa e con l’app chiusa.',
     NSLocationWhenInUseUsageDescription:
       'La tua posizione approssimativa viene letta una sola volta per calcolare l’alba. Resta su questo telefono.',
     NSMotionUsageDescription:
-      'Il movimento serve a contare quante volte scuoti il telefono durante la verifica del risveglio.',
+      'Il movimento serve a contare quante volte scuoti il telefono durante la Verifica del risveglio.',
   },
   pt: {
     NSAlarmKitUsageDescription:
-      'O Surerise agenda seus alarmes e os toques de reserva no sistema, para que toquem mesmo no modo silencioso e com o app fechado.',
+      'O Surerise agenda seus alarmes e os toques de reforço no sistema, para que toquem mesmo no modo silencioso e com o app fechado.',
     NSLocationWhenInUseUsageDescription:
       'Sua localização aproximada é lida uma única vez para calcular o nascer do sol. Ela fica apenas neste telefone.',
     NSMotionUsageDescription:
-      'O movimento é usado para contar quantas vezes você agita o telefone ao confirmar que acordou.',
+      'O movimento é usado para contar quantas vezes você agita o telefone na Confirmação ao acordar.',
   },
   ru: {
     NSAlarmKitUsageDescription:

@@ -5,6 +5,11 @@ import type { Language } from '@/domain/preferences';
 
 import type { Catalogue, Translate } from './catalogue';
 import { en } from './catalogues/en';
+import { it } from './catalogues/it';
+import { ko } from './catalogues/ko';
+import { pt } from './catalogues/pt';
+import { ru } from './catalogues/ru';
+import { zhHant } from './catalogues/zh-Hant';
 
 interface LanguagePack {
   catalogue: Catalogue;
@@ -14,11 +19,12 @@ interface LanguagePack {
 /** Functions, so that only the language in use is loaded. */
 export const PACKS: Record<Language, () => LanguagePack> = {
   en: () => ({ catalogue: en, pluralizer: plurals.en }),
-  'zh-Hant': () => ({ catalogue: en, pluralizer: plurals.zh }),
-  ko: () => ({ catalogue: en, pluralizer: plurals.ko }),
-  it: () => ({ catalogue: en, pluralizer: plurals.it }),
-  pt: () => ({ catalogue: en, pluralizer: plurals.pt }),
-  ru: () => ({ catalogue: en, pluralizer: plurals.ru }),
+  'zh-Hant': () => ({ catalogue: zhHant, pluralizer: plurals.zh }),
+  ko: () => ({ catalogue: ko, pluralizer: plurals.ko }),
+  it: () => ({ catalogue: it, pluralizer: plurals.it }),
+  // The rule for Brazil makes 0 singular, yet both countries say "0 dias".
+  pt: () => ({ catalogue: pt, pluralizer: plurals.pt_PT }),
+  ru: () => ({ catalogue: ru, pluralizer: plurals.ru }),
 };
 
 export function createTranslate(language: Language): Translate {
