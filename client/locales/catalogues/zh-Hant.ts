@@ -2,7 +2,7 @@ import type { Catalogue } from '../catalogue';
 
 /**
  * Taiwan usage. Ring 響鈴, backup 備用響鈴, book 排定, Wake-Up Check 起床確認, Record 紀錄,
- * streak 連續天數. A time can begin with 上午 or a digit, so it opens a phrase or follows a colon.
+ * streak 連續天數. A time can begin with 上午, so no preposition comes before one.
  */
 export const zhHant: Catalogue = {
   common: {
@@ -83,7 +83,7 @@ export const zhHant: Catalogue = {
     booking: '排定中…',
     allOff: '所有鬧鐘都已關閉',
     off: '已關閉',
-    skips: '略過 %{day}',
+    skips: '將略過 %{day}',
     ringing: '正在響鈴',
     unconfirmed: '尚未確認',
     snoozedUntil: '已延後至',
@@ -91,7 +91,7 @@ export const zhHant: Catalogue = {
     limitTitle: '鬧鐘數量已達上限',
     limitBody: 'Surerise 最多可儲存 %{max} 個鬧鐘。請先刪除一個再新增。',
     lockedTitle: '要關閉這個鬧鐘嗎？',
-    lockedBody: '試用期已結束，完成一次性購買後才能再次開啟。',
+    lockedBody: '試用期已結束，買斷完整版後才能再次開啟。',
     switchOff: '關閉鬧鐘',
   },
   editor: {
@@ -128,7 +128,7 @@ export const zhHant: Catalogue = {
     delete: '刪除鬧鐘',
     deleteTitle: '要刪除這個鬧鐘嗎？',
     deleteBody: '已排定的響鈴會一併取消，過去的起床紀錄仍會保留。',
-    deleteLocked: '試用期已結束，完成一次性購買後才能新增鬧鐘。',
+    deleteLocked: '試用期已結束，買斷完整版後才能新增鬧鐘。',
     deleteToo: '這個鬧鐘也會隨之刪除。',
     deleteConfirm: '刪除',
     discardTitle: '要捨棄變更嗎？',
