@@ -41,9 +41,11 @@ export function createDateFormats(tag: string, t: Translate) {
     /** March 2027, from 'YYYY-MM' */
     month: (month: string) => capitalised(monthAndYear(`${month}-01`)),
     nearDay,
-    relativeDay: (date: string, today: string) => nearDay(date, today) ?? day(date),
+    /** Opens a line, so it has a capital even where weekdays have none. */
+    relativeDay: (date: string, today: string) => nearDay(date, today) ?? capitalised(day(date)),
     weekdayName: weekdayFormat('long'),
     weekdayShort: weekdayFormat('short'),
-    weekdayLetter: weekdayFormat('narrow'),
+    /** Russian calendars use two letters, since six of the seven days share an initial. */
+    weekdayLetter: weekdayFormat(/^ru\b/i.test(tag) ? 'short' : 'narrow'),
   };
 }
