@@ -1,6 +1,6 @@
 /** An alarm as the list shows it: its next morning, and how much of that the system really holds. */
-import { type Alarm, nextOccurrence, type Occurrence, repeats, skippedOccurrence } from './alarm';
-import { isAmong, type MorningKey } from './morning';
+import { type Alarm, type Occurrence, repeats, skippedOccurrence } from './alarm';
+import { type MorningKey, nextMorning } from './morning';
 import { ladder, type PendingRing, type Rung } from './ring';
 import type { Moment } from './time';
 
@@ -30,10 +30,7 @@ export function listAlarm(
   alarm: Alarm,
   { confirmed, held, moment }: { confirmed: MorningKey[]; held: PendingRing[]; moment: Moment },
 ): ListedAlarm {
-  let next = nextOccurrence(alarm, moment);
-  while (next && isAmong({ alarmId: alarm.id, ...next }, confirmed)) {
-    next = nextOccurrence(alarm, { ...moment, now: next.firstRingAt });
-  }
+  const next = nextMorning(alarm, confirmed, moment);
   return {
     alarm,
     next: next && { ...next, rungs: asHeld(ladder(alarm, next.firstRingAt), alarm.id, held) },

@@ -10,10 +10,17 @@
  */
 import * as v from 'valibot';
 
-import { type Alarm, alarmSettingsSchema, INTENSITIES, type Occurrence, settingsOf } from './alarm';
+import {
+  type Alarm,
+  alarmSettingsSchema,
+  INTENSITIES,
+  nextOccurrence,
+  type Occurrence,
+  settingsOf,
+} from './alarm';
 import { dateField, instantField } from './fields';
 import { ladder, type PendingRing, type Ring, RING_KINDS, type Rung, trail } from './ring';
-import { MINUTE } from './time';
+import { MINUTE, type Moment } from './time';
 
 /** How long an unanswered ring sounds. */
 export const RING_DURATION = 15 * MINUTE;
@@ -68,6 +75,15 @@ export const morningOf = (ring: Pick<Ring, 'alarmId' | 'fireAt' | 'afterFirstMs'
 export const currentMorningOf = (ring: PendingRing) =>
   morningOf({ ...ring, fireAt: ring.soundingSince ?? ring.fireAt });
 
+/** The alarm's next morning. One that is confirmed can lie ahead after the clock was set back. */
+export function nextMorning(alarm: Alarm, confirmed: MorningKey[], moment: Moment) {
+  let next = nextOccurrence(alarm, moment);
+  while (next && isAmong({ alarmId: alarm.id, ...next }, confirmed)) {
+    next = nextOccurrence(alarm, { ...moment, now: next.firstRingAt });
+  }
+  return next;
+}
+
 export const openMorning = (alarm: Alarm, { date, firstRingAt }: Occurrence): Morning => ({
   alarmId: alarm.id,
   firstRingAt,
@@ -95,9 +111,12 @@ const newCheck = (morning: Morning, startedAt: number, deadline: number): Check 
   deadline,
 });
 
+/** A stop also ends a snooze, whose ring would fall inside the check. */
 export const stop = (morning: Morning, at: number): Morning => ({
   ...morning,
-  rungs: withTrailingBackups(morning, at, at),
+  rungs: withTrailingBackups(morning, at, at).map((rung) =>
+    rung.kind === 'main' ? { ...rung, fireAt: Math.min(rung.fireAt, at) } : rung,
+  ),
   answeredAt: at,
   check: newCheck(morning, at, at + morning.settings.windowMin * MINUTE),
 });
@@ -116,6 +135,17 @@ export function checkEarly(morning: Morning, now: number): Morning {
   return next && phaseOf(morning, now) === 'snoozed'
     ? { ...morning, check: newCheck(morning, now, next.fireAt) }
     : morning;
+}
+
+/** After the clock was set back. A ring that lies ahead again sounds again, so no check outlasts it. */
+export function setBack(morning: Morning, now: number): Morning {
+  const { answeredAt, check } = morning;
+  const ahead = rungsToCome(morning, now).map(({ fireAt }) => fireAt);
+  return {
+    ...morning,
+    answeredAt: answeredAt && Math.min(answeredAt, now),
+    check: check && { ...check, deadline: Math.min(check.deadline, ...ahead) },
+  };
 }
 
 /** When its latest ring came due. */

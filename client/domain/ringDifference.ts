@@ -23,6 +23,7 @@ export interface RingDifference {
 export interface DifferenceContext {
   moment: Moment;
   live: MorningKey[];
+  confirmed: MorningKey[];
   orphans: string[];
 }
 
@@ -55,7 +56,7 @@ function fill(slots: Slot[], rings: PendingRing[], keyOf: (ring: AnyRing) => str
 export function compareRings(
   wanted: PlannedRing[],
   held: PendingRing[],
-  { moment, live, orphans }: DifferenceContext,
+  { moment, live, confirmed, orphans }: DifferenceContext,
 ): RingDifference {
   const slots = wanted.map((ring): Slot => ({ wanted: ring, held: null, booked: false }));
   // Of two equal rings the sounding one is kept, since cancelling it would end the sound.
@@ -66,7 +67,7 @@ export function compareRings(
   const isDue = (ring: PendingRing) => ring.soundingSince !== null || ring.fireAt <= moment.now;
   const isSpared = (ring: PendingRing) =>
     (ring.kind === 'test' && ring.fireAt > moment.now - RING_DURATION) ||
-    orphans.includes(ring.alarmId) ||
+    (orphans.includes(ring.alarmId) && !isAmong(morningOf(ring), confirmed)) ||
     (isDue(ring) && isAmong(currentMorningOf(ring), live));
 
   const sameDayKey = (ring: AnyRing) =>

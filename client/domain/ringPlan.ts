@@ -90,16 +90,17 @@ function ringFor(
   };
 }
 
+/** Left on the wall clock, a ring comes back next week, whatever the alarm says by then. */
+const mayRecur = (alarm: Alarm, date: string) =>
+  !repeats(alarm) || ringsOn(alarm, addDays(date, 7));
+
+const fixed = (ring: PlannedRing): PlannedRing => ({ ...ring, wallClock: null });
+
 function liveRings(morning: Morning, input: PlanInput): PlannedRing[] {
   const alarm = input.alarms.find(({ id }) => id === morning.alarmId);
-  // Left on the wall clock, a ring would come back next week, whatever the alarm says by then.
-  const mayRecur =
-    alarm?.enabled &&
-    sameSettings(alarm, morning.settings) &&
-    (!repeats(alarm) || ringsOn(alarm, addDays(morning.date, 7)));
-  return rungsToCome(morning, input.moment.now)
-    .map((rung) => ringFor(morning, rung, input))
-    .map((ring) => (mayRecur ? ring : { ...ring, wallClock: null }));
+  const rings = rungsToCome(morning, input.moment.now).map((rung) => ringFor(morning, rung, input));
+  const unchanged = alarm?.enabled && sameSettings(alarm, morning.settings);
+  return unchanged && mayRecur(alarm, morning.date) ? rings : rings.map(fixed);
 }
 
 function upcomingRings(alarm: Alarm, input: PlanInput): PlannedRing[] {
@@ -108,10 +109,12 @@ function upcomingRings(alarm: Alarm, input: PlanInput): PlannedRing[] {
     firstRingAt > now &&
     ringsOn(alarm, date) &&
     !isAmong({ alarmId: alarm.id, firstRingAt }, input.confirmed);
-  const ringsOf = (occurrence: Occurrence) =>
-    ladder(alarm, occurrence.firstRingAt).map((rung) =>
+  const ringsOf = (occurrence: Occurrence) => {
+    const rings = ladder(alarm, occurrence.firstRingAt).map((rung) =>
       ringFor({ ...occurrence, alarmId: alarm.id, settings: alarm }, rung, input),
     );
+    return mayRecur(alarm, occurrence.date) ? rings : rings.map(fixed);
+  };
 
   if (alarm.onceDate !== null) {
     return [occurrenceOn(alarm, alarm.onceDate, zone)].filter(isOpen).flatMap(ringsOf);

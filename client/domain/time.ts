@@ -73,7 +73,13 @@ export function zoneOffset(instant: number, zone: string): number {
 export const wholeMinute = (instant: number) => Math.floor(instant / MINUTE) * MINUTE;
 
 const utcMidnight = (date: string) => Date.parse(date);
-const utcDate = (instant: number) => new Date(instant).toISOString().slice(0, 10);
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+
+/** A plan names thousands of dates, and `toISOString` costs several times as much. */
+function utcDate(instant: number) {
+  const date = new Date(instant);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
 
 export const addDays = (date: string, days: number) => utcDate(utcMidnight(date) + days * DAY);
 export const weekdayOf = (date: string) => new Date(utcMidnight(date)).getUTCDay();

@@ -11,14 +11,18 @@ interface Circumstances {
   held: PendingRing[];
   readiness: Readiness;
   confirmed: MorningKey[];
+  /** Wanted, but left out of the plan to make room for nearer rings. */
+  unfitted: PlannedRing[];
   /** Whether the state behind the plan is stored. If not, a relaunch will want the old rings back. */
   stored: boolean;
+  /** Whether something has happened since the difference was taken. Acting on it then could cost a ring. */
+  isOutdated(): boolean;
 }
 
 /** Books and cancels until the system holds the plan. One failed call does not stop the others. */
 export async function applyDifference(
   { slots, surplus }: RingDifference,
-  { held, readiness, confirmed, stored }: Circumstances,
+  { held, readiness, confirmed, unfitted, stored, isOutdated }: Circumstances,
   { scheduler, chance }: Pick<Ports, 'scheduler' | 'chance'>,
 ): Promise<RebookFailure | null> {
   const failures: RebookFailure[] = [];
@@ -42,15 +46,23 @@ export async function applyDifference(
   }
 
   async function cancel(ring: PendingRing) {
+    if (isOutdated()) return;
     await scheduler.cancel(ring.systemId).then(
       () => count--,
       () => failures.push('cancel'),
     );
   }
 
-  // An alarm that is short of a ring keeps its old ones: better the wrong time than silence.
-  const mayGo = (ring: PendingRing) =>
-    isConfirmed(ring) || (stored && !alarmsShort.has(ring.alarmId));
+  function mayGo(ring: PendingRing) {
+    if (isConfirmed(ring)) return true;
+    // An alarm that is short of a ring keeps its old ones: better the wrong time than silence.
+    if (!stored || alarmsShort.has(ring.alarmId)) return false;
+    // A ring that is still wanted gives way only once another has really taken its place.
+    const isWanted = unfitted.some(
+      (one) => one.fireAt === ring.fireAt && one.alarmId === ring.alarmId,
+    );
+    return !isWanted || alarmsShort.size === 0 || count > readiness.budget;
+  }
   const leaving = [...surplus].sort(byFireTime);
   async function cancelSurplus(enough: () => boolean) {
     for (let ring; !enough() && (ring = leaving.pop());) if (mayGo(ring)) await cancel(ring);
@@ -62,6 +74,7 @@ export async function applyDifference(
   for (const { wanted, held: old, booked } of slots) {
     if (booked || (!stored && old?.fireAt === wanted.fireAt)) continue;
     await cancelSurplus(() => count <= readiness.budget);
+    if (isOutdated()) break;
     if ((await book(wanted)) && old && stored) await cancel(old);
     else if (old && isConfirmed(old)) leaving.push(old);
   }

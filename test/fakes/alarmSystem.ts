@@ -17,6 +17,10 @@ import { createSignal } from './signal';
 /** How far the system's real limit lies above the budget that it states. */
 const HEADROOM = 4;
 
+/** Which of two simultaneous rings takes over does not depend on the order of booking. */
+const inFiringOrder = (a: Ring, b: Ring) =>
+  byFireTime(a, b) || b.afterFirstMs - a.afterFirstMs || a.alarmId.localeCompare(b.alarmId);
+
 /** Plain data, so that the simulated phone can keep it across a page reload. */
 export interface AlarmSystemState {
   /** Still to fire, each at its next firing. */
@@ -61,7 +65,7 @@ export function createAlarmSystem(state: AlarmSystemState, phone: Surroundings) 
     Object.assign(state, fields);
     changed.emit();
   }
-  const setRings = (rings: Ring[]) => update({ rings: [...rings].sort(byFireTime) });
+  const setRings = (rings: Ring[]) => update({ rings: [...rings].sort(inFiringOrder) });
   const without = (ids: string[]) => state.rings.filter(({ systemId }) => !ids.includes(systemId));
   const silenceAt = () => (state.sounding ? state.sounding.fireAt + RING_DURATION : Infinity);
 

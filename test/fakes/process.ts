@@ -1,7 +1,11 @@
 import type { Ports } from '@/ports';
 
 /** Stands between the app and one asynchronous call, such as `scheduler.cancel`. */
-export type Interceptor = (name: string, call: () => Promise<unknown>) => Promise<unknown>;
+export type Interceptor = (
+  name: string,
+  call: () => Promise<unknown>,
+  args: unknown[],
+) => Promise<unknown>;
 
 const ASYNC_PORTS = ['scheduler', 'storage', 'secureStorage', 'billing'] as const;
 
@@ -17,7 +21,7 @@ export function startProcess(phonePorts: Ports, intercept: Interceptor = (_, cal
     Object.entries(phonePorts[port]).map(([name, method]) => {
       const guarded = (...args: unknown[]) =>
         alive
-          ? intercept(`${port}.${name}`, () => (alive ? method(...args) : never())).finally(
+          ? intercept(`${port}.${name}`, () => (alive ? method(...args) : never()), args).finally(
               () => alive || never(),
             )
           : never();

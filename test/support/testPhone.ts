@@ -103,7 +103,7 @@ export function createTestPhone(
     /** Launches a new store on the same storage and system. */
     async open() {
       phone.quit();
-      const process = startProcess(ports, (name, call) => phone.intercept(name, call));
+      const process = startProcess(ports, (...call) => phone.intercept(...call));
       const store = createStore(process.ports);
       const stop = run(store, process.ports);
       app = {
@@ -132,6 +132,8 @@ export function createTestPhone(
       await settle();
     },
 
+    /** When the system or the app next does something by itself. */
+    nextEventAt: () => Math.min(system.nextEventAt(), timers.nextAt()),
     /** Moves the clock on without letting the app run, as during a slow call. */
     tick(ms: number) {
       moment.now += ms;
@@ -141,7 +143,7 @@ export function createTestPhone(
     /** Lets time pass. Rings fire on the way, and an open app keeps up. */
     async waitUntil(time: string | number) {
       while (moment.now < instant(time)) {
-        const next = Math.min(instant(time), system.nextEventAt(), timers.nextAt());
+        const next = Math.min(instant(time), phone.nextEventAt());
         phone.tick(Math.max(0, next - moment.now));
         if (app) await settle();
       }
@@ -153,6 +155,13 @@ export function createTestPhone(
       await phone.resume();
     },
   };
+  return phone;
+}
+
+/** A fresh install with the app open. */
+export async function openTestPhone(...when: Parameters<typeof createTestPhone>) {
+  const phone = createTestPhone(...when);
+  await phone.open();
   return phone;
 }
 

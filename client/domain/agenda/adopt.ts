@@ -3,14 +3,7 @@
  * clock changes, so it may have rung at an instant that is no occurrence in today's zone.
  */
 import { type Alarm, ringsOn } from '../alarm';
-import {
-  currentMorningOf,
-  isAmong,
-  type Morning,
-  type MorningKey,
-  openMorning,
-  sameMorning,
-} from '../morning';
+import { currentMorningOf, isAmong, type Morning, openMorning, sameMorning } from '../morning';
 import type { JournalEntry, PendingRing } from '../ring';
 import { dateAt, HOUR, instantAt, MINUTE } from '../time';
 import { type Agenda, findAlarm } from './agenda';
@@ -42,12 +35,9 @@ function withHeldTimes(morning: Morning, held: PendingRing[]): Morning {
 /** The live mornings, with those added that only the journal or the held rings reveal. */
 export function adoptMornings(agenda: Agenda, journal: JournalEntry[], held: PendingRing[]) {
   const { observedAt, seen } = agenda;
-  const signs: (MorningKey & { systemId: string })[] = [
-    ...journal.filter((entry) => entry.at >= (observedAt ?? 0)),
-    ...held
-      .filter((ring) => ring.soundingSince !== null || ring.fireAt > seen.now)
-      .map((ring) => ({ ...currentMorningOf(ring), systemId: ring.systemId })),
-  ];
+  const signOf = (ring: PendingRing) => ({ ...currentMorningOf(ring), systemId: ring.systemId });
+  const heard = [...journal, ...held.filter((ring) => ring.soundingSince !== null).map(signOf)];
+  const signs = [...heard, ...held.filter((ring) => ring.fireAt > seen.now).map(signOf)];
   // Any other ring is one that the app meant to cancel, and it opens no morning.
   const wasWanted = (systemId: string) =>
     observedAt === null || agenda.bookings.some((booking) => booking.systemId === systemId);
@@ -60,10 +50,15 @@ export function adoptMornings(agenda: Agenda, journal: JournalEntry[], held: Pen
     const date = dateRungFor(alarm, sign.firstRingAt, seen.zone);
     if (!date) continue;
 
+    // Across a small change of zone one morning shows at two instants. The one that rang is real.
+    const doubles = mornings.filter((one) => one.alarmId === alarm.id && one.date === date);
+    if (doubles.length > 0 && !isAmong(sign, heard)) continue;
+    const isReal = (one: Morning) => !doubles.includes(one) || one.rang || isAmong(one, heard);
+
     const adopted = { ...openMorning(alarm, { date, firstRingAt: sign.firstRingAt }), rang: false };
     mornings = [
       // The phone was in another zone for a while, so its unanswered mornings prove nothing.
-      ...mornings.map((morning) => ({ ...morning, rang: morning.rang ?? false })),
+      ...mornings.filter(isReal).map((morning) => ({ ...morning, rang: morning.rang ?? false })),
       isAmong(sign, journal) ? adopted : withHeldTimes(adopted, held),
     ];
   }

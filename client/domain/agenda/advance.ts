@@ -1,6 +1,6 @@
 /** Moves the agenda to a new reading of the clock. */
 import { type Alarm, nextOccurrence } from '../alarm';
-import { isAmong, type Morning, morningId, openMorning } from '../morning';
+import { isAmong, type Morning, morningId, openMorning, setBack } from '../morning';
 import { DAY, HOUR, type Moment } from '../time';
 import { type Agenda, revise } from './agenda';
 
@@ -20,10 +20,7 @@ function rewind(agenda: Agenda, now: number): Agenda {
     ),
     mornings: agenda.mornings
       .filter((morning) => morning.firstRingAt <= now)
-      .map((morning) => ({
-        ...morning,
-        answeredAt: morning.answeredAt && Math.min(morning.answeredAt, now),
-      })),
+      .map((morning) => setBack(morning, now)),
     confirmed: agenda.confirmed.filter(({ firstRingAt }) => firstRingAt <= now + SAME_MORNING),
     observedAt: null,
     rewind: {

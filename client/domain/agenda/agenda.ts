@@ -30,6 +30,8 @@ export interface Agenda {
   confirmed: MorningKey[];
   /** Events on their way to the record, kept here so that a kill cannot lose one. */
   unfiled: WakeEvent[];
+  /** The journal entries that have been applied, for as long as the system repeats them. */
+  replayedIds: string[];
   /** The last reading of the clock. Every morning due by then has been opened. */
   seen: Moment;
   /** When the system was last read. Null once the clock or the zone has jumped since. */
@@ -50,6 +52,7 @@ export const EMPTY_AGENDA: Agenda = {
   mornings: [],
   confirmed: [],
   unfiled: [],
+  replayedIds: [],
   observedAt: null,
   rewind: null,
   lostRings: null,

@@ -1,6 +1,6 @@
 /** Ends mornings and writes their events. */
-import { type Alarm, nextOccurrence, occurrenceOn } from '../alarm';
-import { endsAt, isAmong, isOver, type Morning, morningId, phaseOf } from '../morning';
+import { type Alarm, occurrenceOn } from '../alarm';
+import { endsAt, isAmong, isOver, type Morning, morningId, nextMorning, phaseOf } from '../morning';
 import type { SavedLocation } from '../place';
 import { sunriseOn } from '../sunrise';
 import { DAY, SECOND } from '../time';
@@ -32,19 +32,13 @@ function eventFor(
   };
 }
 
-/** A one-time alarm is done once its morning has closed, or travel has jumped over its time. */
+/** A one-time alarm is done once it has no morning left, live or ahead. */
 function switchOffIfDone(agenda: Agenda, closed: Morning[], alarm: Alarm): Alarm {
   if (!alarm.enabled || alarm.onceDate === null) return alarm;
-  if (agenda.mornings.some(({ alarmId }) => alarmId === alarm.id)) return alarm;
-  const own = closed.filter(
-    ({ alarmId, date, settings }) =>
-      alarmId === alarm.id &&
-      date === alarm.onceDate &&
-      settings.hour === alarm.hour &&
-      settings.minute === alarm.minute,
-  );
-  if (own.length === 0 && nextOccurrence(alarm, agenda.seen)) return alarm;
-  const succeeded = own.some((morning) => isAmong(morning, agenda.confirmed));
+  const isOwn = ({ alarmId }: Morning) => alarmId === alarm.id;
+  if (agenda.mornings.some(isOwn) || nextMorning(alarm, agenda.confirmed, agenda.seen))
+    return alarm;
+  const succeeded = closed.some((morning) => isOwn(morning) && isAmong(morning, agenda.confirmed));
   const { firstRingAt } = occurrenceOn(alarm, alarm.onceDate, agenda.seen.zone);
   return { ...alarm, enabled: false, lapsedAt: succeeded ? null : firstRingAt };
 }

@@ -1,12 +1,6 @@
 /** What the user does to alarms. Each takes an agenda that has been advanced to the present. */
-import {
-  type Alarm,
-  type AlarmSettings,
-  armAlarm,
-  nextOccurrence,
-  repeats,
-  skippedOccurrence,
-} from '../alarm';
+import { type Alarm, type AlarmSettings, armAlarm, repeats, skippedOccurrence } from '../alarm';
+import { nextMorning } from '../morning';
 import type { SavedLocation } from '../place';
 import { type Agenda, findAlarm } from './agenda';
 import { closeAsSuccess, liveMornings } from './close';
@@ -23,10 +17,16 @@ export function saveAlarm(agenda: Agenda, id: string, settings: AlarmSettings): 
   const alarm = armAlarm(base, settings, agenda.seen);
   if (!old) return { ...agenda, alarms: [...agenda.alarms, alarm] };
 
-  // Rings at the old time are no longer wanted, even if the app dies before cancelling them.
+  const { now } = agenda.seen;
+  // Rings at the old time are no longer wanted, even if the app dies before cancelling them. The
+  // booking of a one-off ring that is due stays, as the only sign that its morning rang.
   const moved = old.hour !== alarm.hour || old.minute !== alarm.minute;
-  const bookings = agenda.bookings.filter(({ alarmId }) => !moved || alarmId !== id);
-  return { ...change(agenda, id, alarm), bookings };
+  const bookings = agenda.bookings.filter(
+    ({ alarmId, weekly, fireAt }) => !moved || alarmId !== id || (!weekly && fireAt <= now),
+  );
+  // An alarm that is saved rings, even at an instant confirmed before the clock was set back.
+  const confirmed = agenda.confirmed.filter((one) => one.alarmId !== id || one.firstRingAt <= now);
+  return { ...change(agenda, id, alarm), bookings, confirmed };
 }
 
 /** A live morning of the alarm ends as an honest exit. */
@@ -45,7 +45,8 @@ export function deleteAlarm(agenda: Agenda, id: string, location: SavedLocation 
 export function skipNext(agenda: Agenda, id: string): Agenda {
   const alarm = findAlarm(agenda, id);
   if (!alarm || !repeats(alarm) || skippedOccurrence(alarm, agenda.seen)) return agenda;
-  return change(agenda, id, { skipDate: nextOccurrence(alarm, agenda.seen)?.date ?? null });
+  const next = nextMorning(alarm, agenda.confirmed, agenda.seen);
+  return change(agenda, id, { skipDate: next?.date ?? null });
 }
 
 export const undoSkip = (agenda: Agenda, id: string) => change(agenda, id, { skipDate: null });

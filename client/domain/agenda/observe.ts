@@ -3,9 +3,12 @@ import {
   currentMorningOf,
   isAmong,
   isOver,
+  lastRingAt,
   type Morning,
   phaseOf,
+  RING_DURATION,
   sameMorning,
+  setBack,
   snooze,
   stop,
 } from '../morning';
@@ -21,16 +24,33 @@ export interface Observation {
   held: PendingRing[];
   /** The user has just come to the app, so a ring that fell silent unreported counts as stopped. */
   userPresent: boolean;
+  /** A ring has just ended. Unless it had run its full length, someone stopped it. */
+  fellSilent: boolean;
 }
 
-/** An entry no newer than the last answer has been applied already. */
-function replay(morning: Morning, journal: JournalEntry[]): Morning {
+/** Entries are told apart by id, since their times mean nothing once the clock has been set back. */
+const newEntries = (journal: JournalEntry[], replayedIds: string[]) =>
+  [...new Map(journal.map((entry) => [entry.id, entry])).values()].filter(
+    ({ id }) => !replayedIds.includes(id),
+  );
+
+function replay(morning: Morning, journal: JournalEntry[], now: number): Morning {
   return journal
     .filter((entry) => sameMorning(entry, morning))
     .reduce((current, { action, at }) => {
-      if (at <= (current.answeredAt ?? 0)) return current;
-      return { ...(action === 'stop' ? stop : snooze)(current, at), rang: true };
+      const answered = { ...(action === 'stop' ? stop : snooze)(current, at), rang: true };
+      return at > now ? setBack(answered, now) : answered;
     }, morning);
+}
+
+/** A ring that another alarm took over ended with that alarm's stop, whose check stays on screen. */
+function unreportedStopAt(morning: Morning, others: Morning[], now: number): number {
+  const stops = others
+    .flatMap((other) =>
+      other.check && phaseOf(other, now) === 'check' ? other.check.startedAt : [],
+    )
+    .filter((at) => at >= lastRingAt(morning, now));
+  return Math.min(now, ...stops);
 }
 
 function findOrphans(agenda: Agenda, held: PendingRing[]): string[] {
@@ -40,12 +60,13 @@ function findOrphans(agenda: Agenda, held: PendingRing[]): string[] {
 
 export function observe(
   agenda: Agenda,
-  { journal, held, userPresent }: Observation,
+  { journal: entries, held, userPresent, fellSilent }: Observation,
   location: SavedLocation | null,
 ): Agenda {
   const { bookings, seen } = agenda;
   const { now } = seen;
-  const replayed = revise(adoptMornings(agenda, journal, held), (one) => replay(one, journal));
+  const journal = newEntries(entries, agenda.replayedIds);
+  const replayed = revise(adoptMornings(agenda, journal, held), (one) => replay(one, journal, now));
   const lost = findLost(bookings, {
     held,
     answered: replayed.filter((morning) => isAmong(morning, journal)),
@@ -59,15 +80,20 @@ export function observe(
     const rang = sounding || (before.rang ?? wasBooked(before, { bookings, lost, held }));
     const unchanged = sounding === before.sounding && rang === before.rang;
     const morning = unchanged ? before : { ...before, sounding, rang };
+    const cutShort = fellSilent && rang && now < lastRingAt(morning, now) + RING_DURATION;
     const stoppedUnreported =
-      userPresent && !sounding && !isOver(morning, now) && phaseOf(morning, now) === 'ringing';
-    return stoppedUnreported ? stop(morning, now) : morning;
+      (userPresent || cutShort) &&
+      !sounding &&
+      !isOver(morning, now) &&
+      phaseOf(morning, now) === 'ringing';
+    return stoppedUnreported ? stop(morning, unreportedStopAt(morning, replayed, now)) : morning;
   });
 
   return closeLapsed(
     {
       ...agenda,
       mornings,
+      replayedIds: entries.map(({ id }) => id),
       observedAt: now,
       lostRings: addFinding(agenda.lostRings, lost.length, now),
       orphans: agenda.orphans ?? findOrphans(agenda, held),

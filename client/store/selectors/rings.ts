@@ -42,10 +42,11 @@ export const selectDifference = createSelector(
     (state) => state.system.held,
     selectMoment,
     selectMornings,
+    (state) => state.agenda.confirmed,
     (state) => state.agenda.orphans,
   ],
-  (plan, held, moment, live, orphans) =>
-    compareRings(plan.rings, held, { moment, live, orphans: orphans ?? [] }),
+  (plan, held, moment, live, confirmed, orphans) =>
+    compareRings(plan.rings, held, { moment, live, confirmed, orphans: orphans ?? [] }),
 );
 
 /** Whether the system still holds, or sounds, a ring of a morning that has been confirmed. */

@@ -49,9 +49,10 @@ const slice = createSlice({
       state.damage = addFinding(state.damage, payload.count, payload.at);
     },
     damageAccepted(state) {
+      // Rings that the user has not been told of yet need the notice, which alone can cancel them.
+      if (state.orphans === null) return;
       state.damage = null;
-      // Rings that the user has not been told of yet stay protected.
-      state.orphans &&= [];
+      state.orphans = [];
     },
   },
   extraReducers: (builder) =>

@@ -13,8 +13,11 @@ interface SystemState {
   checkedAt: number | null;
   /** How many callers wait for a rebooking pass. Meanwhile a difference is no fault. */
   waiting: number;
+  /** How many passes have been asked for. */
+  requests: number;
   failure: RebookFailure | null;
   userPresent: boolean;
+  fellSilent: boolean;
   /** The check whose countdown the app last put on the Lock Screen. */
   countdownFor: string | null;
 }
@@ -24,8 +27,10 @@ const initialState: SystemState = {
   held: [],
   checkedAt: null,
   waiting: 0,
+  requests: 0,
   failure: null,
   userPresent: false,
+  fellSilent: false,
   countdownFor: null,
 };
 
@@ -36,8 +41,12 @@ const slice = createSlice({
     userArrived(state) {
       state.userPresent = true;
     },
+    ringFellSilent(state) {
+      state.fellSilent = true;
+    },
     passRequested(state) {
       state.waiting++;
+      state.requests++;
     },
     passEnded(state, { payload }: PayloadAction<RebookFailure | null>) {
       state.waiting--;
@@ -56,8 +65,10 @@ const slice = createSlice({
       state.held = payload.held;
       state.checkedAt = payload.moment.now;
       if (payload.userPresent) state.userPresent = false;
+      if (payload.fellSilent) state.fellSilent = false;
     }),
 });
 
 export const systemReducer = slice.reducer;
-export const { userArrived, passRequested, passEnded, stopFailed, countdownShown } = slice.actions;
+export const { userArrived, ringFellSilent, passRequested, passEnded, stopFailed, countdownShown } =
+  slice.actions;

@@ -34,6 +34,7 @@ export const agendaDocument: Document<Agenda> = {
     mornings: morningSchema,
     confirmed: morningKeySchema,
     unfiled: wakeEventSchema,
+    replayedIds: v.string(),
     observedAt: v.nullable(instantField),
     rewind: v.nullable(rewindSchema),
     lostRings: v.nullable(findingSchema),

@@ -4,6 +4,7 @@ import { labelFits, tidyLabel } from '@/domain/label';
 
 import { selectIsLockedOut } from '../selectors/profile';
 import { selectAlarmsAmiss, selectPermission } from '../selectors/rings';
+import { selectIsLoaded } from '../selectors/session';
 import {
   alarmDeleted,
   alarmSaved,
@@ -23,6 +24,7 @@ export type SaveResult =
 export const saveAlarm =
   (id: string, settings: AlarmSettings): AsyncThunk<SaveResult> =>
   async (dispatch, getState) => {
+    if (!selectIsLoaded(getState())) return 'notStored';
     const now = dispatch(stamp());
     const state = getState();
     const old = findAlarm(state.agenda, id);

@@ -1,5 +1,5 @@
 import { preferencesRead } from '../slices/session';
-import { userArrived } from '../slices/system';
+import { ringFellSilent, userArrived } from '../slices/system';
 import type { AsyncThunk } from '../state';
 import { load } from './load';
 import { refreshOwnership } from './purchase';
@@ -7,7 +7,7 @@ import { rebook } from './rebook';
 
 /** A ring stopped sounding, whether or not the system reported how. */
 export const ringEnded = (): AsyncThunk => async (dispatch) => {
-  dispatch(userArrived());
+  dispatch(ringFellSilent());
   await dispatch(rebook());
 };
 

@@ -7,7 +7,7 @@ import type { Ports } from '@/ports';
 import { systemObserved } from '../actions';
 import { applyDifference } from '../applyDifference';
 import { selectActiveCheck } from '../selectors/mornings';
-import { selectDifference, selectIsSettled } from '../selectors/rings';
+import { selectDifference, selectIsSettled, selectPlan } from '../selectors/rings';
 import { selectIsLoaded, selectLocale } from '../selectors/session';
 import { bookingsNoted } from '../slices/agenda';
 import { statusChanged } from '../slices/session';
@@ -39,10 +39,10 @@ async function readSystem({ scheduler, clock }: Ports) {
 
 const observeSystem =
   (): AsyncThunk<Awaited<ReturnType<typeof readSystem>>> => async (dispatch, getState, ports) => {
-    const { userPresent } = getState().system;
+    const { userPresent, fellSilent } = getState().system;
     try {
       const system = await readSystem(ports);
-      dispatch(systemObserved({ ...dispatch(stamp()), ...system, userPresent }));
+      dispatch(systemObserved({ ...dispatch(stamp()), ...system, userPresent, fellSilent }));
       dispatch(bookingsNoted(bookingsIn(selectDifference(getState()))));
       return system;
     } finally {
@@ -71,32 +71,40 @@ const syncCountdown =
     }
   };
 
-const runPass = (): AsyncThunk<RebookFailure | null> => async (dispatch, getState, ports) => {
-  let failure: RebookFailure | null = null;
-  let eventful = false;
-  for (let round = 0; ; round++) {
-    const { journal, held, readiness } = await dispatch(observeSystem());
-    // The difference is taken before storing, so that nothing unstored is acted on.
-    const observed = getState();
-    const stored = await dispatch(persist());
-    if (stored && journal.length > 0) {
-      // An entry that stays is replayed to no effect and acknowledged next time.
-      await ports.scheduler.acknowledge(journal.map(({ id }) => id)).catch(() => {});
-    }
-    eventful ||= journal.length > 0;
+const runPass =
+  (restarted = false): AsyncThunk<RebookFailure | null> =>
+  async (dispatch, getState, ports) => {
+    let failure: RebookFailure | null = null;
+    let eventful = restarted;
+    for (let round = 0; ; round++) {
+      const { requests } = getState().system;
+      const { journal, held, readiness } = await dispatch(observeSystem());
+      // The difference is taken before storing, so that nothing unstored is acted on.
+      const observed = getState();
+      // Every command, ring, stop and resume asks for a pass, which then waits behind this one.
+      const isOutdated = () => getState().system.requests > requests;
+      const stored = await dispatch(persist());
+      if (stored && journal.length > 0) {
+        // An entry that stays is replayed to no effect and acknowledged next time.
+        await ports.scheduler.acknowledge(journal.map(({ id }) => id)).catch(() => {});
+      }
+      eventful ||= journal.length > 0;
 
-    if (selectIsSettled(observed)) failure = null;
-    else if (round === TRIES) failure ??= 'system';
-    else if (!failure && (stored || round === 0)) {
-      const circumstances = { held, readiness, stored, confirmed: observed.agenda.confirmed };
-      failure = await applyDifference(selectDifference(observed), circumstances, ports);
-      eventful = true;
-      continue;
+      if (selectIsSettled(observed)) failure = null;
+      else if (round === TRIES) failure ??= 'system';
+      else if (!failure && (stored || round === 0)) {
+        const { confirmed } = observed.agenda;
+        const { unfitted } = selectPlan(observed);
+        const circumstances = { held, readiness, stored, unfitted, confirmed, isOutdated };
+        failure = await applyDifference(selectDifference(observed), circumstances, ports);
+        if (isOutdated()) return dispatch(runPass(true));
+        eventful = true;
+        continue;
+      }
+      await dispatch(syncCountdown(eventful));
+      return failure;
     }
-    await dispatch(syncCountdown(eventful));
-    return failure;
-  }
-};
+  };
 
 /** Queues a pass and waits for it. Resolves with what went wrong, which is also on show. */
 export const rebook =

@@ -9,12 +9,11 @@ import { selectEvents } from '../selectors/record';
 import { checkTakenEarly } from '../slices/agenda';
 import { ratingRequested } from '../slices/profile';
 import { wakeUpLeft } from '../slices/session';
-import { stopFailed } from '../slices/system';
+import { stopFailed, userArrived } from '../slices/system';
 import { taskChanged } from '../slices/tasks';
 import type { AsyncThunk, RootState } from '../state';
 import { commit } from './commit';
 import { readBackUntil } from './history';
-import { ringEnded } from './lifecycle';
 import { persist } from './persist';
 import { presentCheck } from './presentCheck';
 import { rebook } from './rebook';
@@ -34,7 +33,8 @@ export const stopRinging =
       dispatch(stopFailed());
       return;
     }
-    await dispatch(ringEnded());
+    dispatch(userArrived());
+    await dispatch(rebook());
   };
 
 export const takeCheckEarly =
