@@ -1,0 +1,78 @@
+import { addDays, DAY, EVERY_DAY } from '@/domain/time';
+import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/mornings';
+import { monthDocument } from '@/store/storage/documents';
+import { encode } from '@/store/storage/format';
+
+import { createTestPhone } from '../support/testPhone';
+import { allEvents, answerAt, passCheck, save } from '../support/user';
+import { watch } from './calls';
+import { storedPhone } from './storedPhone';
+
+const today = (time: string) => Date.parse(`2027-02-02T${time}+01:00`);
+
+test('stored format 1 opens whole', async () => {
+  const phone = storedPhone();
+  const { rings } = phone.system.state;
+  await phone.open();
+
+  expect(await allEvents(phone)).toMatchObject([
+    { label: 'Work', date: '2027-01-28', outcome: 'confirmed', timeToRiseSec: 60 },
+    { label: 'Work', date: '2027-01-29', outcome: 'missed', backupsUsed: 2 },
+    { label: 'Work', date: '2027-02-01', outcome: 'honestExit', backupsUsed: 1 },
+  ]);
+  expect(phone.state).toMatchObject({
+    session: { status: 'ready', readProblem: null, unsaved: false },
+    place: { location: { lat: 48.14, lon: 11.58, zone: 'Europe/Berlin' } },
+    profile: { unlocked: true, onboardingDone: true, installAt: Date.parse('2027-01-27T21:00Z') },
+    agenda: {
+      damage: null,
+      lostRings: null,
+      alarms: [
+        { label: 'Work', hour: 7, repeatDays: [1, 2, 3, 4, 5], checkMethod: 'math' },
+        { label: 'Long run 🏃', minute: 30, toneId: 4, windowMin: 10, skipDate: '2027-02-06' },
+        { label: 'Flight', enabled: true, onceDate: '2027-02-02' },
+        { label: 'Nap', enabled: false },
+      ],
+    },
+  });
+  expect(selectLeadMorning(phone.state).toCome).toMatchObject(
+    ['07:09:20', '07:15', '07:21'].map((time) => ({ fireAt: today(time), booked: true })),
+  );
+  const { check } = selectActiveCheck(phone.state);
+  expect(check.deadline).toBe(today('07:09:20'));
+  expect(selectTask(phone.state, check.id)).toMatchObject({
+    problems: [{ solved: true }, { solved: false }, { solved: false }],
+  });
+  expect(phone.system.state.rings).toEqual(rings);
+});
+
+async function trafficOfOneMorning(monthsOfHistory: number) {
+  const sample = storedPhone();
+  await sample.open();
+  const [event] = await allEvents(sample);
+
+  const phone = createTestPhone();
+  for (let back = 1; back <= monthsOfHistory; back++) {
+    const first = new Date(Date.UTC(2027, -back)).toISOString().slice(0, 10);
+    const events = Array.from({ length: 28 }, (_, day) => ({
+      ...event,
+      id: `${first}/${day}`,
+      date: addDays(first, day),
+      firstRingAt: Date.parse(first) + day * DAY,
+    }));
+    const document = monthDocument(first.slice(0, 7));
+    phone.disk.set(document.key, encode({ events }, document));
+  }
+  const reads = watch(phone, 'storage.read');
+  const writes = watch(phone, 'storage.write');
+  await phone.open();
+  await save(phone, 'Work', { repeatDays: EVERY_DAY });
+  await answerAt(phone, '2027-01-11T07:00:20+01:00');
+  await passCheck(phone);
+  expect(phone.disk.get('surerise/events/2027-01')).toContain('confirmed');
+  return { reads, writes: writes.map(([key, text]) => [key, text.length]) };
+}
+
+test('opening, saving and confirming read and write no more after ten years than after a month', async () => {
+  expect(await trafficOfOneMorning(120)).toEqual(await trafficOfOneMorning(1));
+});
