@@ -23,18 +23,26 @@ const ADAPTIVE_SCALE = 0.58;
 
 const ICONS: Record<string, Icon> = {
   // The App Store refuses an alpha channel, and iOS rounds the corners itself.
-  icon: { pixels: 1024, scale: 1, tile: `background: ${CARD}` },
-  'adaptive-icon': { pixels: 1024, scale: ADAPTIVE_SCALE },
-  'monochrome-icon': { pixels: 1024, scale: ADAPTIVE_SCALE, silhouette: true },
-  // A status bar icon may fill 22 of its 24 units.
-  'notification-icon': { pixels: 96, scale: 1.2, silhouette: true },
+  'assets/images/icon.png': { pixels: 1024, scale: 1, tile: `background: ${CARD}` },
+  'assets/images/adaptive-icon.png': { pixels: 1024, scale: ADAPTIVE_SCALE },
+  'assets/images/monochrome-icon.png': { pixels: 1024, scale: ADAPTIVE_SCALE, silhouette: true },
+  // A status bar icon may fill 22 of its 24 units. Android's ring screen shows it too.
+  'modules/surerise-alarm/android/src/main/res/drawable-nodpi/surerise_mark.png': {
+    pixels: 256,
+    scale: 1.2,
+    silhouette: true,
+  },
   // Android masks the splash to a circle, which the mark fits at this scale.
-  splash: { pixels: 1024, scale: 1 },
-  favicon: { pixels: 96, scale: 1.1, tile: `background: ${CARD}; border-radius: 22%` },
+  'assets/images/splash.png': { pixels: 1024, scale: 1 },
+  'dev/public/favicon.png': {
+    pixels: 96,
+    scale: 1.1,
+    tile: `background: ${CARD}; border-radius: 22%`,
+  },
 };
 
-const assets = path.join(__dirname, '../assets');
-const mark = readFileSync(path.join(assets, 'mark.svg'), 'utf8');
+const root = path.join(__dirname, '..');
+const mark = readFileSync(path.join(root, 'assets/mark.svg'), 'utf8');
 
 const pageFor = ({ scale, tile = '', silhouette }: Icon) => `<!doctype html>
   <style>
@@ -50,9 +58,9 @@ async function drawIcons() {
     for (const [name, icon] of Object.entries(ICONS)) {
       const page = await browser.newPage({ viewport: { width: icon.pixels, height: icon.pixels } });
       await page.setContent(pageFor(icon));
-      const file = path.join(assets, 'images', `${name}.png`);
-      const png = await page.screenshot({ path: file, omitBackground: true });
-      console.log(`${name}.png: ${icon.pixels} px, ${png.length} bytes`);
+
+      const png = await page.screenshot({ path: path.join(root, name), omitBackground: true });
+      console.log(`${name}: ${icon.pixels} px, ${png.length} bytes`);
     }
   } finally {
     await browser.close();

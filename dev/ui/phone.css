@@ -1,11 +1,5 @@
 /* The frame and the system's own screens. Simulator.tsx sets the variables. */
 
-html {
-  background: #0c0a09;
-  color: #fafaf9;
-  color-scheme: dark;
-}
-
 aside,
 aside * {
   box-sizing: border-box;
@@ -60,7 +54,7 @@ body > div:has([aria-modal]) {
 
 .system {
   z-index: 1;
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, 'Segoe UI', Roboto, Arial, sans-serif;
   pointer-events: none;
 }
 
