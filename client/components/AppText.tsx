@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
   type ColorName,
@@ -49,8 +49,13 @@ export function AppText({ size, weight, color, digits, maxScale, center, style, 
     <Text
       allowFontScaling={false}
       lineBreakStrategyIOS="hangul-word"
-      style={[typography, { flexShrink: 1 }, center && { textAlign: 'center' }, style]}
+      style={[typography, styles.text, center && styles.center, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  center: { textAlign: 'center' },
+});

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import type { Haptic } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useArmed } from './useArmed';
 
 const LOOKS = {
   primary: { color: 'ink', weight: 'heavy', haptic: 'medium' },
@@ -71,6 +72,11 @@ export function Button(props: ButtonProps) {
   );
 }
 
+/** For a button that appears where another one was just pressed. */
+export function GuardedButton({ inert, ...rest }: ButtonProps) {
+  return <Button {...rest} inert={!useArmed() || inert} />;
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
@@ -92,5 +98,5 @@ const styles = StyleSheet.create({
   tinted: { backgroundColor: tint('orange', 0.14), paddingHorizontal: space.md },
   link: { paddingHorizontal: space.xs },
   quiet: { paddingHorizontal: space.xs },
-  disabled: { backgroundColor: colors.border },
+  disabled: { borderWidth: 1, borderColor: colors.edge, backgroundColor: colors.border },
 });

@@ -7,9 +7,19 @@ import { useRoom } from './useRoom';
 
 export function Card({ lead, style, ...rest }: ViewProps & { lead?: boolean }) {
   const { narrow } = useRoom();
-  const padding = (lead ? 20 : space.lg) - (narrow ? space.xs : 0);
+
   return (
-    <View style={[styles.card, styles.spaced, lead && styles.lead, { padding }, style]} {...rest} />
+    <View
+      style={[
+        styles.card,
+        styles.spaced,
+        narrow && styles.narrow,
+        lead && styles.lead,
+        lead && narrow && styles.spaced,
+        style,
+      ]}
+      {...rest}
+    />
   );
 }
 
@@ -34,7 +44,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  spaced: { gap: space.sm },
-  lead: { borderRadius: radius.lead, ...glow('orange', 0.1) },
+  spaced: { gap: space.sm, padding: space.lg },
+  narrow: { padding: space.md },
+  lead: { padding: 20, borderRadius: radius.lead, ...glow('orange', 0.1) },
   divider: { height: 1, backgroundColor: colors.border },
 });

@@ -4,11 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { type Accent, colors, radius, space, tint } from '@/constants/theme';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, GuardedButton } from './Button';
 import { type IconName, IconTile } from './Icon';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
-import { useArmed } from './useArmed';
 import { useRoom } from './useRoom';
 
 const CONFIRM_LOOKS = { orange: 'primary', green: 'confirm', red: 'danger' } as const;
@@ -28,7 +27,7 @@ interface Props extends PropsWithChildren {
 export function Dialog(props: Props) {
   const { icon, accent = 'orange', title, body, confirm, closeLabel, onClose, atTop } = props;
   const { top, bottom, short } = useRoom();
-  const armed = useArmed();
+
   return (
     <Overlay label={title} onClose={onClose}>
       <ScrollView
@@ -51,7 +50,7 @@ export function Dialog(props: Props) {
             </AppText>
             {props.children}
           </Column>
-          {confirm && <Button look={CONFIRM_LOOKS[accent]} inert={!armed} {...confirm} />}
+          {confirm && <GuardedButton look={CONFIRM_LOOKS[accent]} {...confirm} />}
           <Button look="secondary" label={closeLabel} onPress={onClose} />
         </View>
       </ScrollView>

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.recessed,
   },
-  selected: { borderColor: tint('orange', 0.7), backgroundColor: tint('orange', 0.15) },
+  selected: { borderColor: tint('orange', 0.7), backgroundColor: colors.selected },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, space } from '@/constants/theme';
@@ -6,7 +6,9 @@ import { colors, space } from '@/constants/theme';
 import { Backdrop, type BackdropProps } from './Backdrop';
 import { useRoom } from './useRoom';
 
-const TAB_BAR_CLEARANCE = 104;
+const TAB_BAR_CLEARANCE = 88;
+/** How far content slides under a title bar before it is cut off, which hides the cut. */
+const TUCK = 24;
 
 interface PageProps extends PropsWithChildren {
   backdrop?: BackdropProps;
@@ -23,7 +25,11 @@ export function Page({ backdrop, header, footer, children }: PageProps) {
       <View style={styles.behind}>
         <Backdrop {...backdrop} />
       </View>
-      {header && <View style={[styles.edge, { paddingHorizontal: gutter }]}>{header}</View>}
+      {header && (
+        <View style={[styles.edge, !footer && styles.overContent, { paddingHorizontal: gutter }]}>
+          {header}
+        </View>
+      )}
       {children}
       {footer && (
         <View style={[styles.edge, { paddingHorizontal: gutter, paddingBottom: bottom }]}>
@@ -41,23 +47,25 @@ type Foot = 'tabBar' | 'footer' | 'screenEdge';
 export function usePageContent(foot: Foot) {
   const { gutter, bottom } = useRoom();
   const clearance = { tabBar: bottom + TAB_BAR_CLEARANCE, footer: 0, screenEdge: bottom };
-  return [styles.content, { paddingHorizontal: gutter, paddingBottom: clearance[foot] + space.md }];
+  return [
+    styles.content,
+    foot !== 'footer' && styles.underBar,
+    { paddingHorizontal: gutter, paddingBottom: clearance[foot] + space.md },
+  ];
 }
 
-export function PageScroll({
-  foot,
-  children,
-  ref,
-}: PropsWithChildren<{ foot: Foot; ref?: Ref<ScrollView> }>) {
+export function PageScroll({ foot, children }: PropsWithChildren<{ foot: Foot }>) {
   return (
-    <ScrollView
-      ref={ref}
-      tabIndex={foot === 'footer' ? 0 : undefined}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={usePageContent(foot)}
-    >
-      {children}
-    </ScrollView>
+    <>
+      <ScrollView
+        tabIndex={foot === 'footer' ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={usePageContent(foot)}
+      >
+        {children}
+      </ScrollView>
+      {foot === 'footer' && <View style={styles.fade} />}
+    </>
   );
 }
 
@@ -65,5 +73,8 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   behind: { position: 'absolute', inset: 0, overflow: 'hidden' },
   edge: { gap: space.sm },
+  fade: { height: 1, boxShadow: `0 0 12px 12px ${colors.page}` },
+  overContent: { zIndex: 1, marginBottom: -TUCK },
+  underBar: { paddingTop: TUCK + space.md },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radius, space, tint } from '@/constants/theme';
+import { colors, radius, space, tint } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { type IconName, IconTile } from './Icon';
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lead,
     borderWidth: 1,
     borderColor: tint('text', 0.08),
-    backgroundColor: tint('border', 0.72),
+    backgroundColor: colors.titleBar,
   },
   title: { flex: 1 },
 });

@@ -1,13 +1,19 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
-const DOUBLE_TAP_MS = 500;
+const DOUBLE_TAP_MS = 450;
 
-/** False for a moment after mounting, so that the touch that brought a control up cannot press it. */
+/** False for a moment after a control comes into view, so that the touch that brought it up cannot press it. */
 export function useArmed() {
   const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+      return () => {
+        clearTimeout(timer);
+        setArmed(false);
+      };
+    }, []),
+  );
   return armed;
 }

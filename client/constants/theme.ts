@@ -4,6 +4,7 @@ export const colors = {
   page: '#0C0A09',
   recessed: '#141211',
   card: '#1C1917',
+  titleBar: '#2A221E',
   border: '#292524',
   edge: '#3F3A36',
   text: '#FAFAF9',
@@ -18,6 +19,9 @@ export const colors = {
   redText: '#F87171',
   /** Text on orange or green. */
   ink: '#0C0A09',
+  /** Orange at 15% on a recessed control, opaque so that the backdrop does not show through. */
+  selected: '#372517',
+  night: '#12142B',
   dusk: '#3B1D0E',
   daylight: '#FDE8C4',
   black: '#000000',
@@ -74,7 +78,7 @@ export const systemFace = {
 
 /** `maxScale` limits the phone's text size setting, since type that is already large gains nothing. */
 export const typeScale = {
-  giant: { size: 84, line: 96, weight: 'heavy', maxScale: 1 },
+  giant: { size: 76, line: 86, weight: 'heavy', maxScale: 1 },
   display: { size: 58, line: 66, weight: 'heavy', maxScale: 1.1 },
   numeral: { size: 42, line: 48, weight: 'heavy', maxScale: 1.15 },
   hero: { size: 30, line: 37, weight: 'heavy', maxScale: 1.3 },
@@ -83,7 +87,7 @@ export const typeScale = {
   body: { size: 16, line: 22, weight: 'regular', maxScale: 2 },
   small: { size: 14, line: 20, weight: 'regular', maxScale: 2 },
   caption: { size: 12, line: 16, weight: 'regular', maxScale: 2 },
-  tiny: { size: 11, line: 14, weight: 'regular', maxScale: 1.2 },
+  tiny: { size: 11, line: 14, weight: 'regular', maxScale: 1.1 },
 } as const;
 
 export type TextSize = keyof typeof typeScale;

@@ -36,7 +36,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             <View style={[styles.tile, selected && styles.selected]}>
               <Icon name={icon} size={20} color={color} />
             </View>
-            <AppText size="tiny" weight="semibold" maxScale={1.1} color={color}>
+            <AppText size="tiny" weight="semibold" color={color}>
               {t(name)}
             </AppText>
           </Touchable>
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.recessed,
-    boxShadow: `0 8px 28px 14px ${tint('page', 0.85)}`,
+    boxShadow: `0 32px 20px 36px ${colors.page}`,
   },
   tab: { flex: 1, alignItems: 'center', gap: space.xs, borderRadius: radius.control },
   tile: {

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { AlarmRow } from '@/components/alarms/AlarmRow';
 import { LiveMorningCard } from '@/components/alarms/LiveMorningCard';
 import { NextRingCard } from '@/components/alarms/NextRingCard';
-import { Button } from '@/components/Button';
+import { Button, GuardedButton } from '@/components/Button';
 import { CardList } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
@@ -88,7 +88,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
         <TitleBar
           icon="sunrise"
           title={t('common.appName')}
-          end={<Button iconOnly icon="plus" label={t('alarms.add')} onPress={add} />}
+          end={<GuardedButton iconOnly icon="plus" label={t('alarms.add')} onPress={add} />}
         />
       }
     >

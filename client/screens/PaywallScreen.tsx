@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Page, PageScroll } from '@/components/Page';
 import { Pitch } from '@/components/Pitch';
 import { useRoom } from '@/components/useRoom';
-import { radius, space, tint } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
 import { useLocale } from '@/locales/locale';
 import type { StackProps } from '@/navigation/routes';
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: space.md,
     borderRadius: radius.pill,
-    backgroundColor: tint('border', 0.72),
+    backgroundColor: colors.card,
   },
 });

@@ -9,7 +9,6 @@ import { MINUTE, SECOND } from '@/domain/time';
 import { useMoment } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
-import { dotted } from '@/locales/phrases';
 import type { StackProps } from '@/navigation/routes';
 
 /** The real check on a task of its own. It never touches the store, so it records and cancels nothing. */
@@ -23,7 +22,6 @@ export default function PracticeScreen({ navigation, route }: StackProps<'Practi
   );
   const [passed, setPassed] = useState(false);
   const { now } = useMoment(SECOND, deadline);
-  const title = dotted(t('check.title'), t('check.practice'));
 
   // Under a real check it must not take the shakes or the keyboard.
   if (!useIsFocused()) return null;
@@ -38,7 +36,7 @@ export default function PracticeScreen({ navigation, route }: StackProps<'Practi
   if (now >= deadline) {
     return (
       <LapsedView
-        heading={title}
+        label={t('check.practice')}
         icon="clock"
         title={t('check.timeUp')}
         body={t('check.practiceOver')}
@@ -48,7 +46,7 @@ export default function PracticeScreen({ navigation, route }: StackProps<'Practi
   }
   return (
     <CheckView
-      title={title}
+      label={t('check.practice')}
       leftMs={deadline - now}
       totalMs={windowMin * MINUTE}
       after={{ text: t('check.practiceNote') }}

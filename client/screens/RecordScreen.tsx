@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -17,6 +17,7 @@ import { useRoom } from '@/components/useRoom';
 import { space } from '@/constants/theme';
 import { eventsBetween, medianStart, medianTimeToRise } from '@/domain/record';
 import { dateAt, monthOf } from '@/domain/time';
+import type { WakeEvent } from '@/domain/wakeEvent';
 import { useMoment } from '@/hooks/useMoment';
 import { useRecord } from '@/hooks/useRecord';
 import { useSunrise } from '@/hooks/useSunrise';
@@ -36,6 +37,11 @@ export default function RecordScreen() {
   const trouble = useStorageTrouble();
   const [month, setMonth] = useState<string | null>(null);
   const [chosen, setChosen] = useState<string | null>(null);
+
+  // A day's mornings lie under the calendar, which on most phones is out of sight.
+  const list = useRef<FlatList<WakeEvent>>(null);
+  const showChosen = (_width: number, height: number) =>
+    chosen !== null && list.current?.scrollToOffset({ offset: height });
 
   const median = medianTimeToRise(eventsBetween(events, medianStart(today), today));
   const isEmpty = streak !== null && events.length === 0;
@@ -110,6 +116,8 @@ export default function RecordScreen() {
       }
     >
       <FlatList
+        ref={list}
+        onContentSizeChange={showChosen}
         data={chosen === null ? latest : eventsBetween(events, chosen, chosen)}
         keyExtractor={({ id }) => id}
         initialNumToRender={3}

@@ -22,7 +22,6 @@ import {
   useWatchedLabel,
 } from '@/hooks/useWakeUp';
 import { useLocale } from '@/locales/locale';
-import { dotted } from '@/locales/phrases';
 
 function Check({
   check,
@@ -47,7 +46,7 @@ function Check({
   return (
     <>
       <CheckView
-        title={dotted(t('check.title'), settings.label)}
+        label={settings.label}
         leftMs={check.deadline - now}
         totalMs={check.deadline - check.startedAt}
         after={after ?? { text: t('check.noBackup') }}
@@ -67,7 +66,7 @@ function Lapsed() {
   const { t } = useLocale();
   const live = useLiveMorning();
   const moment = useMoment();
-  const frame = { heading: dotted(t('check.title'), useWatchedLabel()), onClose: useLeaveWakeUp() };
+  const frame = { label: useWatchedLabel(), onClose: useLeaveWakeUp() };
   if (!live)
     return (
       <LapsedView {...frame} icon="moon" title={t('check.overTitle')} body={t('check.overBody')} />

@@ -5,6 +5,7 @@ import { colors, space } from '@/constants/theme';
 import type { Intensity } from '@/domain/alarm';
 import { SECOND } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
+import { dotted } from '@/locales/phrases';
 import { countdown } from '@/locales/timeFormats';
 
 import { AppText } from '../AppText';
@@ -17,7 +18,8 @@ import { useRoom } from '../useRoom';
 export const isUrgent = (leftMs: number) => leftMs <= 30 * SECOND;
 
 export interface CountdownProps {
-  title: string;
+  /** The alarm's label, or that this is practice. */
+  label: string;
   leftMs: number;
   totalMs: number;
   /** What happens when the time runs out. */
@@ -48,10 +50,11 @@ function After({ text, ring }: CountdownProps['after']) {
 /** The time left as a line across the top, leaving the screen to the task. */
 export function CountdownBar(props: CountdownProps) {
   const urgent = isUrgent(props.leftMs);
+  const { t } = useLocale();
   const { short } = useRoom();
   return (
     <View>
-      <Eyebrow maxScale={1.2}>{props.title}</Eyebrow>
+      <Eyebrow maxScale={1.2}>{dotted(t('check.title'), !short && props.label)}</Eyebrow>
       <Row spread>
         <Row>
           <AppText
@@ -93,7 +96,7 @@ export function CountdownDial({ size, ...props }: CountdownProps & { size: numbe
   return (
     <Column center gap={size / 10}>
       <Eyebrow maxScale={1.2} center>
-        {props.title}
+        {dotted(t('check.title'), props.label)}
       </Eyebrow>
       <View style={[styles.dial, { width: size, height: size }]}>
         <Svg aria-hidden viewBox="-50 -50 100 100" width={size} height={size} style={styles.ring}>
@@ -111,7 +114,7 @@ export function CountdownDial({ size, ...props }: CountdownProps & { size: numbe
         <AppText
           role="timer"
           digits
-          size={size < 200 ? 'numeral' : 'display'}
+          size={size < 200 ? 'numeral' : 'giant'}
           color={urgent ? 'redText' : 'text'}
         >
           {countdown(props.leftMs)}

@@ -10,18 +10,17 @@ import { Touchable } from '../Touchable';
 import { useRoom } from '../useRoom';
 
 interface Props {
-  onDigit(digit: string): void;
-  onErase(): void;
-  onSubmit(): void;
+  /** With a digit, 'erase' or 'submit'. */
+  onKey(key: string): void;
 }
 
-export function Keypad({ onDigit, onErase, onSubmit }: Props) {
+export function Keypad({ onKey }: Props) {
   const { t } = useLocale();
   const { gutter, short } = useRoom();
   const gap = short ? 5 : space.sm;
   const key = [styles.key, { height: short ? TOUCH_TARGET : 56 }];
   const digitKey = (digit: string) => (
-    <Touchable key={digit} label={digit} haptic="tick" onPress={() => onDigit(digit)} style={key}>
+    <Touchable key={digit} label={digit} haptic="tick" onPress={() => onKey(digit)} style={key}>
       <AppText digits size="title" maxScale={1.25}>
         {digit}
       </AppText>
@@ -35,14 +34,14 @@ export function Keypad({ onDigit, onErase, onSubmit }: Props) {
         </Row>
       ))}
       <Row gap={gap}>
-        <Touchable label={t('math.erase')} haptic="tick" onPress={onErase} style={key}>
+        <Touchable label={t('math.erase')} haptic="tick" onPress={() => onKey('erase')} style={key}>
           <Icon name="delete" size={22} color="text" />
         </Touchable>
         {digitKey('0')}
         <Touchable
           label={t('math.submit')}
           haptic={null}
-          onPress={onSubmit}
+          onPress={() => onKey('submit')}
           style={[key, styles.submit]}
         >
           <Icon name="check" size={28} color="ink" />

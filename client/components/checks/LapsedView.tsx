@@ -1,17 +1,17 @@
 import type { PropsWithChildren } from 'react';
 
 import { useLocale } from '@/locales/locale';
+import { dotted } from '@/locales/phrases';
 
 import { useAnnouncement } from '../Announcer';
-import { Button } from '../Button';
+import { GuardedButton } from '../Button';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../Icon';
 import { Page, PageScroll } from '../Page';
 import { Eyebrow } from '../Section';
-import { useArmed } from '../useArmed';
 
 interface Props extends PropsWithChildren {
-  heading: string;
+  label: string | undefined;
   icon: IconName;
   title: string;
   body: string;
@@ -19,19 +19,17 @@ interface Props extends PropsWithChildren {
 }
 
 /** The check's frame with no check to take: what comes next, or that nothing does. */
-export function LapsedView({ heading, onClose, ...message }: Props) {
+export function LapsedView({ label, onClose, ...message }: Props) {
   const { t } = useLocale();
   useAnnouncement(message.title);
   return (
     <Page
       header={
         <Eyebrow center maxScale={1.2}>
-          {heading}
+          {dotted(t('check.title'), label)}
         </Eyebrow>
       }
-      footer={
-        <Button look="secondary" inert={!useArmed()} label={t('common.close')} onPress={onClose} />
-      }
+      footer={<GuardedButton look="secondary" label={t('common.close')} onPress={onClose} />}
     >
       <PageScroll foot="footer">
         <EmptyState {...message} />

@@ -6,8 +6,8 @@ import { submitAnswer } from '@/domain/checks/math';
 import { useLocale } from '@/locales/locale';
 
 import { Announcer } from '../Announcer';
+import { AppText } from '../AppText';
 import { buzz } from '../haptics';
-import { Notice } from '../Notice';
 import { Keypad } from './Keypad';
 import { problemInWords, ProblemRow } from './ProblemRow';
 import { TaskBody, type TaskProps } from './TaskBody';
@@ -25,7 +25,8 @@ export function MathTask({ task, notice, random, onChange, onVerdict }: Props) {
   const locale = useLocale();
   const [chosen, setChosen] = useState(0);
   const [drafts, setDrafts] = useState<Record<number, string>>({});
-  const [said, setSaid] = useState('');
+  const [presses, setPresses] = useState(0);
+  const [said, setSaid] = useState(notice ?? '');
   const active = task.problems[chosen]?.solved
     ? task.problems.findIndex(({ solved }) => !solved)
     : chosen;
@@ -55,16 +56,27 @@ export function MathTask({ task, notice, random, onChange, onVerdict }: Props) {
     setSaid(locale.t(`math.${verdict}`, { problem: problemInWords(locale, next) }));
   }
 
+  function press(key: string) {
+    setPresses(presses + 1);
+    if (key === 'submit') submit();
+    else type(key === 'erase' ? typed.slice(0, -1) : typed + key);
+  }
+
   return (
     <>
       <TaskBody ref={body} title={locale.t('math.title')}>
-        {notice !== null && <Notice accent="orange" text={notice} />}
+        {notice !== null && (
+          <AppText size="small" weight="semibold" maxScale={1.2} color="orange">
+            {notice}
+          </AppText>
+        )}
         {task.problems.map((problem, index) => (
           <ProblemRow
             key={index}
             problem={problem}
             active={index === active}
             typed={drafts[index] ?? ''}
+            presses={presses}
             onFocus={() => setChosen(index)}
             onType={type}
             onSubmit={submit}
@@ -74,11 +86,7 @@ export function MathTask({ task, notice, random, onChange, onVerdict }: Props) {
           />
         ))}
       </TaskBody>
-      <Keypad
-        onDigit={(digit) => type(typed + digit)}
-        onErase={() => type(typed.slice(0, -1))}
-        onSubmit={submit}
-      />
+      <Keypad onKey={press} />
       <Announcer message={said} />
     </>
   );

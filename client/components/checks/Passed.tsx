@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect, useEffectEvent } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -17,7 +17,7 @@ import { useReaction } from './useReaction';
 
 interface Props extends PropsWithChildren {
   title: string;
-  subtitle: string;
+  subtitle: ReactNode;
   onDone(): void;
 }
 
@@ -34,7 +34,7 @@ export function Passed({ title, subtitle, onDone, children }: Props) {
   useAnnouncement(title);
 
   const size = short ? 76 : 104;
-  const above = short ? 0 : 40;
+  const above = (short ? 0 : 40) + (children ? 0 : 120);
   return (
     <Page
       backdrop={{ accent: 'green', centerY: top + space.md + above + size / 2 }}

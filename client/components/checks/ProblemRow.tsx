@@ -22,13 +22,24 @@ interface Props {
   problem: Problem;
   active: boolean;
   typed: string;
+  /** Counts the presses on the keypad. */
+  presses: number;
   onFocus(): void;
   onType(text: string): void;
   onSubmit(): void;
   onLayout(event: LayoutChangeEvent): void;
 }
 
-export function ProblemRow({ problem, active, typed, onFocus, onType, onSubmit, onLayout }: Props) {
+export function ProblemRow({
+  problem,
+  active,
+  typed,
+  presses,
+  onFocus,
+  onType,
+  onSubmit,
+  onLayout,
+}: Props) {
   const { left, operator, right, solved } = problem;
   const words = problemInWords(useLocale(), problem);
   const { short } = useRoom();
@@ -38,7 +49,7 @@ export function ProblemRow({ problem, active, typed, onFocus, onType, onSubmit, 
   // The field keeps the focus, also past a press on the keypad, so that a hardware keyboard reaches it.
   useEffect(() => {
     if (active) field.current?.focus();
-  }, [active, typed]);
+  }, [active, presses]);
 
   const state = `${words} ${solved}`;
   const shown = useRef(state);

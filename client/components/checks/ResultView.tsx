@@ -14,6 +14,8 @@ import { Stats, streakStat } from '../Stats';
 import { useRoom } from '../useRoom';
 import { Passed } from './Passed';
 
+const LONG_RISE = 10;
+
 interface Props extends PropsWithChildren {
   event: WakeEvent;
   /** There were backups to come, and the system no longer holds them. */
@@ -37,20 +39,32 @@ export function ResultView({
   const { t, timeAt } = locale;
   const { narrow } = useRoom();
   const sunrise = event.sunriseAt === null ? null : timeAt(event.sunriseAt, zone);
+  const time = timeAt(event.closedAt, zone);
+  const [before, after] = sentences(
+    t('result.confirmedAt', { time }),
+    backupsCancelled && t('result.backupsCancelled'),
+  ).split(time);
+  const rise = locale.duration(event.timeToRiseSec ?? 0);
+  const roomyRise = rise.length > LONG_RISE ? 'numeral' : 'display';
   return (
     <Passed
       title={t(localTime(event.closedAt, zone).hour < 12 ? 'result.morning' : 'result.otherTime')}
-      subtitle={sentences(
-        t('result.confirmedAt', { time: timeAt(event.closedAt, zone) }),
-        backupsCancelled && t('result.backupsCancelled'),
-      )}
+      subtitle={
+        <>
+          {before}
+          <AppText weight="heavy" color="green">
+            {time}
+          </AppText>
+          {after}
+        </>
+      }
       onDone={onDone}
     >
       {children}
       <Card lead accessible style={styles.rise}>
         <Eyebrow center>{t('result.timeToRise')}</Eyebrow>
-        <AppText center size={narrow ? 'hero' : 'numeral'} color="orange">
-          {locale.duration(event.timeToRiseSec ?? 0)}
+        <AppText center size={narrow ? 'hero' : roomyRise} maxScale={0.95} color="orange">
+          {rise}
         </AppText>
       </Card>
       <Stats

@@ -73,7 +73,7 @@ export function ShakeTask({ task, sensor, onChange, onNoSensor }: Props) {
                 key={index}
                 r={RADIUS}
                 fill="none"
-                stroke={index < task.count ? colors.green : colors.border}
+                stroke={index < task.count ? colors.green : colors.edge}
                 strokeWidth={5.5}
                 strokeLinecap="round"
                 strokeDasharray={[SEGMENT, CIRCUMFERENCE]}

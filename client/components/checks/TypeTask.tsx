@@ -21,7 +21,7 @@ export function TypeTask({ task, onChange }: TaskProps<'type'>) {
   const { short } = useRoom();
   const reaction = useReaction();
   // A controlled field breaks Korean and Chinese composition, so text is put back by a new field.
-  const [field, setField] = useState({ edition: 0, text: typed });
+  const [field, setField] = useState({ edition: 0, text: typed, fresh: true });
   const accepted = useRef(typed);
   const [pasted, setPasted] = useState(false);
 
@@ -35,7 +35,8 @@ export function TypeTask({ task, onChange }: TaskProps<'type'>) {
       buzz('error');
       reaction.wobble();
     }
-    if (refused) return setField({ edition: field.edition + 1, text: accepted.current });
+    if (refused)
+      return setField({ edition: field.edition + 1, text: accepted.current, fresh: true });
     accepted.current = text;
     onChange({ ...task, typed: text });
   }
@@ -66,6 +67,8 @@ export function TypeTask({ task, onChange }: TaskProps<'type'>) {
           label={t('typing.field')}
           typography={{ size: 'heading', weight: 'regular', maxScale: 1.3 }}
           defaultValue={field.text}
+          selection={field.fresh ? { start: field.text.length, end: field.text.length } : undefined}
+          onLayout={() => setField((current) => ({ ...current, fresh: false }))}
           onChangeText={change}
           autoFocus
           autoCapitalize="none"

@@ -11,7 +11,7 @@ import { Row } from '../Layout';
 import { Option, OptionGroup } from '../Option';
 import { useRoom } from '../useRoom';
 
-const ICONS = { tap: 'target', math: 'divide-square', type: 'type', shake: 'smartphone' } as const;
+const ICONS = { tap: 'target', math: 'divide', type: 'type', shake: 'smartphone' } as const;
 
 interface Props {
   method: CheckMethod;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, tint } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import { type AlarmSettings, TONE_IDS, type ToneId } from '@/domain/alarm';
 import { useLocale } from '@/locales/locale';
 import { toneName } from '@/locales/phrases';
@@ -75,7 +75,7 @@ export function TonePicker({
                   <Button
                     iconOnly
                     look={id === playing ? 'primary' : 'tinted'}
-                    icon={id === playing ? 'square' : 'play'}
+                    icon={id === playing ? 'pause' : 'play'}
                     label={t(id === playing ? 'editor.stopPlaying' : 'editor.play', { tone })}
                     onPress={() => setPlaying(id === playing ? null : id)}
                     style={styles.play}
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  chosen: { borderColor: colors.orange, backgroundColor: tint('orange', 0.08) },
+  chosen: { borderColor: colors.orange, backgroundColor: colors.selected },
   name: {
     flex: 1,
     minHeight: 62,

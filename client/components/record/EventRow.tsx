@@ -22,7 +22,10 @@ export function EventRow({ event, today, zone }: Props) {
   const { t } = locale;
   const { largeText } = useRoom();
   const { date, outcome, backupsUsed, timeToRiseSec } = event;
-  const day = date.slice(0, 4) === today.slice(0, 4) ? locale.day(date) : locale.fullDate(date);
+  const day =
+    date.slice(0, 4) === today.slice(0, 4)
+      ? locale.relativeDay(date, today)
+      : locale.fullDate(date);
   const time = locale.timeAt(event.confirmedAt ?? event.firstRingAt, zone);
   const mark =
     outcome === 'missed' ? (
@@ -37,9 +40,7 @@ export function EventRow({ event, today, zone }: Props) {
       {!largeText && mark}
       <Column fill>
         <Row spread wrap={largeText}>
-          <AppText weight="semibold">
-            {dotted(locale.nearDay(date, today) ?? day, event.label)}
-          </AppText>
+          <AppText weight="semibold">{dotted(day, event.label)}</AppText>
           {timeToRiseSec !== null && (
             <AppText size="small" weight="heavy" style={styles.rise}>
               {locale.duration(timeToRiseSec)}

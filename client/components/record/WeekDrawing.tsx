@@ -4,6 +4,7 @@ import Svg, {
   Defs,
   Line,
   LinearGradient,
+  Path,
   Polygon,
   Polyline,
   RadialGradient,
@@ -17,6 +18,8 @@ import type { WeekChart } from '@/domain/weekChart';
 import { CANVAS, COLUMN, columnX, minuteY, PLOT } from './weekCanvas';
 
 const BAR = 11;
+const SUN = 9;
+const CARD = { x: 14, y: 98, width: 332, height: 262, rx: 18 };
 
 /** The shapes of the week image: the dawn, the grid, and each morning from first ring to up. */
 export function WeekDrawing({ chart, unit }: { chart: WeekChart; unit: number }) {
@@ -47,6 +50,17 @@ export function WeekDrawing({ chart, unit }: { chart: WeekChart; unit: number })
           <Stop offset={0} stopColor={colors.orange} stopOpacity={0.34} />
           <Stop offset={1} stopColor={colors.orange} stopOpacity={0.02} />
         </LinearGradient>
+        <LinearGradient
+          id="week-sky"
+          gradientUnits="userSpaceOnUse"
+          x1={0}
+          x2={0}
+          y1={CARD.y}
+          y2={first?.y ?? PLOT.bottom}
+        >
+          <Stop offset={0} stopColor={colors.night} />
+          <Stop offset={1} stopColor={colors.card} />
+        </LinearGradient>
       </Defs>
       <Rect width={CANVAS.width} height={CANVAS.height} fill={colors.page} />
       <Circle cx={316} cy={50} r={250} fill="url(#week-glow)" />
@@ -62,15 +76,7 @@ export function WeekDrawing({ chart, unit }: { chart: WeekChart; unit: number })
           opacity={13 / r}
         />
       ))}
-      <Rect
-        x={14}
-        y={100}
-        width={332}
-        height={252}
-        rx={18}
-        fill={colors.card}
-        stroke={colors.border}
-      />
+      <Rect {...CARD} fill="url(#week-sky)" stroke={colors.border} />
 
       {chart.ticks.map((tick) => (
         <Line
@@ -90,6 +96,13 @@ export function WeekDrawing({ chart, unit }: { chart: WeekChart; unit: number })
           stroke={colors.orange}
           strokeWidth={2}
           strokeLinecap="round"
+        />
+      )}
+
+      {first && (
+        <Path
+          d={`M${first.x + COLUMN / 2 - SUN} ${first.y}a${SUN} ${SUN} 0 0 1 ${2 * SUN} 0z`}
+          fill={colors.orange}
         />
       )}
 

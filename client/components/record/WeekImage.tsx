@@ -1,9 +1,10 @@
 import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, type Weight } from '@/constants/theme';
-import { localTime, weekdayOf } from '@/domain/time';
+import { localTime, SECOND, weekdayOf } from '@/domain/time';
 import type { WeekChart } from '@/domain/weekChart';
 import { useLocale } from '@/locales/locale';
+import { countdown } from '@/locales/timeFormats';
 
 import { AppText } from '../AppText';
 import { Row } from '../Layout';
@@ -66,7 +67,6 @@ export function WeekImage({ chart, median, streak, zone }: WeekImageProps) {
         <Mark size={44 * unit} />
         {words(t('common.appName'), 10, 'text', 'heavy')}
       </View>
-
       {chart.ticks.map((tick) => (
         <View key={tick} style={[at(0, minuteY(chart, tick) - 5, PLOT.left - 3), styles.end]}>
           {words(
@@ -88,9 +88,10 @@ export function WeekImage({ chart, median, streak, zone }: WeekImageProps) {
             up ? 'text' : 'muted',
             'heavy',
           )}
+          {up && words(`+${countdown((up.timeToRiseSec ?? 0) * SECOND)}`, 8, 'green')}
         </View>
-      ))}
-      <Row gap={12 * unit} style={[at(14, 327, 332), styles.middle]}>
+      ))}{' '}
+      <Row gap={12 * unit} style={[at(14, 336, 332), styles.middle]}>
         {spans.length === 0 && words(t('week.empty'), 8.5, 'secondary')}
         {spans.some(({ to }) => to !== null) &&
           key(t('week.legend'), { backgroundColor: colors.green })}
@@ -103,12 +104,11 @@ export function WeekImage({ chart, median, streak, zone }: WeekImageProps) {
             backgroundColor: colors.orange,
           })}
       </Row>
-
       {[
         { x: 24, name: t('week.median'), value: median === null ? '–' : locale.duration(median) },
         { x: 212, name: t('record.streak'), value: t('record.days', { count: streak }) },
       ].map(({ x, name, value }, index) => (
-        <View key={x} style={at(x, 372, CANVAS.width - x)}>
+        <View key={x} style={at(x, 376, CANVAS.width - x)}>
           {words(name, 10.5, 'secondary')}
           {words(value, 27, index === 0 ? 'orange' : 'text', 'heavy')}
         </View>

@@ -3,7 +3,7 @@ import type { WeekChart } from '@/domain/weekChart';
 
 export const CANVAS = { width: 360, height: 450, pixelsPerUnit: 3 };
 
-export const PLOT = { left: 58, right: 334, top: 122, bottom: 276 };
+export const PLOT = { left: 58, right: 334, top: 120, bottom: 274 };
 export const COLUMN = (PLOT.right - PLOT.left) / 7;
 
 export const columnX = (day: number) => PLOT.left + (day + 0.5) * COLUMN;
