@@ -1,0 +1,104 @@
+/** Drives the simulated phone as a person would: through the app's screens and the control panel. */
+import { test as base, expect, type Page } from '@playwright/test';
+
+/** A Thursday evening. */
+const START = new Date('2027-03-18T22:42:00+01:00');
+
+function phoneOn(page: Page) {
+  const exactly = (name: string | RegExp) => ({ name, exact: true });
+  const button = (name: string | RegExp) => page.getByRole('button', exactly(name));
+  const press = (name: string | RegExp) => button(name).click();
+  const choose = (name: string) => page.getByRole('radio', exactly(name)).click();
+  const panel = page.getByRole('region', exactly('Control panel'));
+  const ringing = page.getByRole('region', exactly('Ringing'));
+
+  async function inPanel(action: () => Promise<unknown>) {
+    await press('Phone controls');
+    await action();
+    await press('Phone controls');
+  }
+  const control = (...names: string[]) =>
+    inPanel(async () => {
+      for (const name of names) await panel.getByRole('button', exactly(name)).click();
+    });
+
+  async function typeTime(digits: string) {
+    await page.getByRole('slider', exactly('Hour')).click({ force: true });
+    await expect(page.getByLabel('Type the hour')).toBeFocused();
+    await page.keyboard.type(digits);
+  }
+
+  return {
+    page,
+    button,
+    press,
+    choose,
+    control,
+    ringing,
+    typeTime,
+    open: (scene: string) => page.goto(`/?scene=${scene}`),
+    /** Text on the screen in front. */
+    text: (text: string | RegExp) =>
+      page.getByText(text).and(page.locator(':not([aria-hidden=true] *):visible')),
+    heading: (name: string | RegExp) => page.getByRole('heading', exactly(name)),
+    tab: (name: string) => page.getByRole('tab', exactly(name)).click(),
+    rings: page.getByTestId('ring'),
+    mornings: page.getByTestId('morning'),
+
+    set: (label: string, value: string | boolean) =>
+      inPanel(() => {
+        const setting = panel.getByLabel(label, { exact: true });
+        return typeof value === 'string' ? setting.selectOption(value) : setting.setChecked(value);
+      }),
+
+    async answerNextRing(answer = 'Stop') {
+      await control('Jump to the next ring');
+      await ringing.getByRole('button', exactly(answer)).click();
+    },
+
+    async install(answer = 'Allow') {
+      await page.goto('/');
+      await press('Allow alarms');
+      await press(answer);
+    },
+
+    /** From the list, with the time as 24-hour digits. */
+    async addAlarm(digits: string, ...choices: string[]) {
+      await press('Add alarm');
+      await typeTime(digits);
+      for (const choice of choices) await choose(choice);
+      await press('Save');
+      await expect(button('Add alarm')).toBeVisible();
+    },
+
+    /** The answer to the Math problem that has the focus. */
+    async answer() {
+      const problem = await page.locator('input:focus').getAttribute('aria-label');
+      const [left, operator, right] = (problem ?? '').split(' ');
+      const [a, b] = [Number(left), Number(right)];
+      return String(operator === 'times' ? a * b : a + (operator === 'plus' ? b : -b));
+    },
+  };
+}
+
+export type Phone = ReturnType<typeof phoneOn>;
+
+export { expect, phoneOn };
+
+/** Every test fails on a console error or warning, and on a request that leaves the page's origin. */
+export const test = base.extend<{ phone: Phone }>({
+  async phone({ page, baseURL }, run) {
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) faults.push(message.text());
+    });
+    page.on('request', (request) => {
+      const url = request.url();
+      if (!url.startsWith(`${baseURL}/`) && !url.startsWith('data:')) faults.push(url);
+    });
+    await page.clock.install({ time: START });
+    await run(phoneOn(page));
+    expect(faults).toEqual([]);
+  },
+});
