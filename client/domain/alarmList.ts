@@ -21,7 +21,9 @@ export interface ListedAlarm {
 /** Marks the rungs that the system holds, at the intensity it holds them. */
 export function asHeld(rungs: Rung[], alarmId: string, held: PendingRing[]): HeldRung[] {
   return rungs.map((rung) => {
-    const ring = held.find((one) => one.fireAt === rung.fireAt && one.alarmId === alarmId);
+    const ring = held.find(
+      (one) => one.fireAt === rung.fireAt && one.kind === rung.kind && one.alarmId === alarmId,
+    );
     return { ...rung, intensity: ring?.intensity ?? rung.intensity, booked: ring !== undefined };
   });
 }

@@ -68,6 +68,14 @@ test('an alarm that could not be booked is kept, marked, and booked at the next 
   expect([phone.state.system.failure, isBooked()]).toEqual([null, true]);
 });
 
+test('a backup at the same instant does not pass for a main ring that could not be booked', async () => {
+  await save(phone, 'Work');
+  await answerAt(phone, '2027-01-11T07:00:20+01:00');
+  phone.system.update({ failBooking: true });
+  await save(phone, 'Work', { minute: 6 });
+  expect(selectAlarmList(phone.state)[0].next.rungs.filter(({ booked }) => booked)).toEqual([]);
+});
+
 test('the row shows a skip with the real next date, and undoing it brings the morning back', async () => {
   await save(phone, 'Work', { repeatDays: [1, 3] });
   const { id } = alarmNamed(phone, 'Work');

@@ -120,6 +120,19 @@ describe('full storage', () => {
     expect(times).toContain(Date.parse('2027-02-02T12:15+01:00'));
   });
 
+  test('leaves the rings that it kept on show until a pass has cancelled them', async () => {
+    const { phone, repair } = await fullPhone();
+    await phone.store.dispatch(deleteAlarm(alarmNamed(phone, 'Flight').id));
+    repair();
+    await phone.store.dispatch(takeLocation());
+    expect(phone.state).toMatchObject({
+      session: { unsaved: false },
+      system: { failure: 'cancel' },
+    });
+    await phone.resume();
+    expect(phone.state.system.failure).toBeNull();
+  });
+
   test('leaves a stop in the journal, so that its check survives a kill', async () => {
     const { phone } = await fullPhone();
     await answerAt(phone, '2027-02-02T07:09:30+01:00');

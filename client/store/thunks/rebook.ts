@@ -92,7 +92,9 @@ const runPass =
 
       if (selectIsSettled(observed)) failure = null;
       else if (round === TRIES) failure ??= 'system';
-      else if (!failure && (stored || round === 0)) {
+      // Old rings stay while storing fails, and that must show even after a later write succeeds.
+      else if (!stored && round > 0) failure ??= 'cancel';
+      else if (!failure) {
         const { confirmed } = observed.agenda;
         const { unfitted } = selectPlan(observed);
         const circumstances = { held, readiness, stored, unfitted, confirmed, isOutdated };

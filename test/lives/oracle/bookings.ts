@@ -23,7 +23,9 @@ export function createBookings(
     return wishes.ids().flatMap((id) => {
       const at = wishes.nextRing(id);
       if (at === null || record.isSuccess(`${id}@${at}`)) return [];
-      const held = system.rings.some((ring) => ring.alarmId === id && ring.fireAt === at);
+      const held = system.rings.some(
+        (ring) => ring.alarmId === id && ring.kind === 'main' && ring.fireAt === at,
+      );
       return mornings.get(`${id}@${at}`) ? [] : { id, at, held };
     });
   }

@@ -1,7 +1,7 @@
 /** The mornings as the sleeper lived them: what rang, what they pressed, and what must ring next. */
 import type { AlarmSettings } from '@/domain/alarm';
 import type { Ring } from '@/domain/ring';
-import { HOUR, MINUTE, type Moment } from '@/domain/time';
+import { DAY, HOUR, MINUTE, type Moment } from '@/domain/time';
 
 import type { Verdicts } from './verdicts';
 
@@ -139,11 +139,12 @@ export function createMornings(moment: Moment, { claim, exempt }: Verdicts) {
       }
     },
 
-    /** A morning that lies ahead again is a new one, unless it was confirmed only hours ahead. */
-    clockSetBack() {
+    /** A morning that lies ahead again, or was days old, is a new one. A success holds for 3 hours. */
+    clockSetBack(from: number) {
       for (const morning of all()) {
         const ahead = morning.firstRingAt - moment.now;
-        if (ahead > (morning.confirmed ? 3 * HOUR : 0)) mornings.delete(morning.key);
+        const isOld = morning.firstRingAt <= from - 2 * DAY;
+        if (isOld || ahead > (morning.confirmed ? 3 * HOUR : 0)) mornings.delete(morning.key);
         else if (morning.lastRingAt > moment.now && !morning.confirmed) {
           writeOff(morning, 'the clock went back over a ring');
           morning.quietUntil = 0;
