@@ -122,6 +122,26 @@ test('the app’s own Stop ends the sound and starts the check', async () => {
   expect(selectActiveCheck(phone.state).check.deadline).toBe(monday('07:05:20'));
 });
 
+test('a ring that ends early with no journal entry starts the check', async () => {
+  const phone = await ringingPhone();
+  phone.system.answer('stop');
+  phone.system.update({ journal: [] });
+  await settle();
+  expect(selectActiveCheck(phone.state).check.deadline).toBe(monday('07:05:20'));
+});
+
+test('word of an earlier ring’s end, left over from a failed pass, stops no later ring', async () => {
+  const phone = await ringingPhone();
+  const repair = fail(phone, 'scheduler.listPending');
+  await answerAt(phone, monday('07:00:20'));
+  repair();
+  phone.tick(monday('07:06') - phone.moment.now);
+  // A phone can start a ring a moment after the app has looked for it.
+  phone.system.silence();
+  await settle();
+  expect(selectLeadMorning(phone.state).phase).toBe('ringing');
+});
+
 test('a test ring sounds as the next alarm will, and records nothing', async () => {
   const phone = await openTestPhone();
   await save(phone, 'Work', { toneId: 3, intensity: 'normal' });

@@ -24,8 +24,8 @@ export interface Observation {
   held: PendingRing[];
   /** The user has just come to the app, so a ring that fell silent unreported counts as stopped. */
   userPresent: boolean;
-  /** A ring has just ended. Unless it had run its full length, someone stopped it. */
-  fellSilent: boolean;
+  /** When a ring was reported to have ended. Unless it had run its full length, someone stopped it. */
+  fellSilentAt: number | null;
 }
 
 /** Entries are told apart by id, since their times mean nothing once the clock has been set back. */
@@ -60,7 +60,7 @@ function findOrphans(agenda: Agenda, held: PendingRing[]): string[] {
 
 export function observe(
   agenda: Agenda,
-  { journal: entries, held, userPresent, fellSilent }: Observation,
+  { journal: entries, held, userPresent, fellSilentAt }: Observation,
   location: SavedLocation | null,
 ): Agenda {
   const { bookings, seen } = agenda;
@@ -80,7 +80,8 @@ export function observe(
     const rang = sounding || (before.rang ?? wasBooked(before, { bookings, lost, held }));
     const unchanged = sounding === before.sounding && rang === before.rang;
     const morning = unchanged ? before : { ...before, sounding, rang };
-    const cutShort = fellSilent && rang && now < lastRingAt(morning, now) + RING_DURATION;
+    const soundedFor = (fellSilentAt ?? Infinity) - lastRingAt(morning, now);
+    const cutShort = rang && soundedFor >= 0 && soundedFor < RING_DURATION;
     const stoppedUnreported =
       (userPresent || cutShort) &&
       !sounding &&

@@ -17,7 +17,7 @@ interface SystemState {
   requests: number;
   failure: RebookFailure | null;
   userPresent: boolean;
-  fellSilent: boolean;
+  fellSilentAt: number | null;
   /** The check whose countdown the app last put on the Lock Screen. */
   countdownFor: string | null;
 }
@@ -30,7 +30,7 @@ const initialState: SystemState = {
   requests: 0,
   failure: null,
   userPresent: false,
-  fellSilent: false,
+  fellSilentAt: null,
   countdownFor: null,
 };
 
@@ -41,8 +41,8 @@ const slice = createSlice({
     userArrived(state) {
       state.userPresent = true;
     },
-    ringFellSilent(state) {
-      state.fellSilent = true;
+    ringFellSilent(state, { payload }: PayloadAction<number>) {
+      state.fellSilentAt = payload;
     },
     passRequested(state) {
       state.waiting++;
@@ -65,7 +65,7 @@ const slice = createSlice({
       state.held = payload.held;
       state.checkedAt = payload.moment.now;
       if (payload.userPresent) state.userPresent = false;
-      if (payload.fellSilent) state.fellSilent = false;
+      if (payload.fellSilentAt === state.fellSilentAt) state.fellSilentAt = null;
     }),
 });
 

@@ -6,10 +6,12 @@ import { refreshOwnership } from './purchase';
 import { rebook } from './rebook';
 
 /** A ring stopped sounding, whether or not the system reported how. */
-export const ringEnded = (): AsyncThunk => async (dispatch) => {
-  dispatch(ringFellSilent());
-  await dispatch(rebook());
-};
+export const ringEnded =
+  (): AsyncThunk =>
+  async (dispatch, _, { clock }) => {
+    dispatch(ringFellSilent(clock.now()));
+    await dispatch(rebook());
+  };
 
 /** Runs on launch and on every resume. */
 export const open =

@@ -39,10 +39,10 @@ async function readSystem({ scheduler, clock }: Ports) {
 
 const observeSystem =
   (): AsyncThunk<Awaited<ReturnType<typeof readSystem>>> => async (dispatch, getState, ports) => {
-    const { userPresent, fellSilent } = getState().system;
+    const { userPresent, fellSilentAt } = getState().system;
     try {
       const system = await readSystem(ports);
-      dispatch(systemObserved({ ...dispatch(stamp()), ...system, userPresent, fellSilent }));
+      dispatch(systemObserved({ ...dispatch(stamp()), ...system, userPresent, fellSilentAt }));
       dispatch(bookingsNoted(bookingsIn(selectDifference(getState()))));
       return system;
     } finally {
