@@ -34,7 +34,7 @@ export function RingLadder({ rungs, zone }: Props) {
           <View
             key={kind}
             accessible
-            role="img"
+            role="group"
             aria-label={label}
             style={[
               styles.rung,

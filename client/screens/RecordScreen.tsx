@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -25,6 +25,9 @@ import { useStorageTrouble } from '@/hooks/useTrouble';
 import { useWeekExport } from '@/hooks/useWeekExport';
 import { useLocale } from '@/locales/locale';
 
+/** `scrollToEnd` would leave the last row under the tab bar. */
+const PAST_THE_END = 10_000;
+
 export default function RecordScreen() {
   const locale = useLocale();
   const { t } = locale;
@@ -40,8 +43,10 @@ export default function RecordScreen() {
 
   // A day's mornings lie under the calendar, which on most phones is out of sight.
   const list = useRef<FlatList<WakeEvent>>(null);
-  const showChosen = (_width: number, height: number) =>
-    chosen !== null && list.current?.scrollToOffset({ offset: height });
+  useEffect(() => {
+    if (chosen !== null)
+      requestAnimationFrame(() => list.current?.scrollToOffset({ offset: PAST_THE_END }));
+  }, [chosen]);
 
   const median = medianTimeToRise(eventsBetween(events, medianStart(today), today));
   const isEmpty = streak !== null && events.length === 0;
@@ -73,6 +78,7 @@ export default function RecordScreen() {
         {...sunrise}
         onMonth={(next) => {
           setMonth(next);
+          setChosen(null);
           void readMonths([next]);
         }}
         onDay={(date) => setChosen((current) => (current === date ? null : date))}
@@ -117,7 +123,7 @@ export default function RecordScreen() {
     >
       <FlatList
         ref={list}
-        onContentSizeChange={showChosen}
+
         data={chosen === null ? latest : eventsBetween(events, chosen, chosen)}
         keyExtractor={({ id }) => id}
         initialNumToRender={3}

@@ -102,7 +102,7 @@ test.describe('a new alarm', () => {
     await expect(phone.button('Increase: Time to confirm')).toBeDisabled();
     await phone.choose('Normal');
     await phone.choose('1');
-    await expect(page.getByRole('img', { name: /^Backup/ })).toHaveAccessibleName(
+    await expect(page.getByRole('group', { name: /^Backup/ })).toHaveAccessibleName(
       'Backup 1, 7:16 AM, Strong',
     );
   });

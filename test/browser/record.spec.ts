@@ -7,6 +7,7 @@ test('the calendar pages into old months, and a day shows its mornings', async (
   await expect(phone.heading('November 2026')).toBeVisible();
   await phone.press(/November 2, Confirmed, Sunrise 7:0\d AM/);
   await expect(phone.mornings).toHaveText([/Nov 2, 2026 · Work/]);
+  await expect(phone.mornings).toBeInViewport({ ratio: 1 });
   await phone.press('Show all');
   await expect(phone.mornings.first()).toContainText('Today');
 });

@@ -47,6 +47,7 @@ export function CalendarDay({
     <Touchable
       label={label}
       accessibilityState={{ selected: marked }}
+      aria-pressed={marked}
       onPress={() => onPress(date)}
       style={styles.day}
     >

@@ -21,7 +21,7 @@ function RingLine({ ring, zone }: { ring: ReportedRing; zone: string }) {
   return (
     <Row
       accessible
-      role="img"
+      role="group"
       aria-label={spoken(time, kind, intensity, status)}
       testID="ring"
       spread
