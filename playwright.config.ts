@@ -13,7 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   projects: [
     { name: 'tests', testDir: 'test/browser' },
-    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 0, workers: 1 },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 1_200_000, workers: 1 },
     { name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.ts' },
   ],
   use: {
