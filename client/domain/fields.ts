@@ -1,6 +1,8 @@
 /** Field types shared by the stored records. */
 import * as v from 'valibot';
 
+import { zoneOffset } from './time';
+
 export interface Range {
   min: number;
   max: number;
@@ -12,5 +14,15 @@ export const wholeNumber = ({ min, max }: Range) =>
 export const instantField = v.pipe(v.number(), v.minValue(0), v.maxValue(Date.UTC(9000, 0)));
 
 export const dateField = v.pipe(v.string(), v.isoDate());
+
+function isZone(zone: string) {
+  try {
+    return Number.isFinite(zoneOffset(0, zone));
+  } catch {
+    return false;
+  }
+}
+
+export const zoneField = v.pipe(v.string(), v.check(isZone));
 
 export const weekdayField = wholeNumber({ min: 0, max: 6 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { BACKUP_RANGE } from './alarm';
-import { dateField, instantField, wholeNumber } from './fields';
+import { dateField, instantField, wholeNumber, zoneField } from './fields';
 
 /** How one morning ended. */
 export const wakeEventSchema = v.object({
@@ -10,6 +10,8 @@ export const wakeEventSchema = v.object({
   alarmId: v.string(),
   label: v.string(),
   date: dateField,
+  /** Where the phone was, so that its times read the same after travel. */
+  zone: zoneField,
   firstRingAt: instantField,
   /** When the morning got its outcome. */
   closedAt: instantField,

@@ -38,8 +38,8 @@ export function chartWeek(
     return {
       date,
       sunrise: typeof sunrise === 'number' ? minuteOfDay(sunrise, zone) : null,
-      spans: own.map(({ id, firstRingAt, timeToRiseSec }) => {
-        const from = minuteOfDay(firstRingAt, zone);
+      spans: own.map(({ id, firstRingAt, timeToRiseSec, zone: ownZone }) => {
+        const from = minuteOfDay(firstRingAt, ownZone);
         return { id, from, to: timeToRiseSec === null ? null : from + timeToRiseSec / 60 };
       }),
       up: own.find(isSuccess) ?? null,

@@ -54,7 +54,6 @@ export function useWeekExport() {
       chart: chartWeek(dates, events, sunriseOf, zone),
       median: medianTimeToRise(events),
       streak,
-      zone,
     };
   }
   const [week, setWeek] = useState<Awaited<ReturnType<typeof describe>> | null>(null);

@@ -126,14 +126,14 @@ export default function RecordScreen() {
 
         data={chosen === null ? latest : eventsBetween(events, chosen, chosen)}
         keyExtractor={({ id }) => id}
-        initialNumToRender={3}
+        initialNumToRender={1}
         windowSize={5}
         contentContainerStyle={usePageContent('tabBar')}
         ListHeaderComponent={header}
         ListEmptyComponent={
           chosen === null ? null : <AppText color="secondary">{t('record.emptyDay')}</AppText>
         }
-        renderItem={({ item }) => <EventRow event={item} today={today} zone={zone} />}
+        renderItem={({ item }) => <EventRow event={item} today={today} />}
         onEndReached={chosen === null ? readOlder : null}
       />
       {weekExport.week && <WeekCapture {...weekExport.week} onDrawn={weekExport.share} />}

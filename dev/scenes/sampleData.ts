@@ -77,6 +77,7 @@ function morningOf(alarm: Alarm, date: string, daysAgo: number, zone: string): W
     alarmId: alarm.id,
     label: alarm.label,
     date,
+    zone,
     firstRingAt,
     closedAt: confirmedAt ?? firstRingAt + 32 * MINUTE,
     confirmedAt,

@@ -57,3 +57,10 @@ test('a refused or slow location keeps the estimate and says so', async ({ phone
   await expect(phone.text('No location came in time')).toBeVisible();
   await expect(page.getByRole('switch')).not.toBeChecked();
 });
+
+test('a morning keeps the time its clock showed after travel', async ({ phone }) => {
+  await phone.open('sample');
+  await phone.set('Time zone', 'Asia/Seoul');
+  await phone.tab('Record');
+  await expect(phone.mornings.first()).toContainText('Confirmed at 6:30 AM');
+});

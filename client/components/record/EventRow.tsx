@@ -14,14 +14,13 @@ import { useRoom } from '../useRoom';
 interface Props {
   event: WakeEvent;
   today: string;
-  zone: string;
 }
 
-export function EventRow({ event, today, zone }: Props) {
+export function EventRow({ event, today }: Props) {
   const locale = useLocale();
   const { t } = locale;
   const { largeText } = useRoom();
-  const { date, outcome, backupsUsed, timeToRiseSec } = event;
+  const { date, outcome, backupsUsed, timeToRiseSec, zone } = event;
   const day =
     date.slice(0, 4) === today.slice(0, 4)
       ? locale.relativeDay(date, today)

@@ -16,11 +16,10 @@ export interface WeekImageProps {
   chart: WeekChart;
   median: number | null;
   streak: number;
-  zone: string;
 }
 
 /** The picture of a week. Its words are ordinary text over the drawing, so every script is shaped by the system. */
-export function WeekImage({ chart, median, streak, zone }: WeekImageProps) {
+export function WeekImage({ chart, median, streak }: WeekImageProps) {
   const locale = useLocale();
   const { t } = locale;
   const unit = CANVAS.pixelsPerUnit / PixelRatio.get();
@@ -83,7 +82,7 @@ export function WeekImage({ chart, median, streak, zone }: WeekImageProps) {
         >
           {words(locale.weekdayShort(weekdayOf(date)), 9, 'secondary')}
           {words(
-            up ? locale.digits(localTime(up.closedAt, zone)) : '–',
+            up ? locale.digits(localTime(up.closedAt, up.zone)) : '–',
             11.5,
             up ? 'text' : 'muted',
             'heavy',

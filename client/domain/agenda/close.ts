@@ -21,6 +21,7 @@ function eventFor(
     alarmId: morning.alarmId,
     label: morning.settings.label,
     date: morning.date,
+    zone: seen.zone,
     firstRingAt: morning.firstRingAt,
     closedAt,
     confirmedAt,
