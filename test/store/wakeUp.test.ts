@@ -6,7 +6,7 @@ import { confirmAwake, stopRinging, updateTask } from '@/store/thunks/wakeUp';
 
 import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
 import { allEvents, answerAt, passCheck, save, startCheck } from '../support/user';
-import { fail, holdUp } from './calls';
+import { fail, holdUp, watch } from './calls';
 
 const monday = (time: string) => Date.parse(`2027-01-11T${time}+01:00`);
 
@@ -158,6 +158,14 @@ test('a test ring sounds as the next alarm will, and records nothing', async () 
 });
 
 describe('the Lock Screen countdown', () => {
+  test('of a snooze is left to the system', async () => {
+    const phone = await ringingPhone();
+    const calls = watch(phone, /Countdown/);
+    await answerAt(phone, monday('07:00:20'), 'snooze');
+    expect(selectLeadMorning(phone.state).phase).toBe('snoozed');
+    expect(calls).toEqual([]);
+  });
+
   test('runs to the deadline and ends with a success', async () => {
     const phone = await phoneInCheck();
     expect(phone.system.state.countdown.deadline).toBe(monday('07:05:20'));

@@ -1,18 +1,17 @@
 /** The rebooking pass: the one place where the app's rings are booked and cancelled. */
 import { bookingsIn } from '@/domain/agenda/bookings';
 import type { RebookFailure } from '@/domain/reliability';
-import { ringTexts } from '@/locales/ringTexts';
 import type { Ports } from '@/ports';
 
 import { systemObserved } from '../actions';
 import { applyDifference } from '../applyDifference';
-import { selectActiveCheck } from '../selectors/mornings';
 import { selectDifference, selectIsSettled, selectPlan } from '../selectors/rings';
-import { selectIsLoaded, selectLocale } from '../selectors/session';
+import { selectIsLoaded } from '../selectors/session';
 import { bookingsNoted } from '../slices/agenda';
 import { statusChanged } from '../slices/session';
-import { countdownShown, passEnded, passRequested } from '../slices/system';
+import { passEnded, passRequested } from '../slices/system';
 import type { AsyncThunk } from '../state';
+import { syncCountdown } from './countdown';
 import { persist } from './persist';
 import { presentCheck } from './presentCheck';
 import { stamp } from './stamp';
@@ -22,8 +21,11 @@ const TRIES = 3;
 
 /** Reads the journal and the rings as they stood together, with no ring or stop in between. */
 async function readSystem({ scheduler, clock }: Ports) {
-  const readiness = await scheduler.getReadiness();
-  let journal = await scheduler.readJournal();
+  const [readiness, firstJournal] = await Promise.all([
+    scheduler.getReadiness(),
+    scheduler.readJournal(),
+  ]);
+  let journal = firstJournal;
   for (let attempt = 1; ; attempt++) {
     const before = { entries: journal.length, now: clock.now(), zone: clock.zone() };
     const held = await scheduler.listPending();
@@ -48,26 +50,6 @@ const observeSystem =
     } finally {
       dispatch(presentCheck());
       dispatch(statusChanged('ready'));
-    }
-  };
-
-const syncCountdown =
-  (mayBeStale: boolean): AsyncThunk =>
-  async (dispatch, getState, { scheduler }) => {
-    const active = selectActiveCheck(getState());
-    const checkId = active?.check.id ?? null;
-    if (!mayBeStale && checkId === getState().system.countdownFor) return;
-    try {
-      if (active) {
-        const { startedAt, deadline } = active.check;
-        const texts = ringTexts(selectLocale(getState()), active.settings.label, 'main');
-        await scheduler.showCountdown({ startedAt, deadline, texts });
-      } else {
-        await scheduler.endCountdown();
-      }
-      dispatch(countdownShown(checkId));
-    } catch {
-      // No ring depends on the countdown, it runs out by itself, and the next pass tries again.
     }
   };
 
