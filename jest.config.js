@@ -10,7 +10,6 @@ module.exports = {
       displayName: 'core',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/adapters/'],
-      transformIgnorePatterns: ['/node_modules/(?!make-plural/)'],
     },
     {
       ...shared,

@@ -2,7 +2,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -20,6 +20,9 @@ import { selectLocale } from '@/store/selectors/session';
 import { open } from '@/store/thunks/lifecycle';
 
 const FONTS = { Nunito_400Regular, Nunito_600SemiBold, Nunito_800ExtraBold, ...Feather.font };
+
+// The fonts load while the store starts. `useFonts` joins this request and reports how it ended.
+void Promise.allSettled([loadAsync(FONTS)]);
 
 /** Shows nothing, and so leaves the splash up, until the state and the fonts are there. */
 function Shell() {

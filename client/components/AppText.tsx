@@ -1,4 +1,5 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
   type ColorName,
@@ -21,6 +22,19 @@ export interface Typography {
   maxScale?: number;
 }
 
+/** One style for each combination. A new one for each text would be resolved again on every render. */
+const textStyle = weakMapMemoize(
+  (font: TextStyle, size: TextSize, scale: number, color: ColorName) =>
+    StyleSheet.create({
+      text: {
+        ...font,
+        fontSize: typeScale[size].size * scale,
+        lineHeight: Math.round(typeScale[size].line * scale),
+        color: colors[color],
+      },
+    }).text,
+);
+
 /** The app applies the phone's text size itself, so that layouts can follow the same figure. */
 export function useTypography({
   size = 'body',
@@ -33,12 +47,7 @@ export function useTypography({
   const step = typeScale[size];
   const scale = Math.min(textScale, maxScale ?? step.maxScale);
   const face = !digits && (language === 'ko' || language === 'zh-Hant') ? systemFace : nunito;
-  return {
-    ...face[weight ?? step.weight],
-    fontSize: step.size * scale,
-    lineHeight: Math.round(step.line * scale),
-    color: colors[color],
-  };
+  return textStyle(face[weight ?? step.weight], size, scale, color);
 }
 
 type Props = TextProps & Typography & { center?: boolean };

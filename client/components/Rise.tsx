@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Animated } from 'react-native';
 
-import { useEased } from './useEased';
+import { useEased } from './motion';
 
 /** Rises and fades in when it first appears, `order` steps after the first of its kind. */
 export function Rise({ order = 0, children }: PropsWithChildren<{ order?: number }>) {

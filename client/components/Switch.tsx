@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { colors, radius, TOUCH_TARGET } from '@/constants/theme';
 
 import { Touchable } from './Touchable';
-import { useEased } from './useEased';
+import { useEased } from './motion';
 
 interface Props {
   label: string;

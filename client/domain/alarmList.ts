@@ -20,10 +20,9 @@ export interface ListedAlarm {
 
 /** Marks the rungs that the system holds, at the intensity it holds them. */
 export function asHeld(rungs: Rung[], alarmId: string, held: PendingRing[]): HeldRung[] {
+  const own = held.filter((one) => one.alarmId === alarmId);
   return rungs.map((rung) => {
-    const ring = held.find(
-      (one) => one.fireAt === rung.fireAt && one.kind === rung.kind && one.alarmId === alarmId,
-    );
+    const ring = own.find((one) => one.fireAt === rung.fireAt && one.kind === rung.kind);
     return { ...rung, intensity: ring?.intensity ?? rung.intensity, booked: ring !== undefined };
   });
 }

@@ -73,7 +73,8 @@ export function zoneOffset(instant: number, zone: string): number {
 export const wholeMinute = (instant: number) => Math.floor(instant / MINUTE) * MINUTE;
 
 const utcMidnight = (date: string) => Date.parse(date);
-const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+
+export const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
 
 /** A plan names thousands of dates, and `toISOString` costs several times as much. */
 function utcDate(instant: number) {

@@ -1,8 +1,6 @@
-import { localTime, MINUTE, SECOND, type TimeOfDay } from '@/domain/time';
+import { localTime, MINUTE, SECOND, type TimeOfDay, twoDigits } from '@/domain/time';
 
 import type { Translate } from './catalogue';
-
-export const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** 4:32. It rounds up, so it shows 0:00 only when the time has run out. */
 export function countdown(ms: number): string {

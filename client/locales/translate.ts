@@ -1,5 +1,5 @@
 import { I18n, useMakePlural as pluralsBy } from 'i18n-js';
-import * as plurals from 'make-plural/cardinals';
+import * as plurals from 'make-plural';
 
 import type { Language } from '@/domain/preferences';
 

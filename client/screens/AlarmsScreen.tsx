@@ -103,7 +103,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
         <FlatList
           data={list}
           keyExtractor={({ alarm }) => alarm.id}
-          initialNumToRender={4}
+          initialNumToRender={3}
           windowSize={5}
           contentContainerStyle={content}
           ListHeaderComponent={

@@ -5,7 +5,7 @@ import type { Ports } from '@/ports';
 import { version } from '../../package.json';
 import { createAlarmSystem } from '../../test/fakes/alarmSystem';
 import { createAppStore } from '../../test/fakes/appStore';
-import { startProcess } from '../../test/fakes/process';
+import { type Interceptor, startProcess } from '../../test/fakes/process';
 import { createSignal } from '../../test/fakes/signal';
 import { createTimers } from '../../test/fakes/timers';
 import { createLocation } from './location';
@@ -19,6 +19,14 @@ export type Sheet =
   | { kind: 'settings' | 'rating' }
   | { kind: 'share'; uri: string; title: string }
   | { kind: 'mail'; to: string; subject: string; body: string };
+
+/** On a phone a native call answers in a later task, so the screen can be drawn while the app waits. */
+const overTheBridge: Interceptor = (_, call) =>
+  new Promise((arrive) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => arrive(port1.close());
+    port2.postMessage(null);
+  }).then(call);
 
 export function createSimulatedPhone(state: PhoneState) {
   const { settings } = state;
@@ -76,7 +84,7 @@ export function createSimulatedPhone(state: PhoneState) {
   };
 
   let sheet: Sheet | null = null;
-  let process = settings.app === 'quit' ? null : startProcess(ports);
+  let process = settings.app === 'quit' ? null : startProcess(ports, overTheBridge);
   const takeSnapshot = () => ({
     settings: { ...settings },
     system: { ...state.system },
@@ -125,7 +133,7 @@ export function createSimulatedPhone(state: PhoneState) {
     Object.assign(settings, fields);
     if ('zone' in fields) system.clockChanged();
     if (settings.app === 'quit') process?.kill();
-    process = settings.app === 'quit' ? null : (process ?? startProcess(ports));
+    process = settings.app === 'quit' ? null : (process ?? startProcess(ports, overTheBridge));
     publish();
     if (settings.app === 'open') resumed.emit();
   }

@@ -9,5 +9,9 @@
   </head>
   <body style="background: #0c0a09; color: #fafaf9; overflow: hidden">
     <div id="root"></div>
+    <script>
+      // A browser sets Intl up on first use. This does it while the bundle is still on its way.
+      new Intl.DateTimeFormat();
+    </script>
   </body>
 </html>

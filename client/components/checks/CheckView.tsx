@@ -13,6 +13,7 @@ import { Announcer } from '../Announcer';
 import { Button } from '../Button';
 import { Page, PageScroll } from '../Page';
 import { useRoom } from '../useRoom';
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { CountdownBar, CountdownDial, type CountdownProps, isUrgent } from './Countdown';
 import { MathTask } from './MathTask';
 import { Ripples } from './Ripples';
@@ -59,7 +60,11 @@ export function CheckView({ method, task, onChange, exit, sensor, random, ...cou
       backdrop={{
         accent,
         centerY: isTap ? top + 40 + dial * 0.6 : undefined,
-        children: <Ripples accent={accent} />,
+        children: (
+          <AfterFirstPaint>
+            <Ripples accent={accent} />
+          </AfterFirstPaint>
+        ),
       }}
       header={!isTap && <CountdownBar {...countdown} />}
       footer={

@@ -1,6 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Animated, StyleSheet } from 'react-native';
 
 import { colors, space, tint } from '@/constants/theme';
 import { useLocale } from '@/locales/locale';

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { type LayoutChangeEvent, StyleSheet, type TextInput } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Animated, type LayoutChangeEvent, StyleSheet, type TextInput } from 'react-native';
 
 import { colors, radius, space, tint, TOUCH_TARGET } from '@/constants/theme';
 import { answerTo, type Problem } from '@/domain/checks/math';

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { type Accent, tint } from '@/constants/theme';
 
 const PERIOD_MS = 3600;
-const spread = css.keyframes({
+const SPREAD = {
   from: { opacity: 1, transform: [{ scale: 0.15 }] },
   to: { opacity: 0, transform: [{ scale: 1 }] },
-});
+};
 
 /** Rings that spread from the backdrop's centre. They move only during a check. */
 export function Ripples({ accent }: { accent: Accent }) {
@@ -19,7 +19,7 @@ export function Ripples({ accent }: { accent: Accent }) {
         styles.ripple,
         {
           borderColor: tint(accent, 0.3),
-          animationName: spread,
+          animationName: SPREAD,
           animationDuration: PERIOD_MS,
           animationDelay: (order * PERIOD_MS) / 3,
           animationIterationCount: 'infinite',

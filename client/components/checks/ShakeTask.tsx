@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { colors, space } from '@/constants/theme';
-import { METER_MARK, SHAKES_NEEDED } from '@/domain/checks/shake';
+import { SHAKES_NEEDED } from '@/domain/checks/shake';
 import { useLocale } from '@/locales/locale';
 
 import { Announcer } from '../Announcer';
@@ -12,6 +11,8 @@ import { AppText } from '../AppText';
 import { buzz } from '../haptics';
 import { Column } from '../Layout';
 import { useRoom } from '../useRoom';
+import { AfterFirstPaint } from './AfterFirstPaint';
+import { type Meter, StrengthMeter } from './StrengthMeter';
 import { TaskBody, type TaskProps } from './TaskBody';
 import { useReaction } from './useReaction';
 import { type Accelerometer, useShakes } from './useShakes';
@@ -19,7 +20,6 @@ import { type Accelerometer, useShakes } from './useShakes';
 const RADIUS = 47;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const SEGMENT = (CIRCUMFERENCE / SHAKES_NEEDED) * 0.52;
-const METER_WIDTH = 200;
 
 interface Props extends TaskProps<'shake'> {
   sensor: Accelerometer;
@@ -31,8 +31,7 @@ export function ShakeTask({ task, sensor, onChange, onNoSensor }: Props) {
   const { short } = useRoom();
   const [countAtStart] = useState(task.count);
   const reaction = useReaction();
-  const strength = useSharedValue({ level: 0, tooWeak: false });
-  const hinting = useRef(false);
+  const meter = useRef<Meter>(null);
 
   useShakes(sensor, {
     onNoSensor,
@@ -41,18 +40,9 @@ export function ShakeTask({ task, sensor, onChange, onNoSensor }: Props) {
       reaction.pop();
       onChange({ ...task, count: Math.min(SHAKES_NEEDED, countAtStart + count) });
     },
-    onStrength(next) {
-      if (next.tooWeak && !hinting.current)
-        AccessibilityInfo.announceForAccessibility(t('shake.harder'));
-      hinting.current = next.tooWeak;
-      strength.set(next);
-    },
+    onStrength: (strength) => meter.current?.show(strength),
   });
 
-  const hint = useAnimatedStyle(() => ({ display: strength.get().tooWeak ? 'flex' : 'none' }));
-  const level = useAnimatedStyle(() => ({
-    transform: [{ translateX: (strength.get().level - 1) * METER_WIDTH }],
-  }));
   const size = short ? 190 : 250;
   const total = t('shake.of', { total: SHAKES_NEEDED });
   return (
@@ -90,18 +80,10 @@ export function ShakeTask({ task, sensor, onChange, onNoSensor }: Props) {
             {total}
           </AppText>
         </View>
-        <View style={styles.hint}>
-          <Animated.View style={hint}>
-            <AppText color="secondary" maxScale={1.4}>
-              {t('shake.harder')}
-            </AppText>
-          </Animated.View>
-        </View>
-        <View aria-hidden style={styles.meter}>
-          <View style={styles.track}>
-            <Animated.View style={[styles.level, level]} />
-          </View>
-          <View style={styles.mark} />
+        <View style={styles.meter}>
+          <AfterFirstPaint>
+            <StrengthMeter ref={meter} />
+          </AfterFirstPaint>
         </View>
       </Column>
       <Announcer message={task.count > 0 && task.count % 5 === 0 ? `${task.count} ${total}` : ''} />
@@ -113,16 +95,5 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: 'center' },
   counter: { alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute' },
-  hint: { height: 40, justifyContent: 'flex-end' },
-  meter: { width: METER_WIDTH, height: 16, justifyContent: 'center' },
-  track: { height: 8, borderRadius: 4, overflow: 'hidden', backgroundColor: colors.border },
-  level: { height: 8, borderRadius: 4, backgroundColor: colors.orange },
-  mark: {
-    position: 'absolute',
-    left: METER_MARK * METER_WIDTH - 1.5,
-    width: 3,
-    height: 16,
-    borderRadius: 2,
-    backgroundColor: colors.text,
-  },
+  meter: { height: 64, alignItems: 'center', justifyContent: 'flex-end' },
 });

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Animated, StyleSheet } from 'react-native';
 
 import { colors, radius, space, tint } from '@/constants/theme';
 import { looksPasted, typingProgress } from '@/domain/checks/typing';

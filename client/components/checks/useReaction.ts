@@ -1,22 +1,15 @@
-import {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { useState } from 'react';
+import { Animated } from 'react-native';
 
-/** A short motion for a right or a wrong step. Reanimated skips both with reduced motion. */
+import { ease } from '../motion';
+
+/** A short motion for a right or a wrong step. */
 export function useReaction(popScale = 1.1) {
-  const shift = useSharedValue(0);
-  const scale = useSharedValue(1);
-  const style = useAnimatedStyle(() => ({
-    transform: [{ translateX: shift.get() }, { scale: scale.get() }],
-  }));
-  const steps = (values: number[], duration: number) =>
-    withSequence(...values.map((value) => withTiming(value, { duration })));
+  const [translateX] = useState(() => new Animated.Value(0));
+  const [scale] = useState(() => new Animated.Value(1));
   return {
-    style,
-    pop: () => scale.set(steps([popScale, 1], 110)),
-    wobble: () => shift.set(steps([-10, 10, -7, 7, 0], 50)),
+    style: { transform: [{ translateX }, { scale }] },
+    pop: () => void ease(scale, [popScale, 1], 110),
+    wobble: () => void ease(translateX, [-10, 10, -7, 7, 0], 50),
   };
 }

@@ -2,10 +2,9 @@ import { useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
-import type { TimeOfDay } from '@/domain/time';
+import { type TimeOfDay, twoDigits } from '@/domain/time';
 import { enterTime, type TimePart } from '@/domain/timeEntry';
 import { useLocale } from '@/locales/locale';
-import { twoDigits } from '@/locales/timeFormats';
 
 import { AppText } from '../AppText';
 import { Field } from '../Field';

@@ -1,4 +1,5 @@
 import { inListOrder, listAlarm } from '@/domain/alarmList';
+import { wholeMinute } from '@/domain/time';
 
 import { createSelector } from './createSelector';
 
@@ -6,11 +7,14 @@ export const selectAlarmList = createSelector(
   [
     (state) => state.agenda.alarms,
     (state) => state.agenda.confirmed,
-    (state) => state.agenda.seen,
+    (state) => wholeMinute(state.agenda.seen.now),
+    (state) => state.agenda.seen.zone,
     (state) => state.system.held,
   ],
-  (alarms, confirmed, moment, held) =>
-    inListOrder(alarms).map((alarm) => listAlarm(alarm, { confirmed, held, moment })),
+  (alarms, confirmed, now, zone, held) =>
+    inListOrder(alarms).map((alarm) =>
+      listAlarm(alarm, { confirmed, held, moment: { now, zone } }),
+    ),
 );
 
 /** The alarm that rings next. */

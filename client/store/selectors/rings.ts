@@ -1,10 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { currentMorningOf, isAmong } from '@/domain/morning';
+import { currentMorningOf, isAmong, lastRingAt } from '@/domain/morning';
 import { reportMornings, tally } from '@/domain/reliability';
 import type { RingKind } from '@/domain/ring';
 import { compareRings, isSettled, statusOf } from '@/domain/ringDifference';
 import { planRings } from '@/domain/ringPlan';
+import { wholeMinute } from '@/domain/time';
 import { ringTexts } from '@/locales/ringTexts';
 
 import type { RootState } from '../state';
@@ -23,17 +24,25 @@ const selectTextsFor = createSelector([selectLocale], (locale) =>
   weakMapMemoize((label: string, kind: RingKind) => ringTexts(locale, label, kind)),
 );
 
+/** Rings come due on whole minutes, except snoozed ones, and in between a plan stays as it is. */
+const selectPlanTime = ({ agenda: { mornings, seen } }: RootState) =>
+  mornings.reduce(
+    (latest, morning) => Math.max(latest, lastRingAt(morning, seen.now)),
+    wholeMinute(seen.now),
+  );
+
 export const selectPlan = createSelector(
   [
     (state) => state.agenda.alarms,
     selectMornings,
     (state) => state.agenda.confirmed,
-    selectMoment,
+    selectPlanTime,
+    (state) => state.agenda.seen.zone,
     (state) => state.system.readiness?.budget ?? Infinity,
     selectTextsFor,
   ],
-  (alarms, mornings, confirmed, moment, budget, textsFor) =>
-    planRings({ alarms, mornings, confirmed, moment, budget, textsFor }),
+  (alarms, mornings, confirmed, now, zone, budget, textsFor) =>
+    planRings({ alarms, mornings, confirmed, moment: { now, zone }, budget, textsFor }),
 );
 
 export const selectDifference = createSelector(

@@ -1,0 +1,11 @@
+import { type PropsWithChildren, useEffect, useState } from 'react';
+
+/** Holds back what only decorates a check, so that the task is on screen before Reanimated loads. */
+export function AfterFirstPaint({ children }: PropsWithChildren) {
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setPainted(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return painted && children;
+}

@@ -1,0 +1,30 @@
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
+
+/**
+ * Moves a value through its stops, or straight to the last with reduced motion. What the first screen
+ * needs moves with this, since the navigators load `Animated` anyway and Reanimated is slow to load.
+ */
+export async function ease(value: Animated.Value, stops: number[], duration: number, delay = 0) {
+  const reduced = await AccessibilityInfo.isReduceMotionEnabled();
+  const timing = {
+    ...(reduced ? { duration: 0 } : { duration, delay }),
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: Platform.OS !== 'web',
+  };
+  const steps = stops
+    .slice(reduced ? -1 : 0)
+    .map((toValue) => Animated.timing(value, { toValue, ...timing }));
+  Animated.sequence(steps).start();
+}
+
+/** A value that follows `target`. */
+export function useEased(target: number, { from = target, duration = 200, delay = 0 } = {}) {
+  const [value] = useState(() => new Animated.Value(from));
+  const heading = useRef(from);
+  useEffect(() => {
+    if (heading.current !== target) void ease(value, [target], duration, delay);
+    heading.current = target;
+  }, [value, target, duration, delay]);
+  return value;
+}
