@@ -148,6 +148,11 @@ module.exports = defineConfig([
           message: 'Android picks a bundled weight by family name. Use the theme’s fonts.',
         },
         {
+          selector:
+            ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=" "], JSXText[value=/^ +$/]',
+          message: 'On a phone, a space outside a text component is an error.',
+        },
+        {
           selector: 'JSXText[value=/[A-Za-z]/]',
           message: 'Visible text comes from the catalogues.',
         },

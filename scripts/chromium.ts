@@ -27,9 +27,9 @@ export function chromiumPath(): string {
 
 export const launchOptions = {
   executablePath: chromiumPath(),
-  // No name resolves, so nothing that a page asks for can leave the machine.
+  // No other name resolves, so nothing that a page asks for can leave the machine.
   args: [
     '--disable-background-networking',
-    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],
 };

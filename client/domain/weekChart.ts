@@ -4,6 +4,9 @@ import type { Sunrise } from './sunrise';
 import { localTime, MINUTE } from './time';
 import type { WakeEvent } from './wakeEvent';
 
+/** In pixels. */
+export const WEEK_IMAGE = { width: 1080, height: 1350 };
+
 /** What an empty week with no sunrise shows: 07:00. */
 const A_MORNING = 7 * 60;
 const MARGIN = 10;

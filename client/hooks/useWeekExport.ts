@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import type { View } from 'react-native';
+import { PixelRatio, Platform, type View } from 'react-native';
 
 import { weekOf } from '@/domain/calendar';
 import { medianTimeToRise, streakIn } from '@/domain/record';
 import { monthOf } from '@/domain/time';
-import { chartWeek } from '@/domain/weekChart';
+import { chartWeek, WEEK_IMAGE } from '@/domain/weekChart';
 import { useLocale } from '@/locales/locale';
 import type { Sharing } from '@/ports/device';
 import { selectLatestEvents } from '@/store/selectors/record';
@@ -35,7 +35,10 @@ const readWeek = (dates: string[]) =>
 
 async function capture(view: View, result: Sharing['imageAs']) {
   const { captureRef } = await import('react-native-view-shot');
-  return captureRef(view, { format: 'png', result });
+  // iOS takes the size in points, and the others in pixels.
+  const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+  const { width, height } = WEEK_IMAGE;
+  return captureRef(view, { format: 'png', result, width: width / scale, height: height / scale });
 }
 
 /** Starting an export gives a `week` to draw. Handing the drawn view to `share` ends it. */

@@ -64,3 +64,16 @@ test('a morning keeps the time its clock showed after travel', async ({ phone })
   await phone.tab('Record');
   await expect(phone.mornings.first()).toContainText('Confirmed at 6:30 AM');
 });
+
+test.describe('on a screen with a fractional pixel ratio', () => {
+  test.use({ deviceScaleFactor: 2.625 });
+
+  test('the week image has its exact size', async ({ phone, page }) => {
+    await phone.open('ten-years');
+    await phone.tab('Record');
+    await phone.press('Export week');
+    const image = page.getByAltText('My week of mornings');
+    await expect(image).toHaveJSProperty('naturalWidth', 1080);
+    await expect(image).toHaveJSProperty('naturalHeight', 1350);
+  });
+});

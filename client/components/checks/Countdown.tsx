@@ -3,7 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { colors, space } from '@/constants/theme';
 import type { Intensity } from '@/domain/alarm';
-import { SECOND } from '@/domain/time';
+import { MINUTE, SECOND } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { dotted } from '@/locales/phrases';
 import { countdown } from '@/locales/timeFormats';
@@ -115,6 +115,7 @@ export function CountdownDial({ size, ...props }: CountdownProps & { size: numbe
           role="timer"
           digits
           size={size < 200 ? 'numeral' : 'giant'}
+          maxScale={props.totalMs < 10 * MINUTE ? 1 : 0.85}
           color={urgent ? 'redText' : 'text'}
         >
           {countdown(props.leftMs)}

@@ -89,7 +89,7 @@ export function WeekImage({ chart, median, streak }: WeekImageProps) {
           )}
           {up && words(`+${countdown((up.timeToRiseSec ?? 0) * SECOND)}`, 8, 'green')}
         </View>
-      ))}{' '}
+      ))}
       <Row gap={12 * unit} style={[at(14, 336, 332), styles.middle]}>
         {spans.length === 0 && words(t('week.empty'), 8.5, 'secondary')}
         {spans.some(({ to }) => to !== null) &&

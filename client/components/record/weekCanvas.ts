@@ -1,7 +1,13 @@
 /** The week image is laid out on 360 × 450 units, and captured at three pixels a unit. */
-import type { WeekChart } from '@/domain/weekChart';
+import { WEEK_IMAGE, type WeekChart } from '@/domain/weekChart';
 
-export const CANVAS = { width: 360, height: 450, pixelsPerUnit: 3 };
+const pixelsPerUnit = 3;
+
+export const CANVAS = {
+  width: WEEK_IMAGE.width / pixelsPerUnit,
+  height: WEEK_IMAGE.height / pixelsPerUnit,
+  pixelsPerUnit,
+};
 
 export const PLOT = { left: 58, right: 334, top: 120, bottom: 274 };
 export const COLUMN = (PLOT.right - PLOT.left) / 7;
