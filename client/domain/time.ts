@@ -35,6 +35,11 @@ export interface LocalTime extends TimeOfDay {
 const offsetReaders = new Map<string, (instant: number) => number>();
 
 function createOffsetReader(timeZone: string) {
+  // A phone that knows its offset but not its region reports an id like GMT+05:30, which Intl refuses.
+  const [, sign, hours, minutes = 0] = /^GMT([+-])(\d\d?):?(\d\d)?$/.exec(timeZone) ?? [];
+  if (sign)
+    return () => (sign === '+' ? 1 : -1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
+
   const format = new Intl.DateTimeFormat('en-US', {
     timeZone,
     hour12: false,

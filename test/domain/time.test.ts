@@ -47,3 +47,11 @@ test.each([
   const moment = { now: Date.parse(now), zone: 'America/New_York' };
   expect(nextShowing({ hour: 1, minute: 30, weekday }, moment)).toBe(Date.parse(next));
 });
+
+test.each([
+  ['GMT+05:30', '01:30'],
+  ['GMT-0300', '10:00'],
+  ['GMT+2', '05:00'],
+])('07:00 in the bare offset %s is %s UTC', (zone, utc) => {
+  expect(instantAt('2027-01-11', 7, 0, zone)).toBe(Date.parse(`2027-01-11T${utc}Z`));
+});

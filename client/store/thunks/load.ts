@@ -84,4 +84,6 @@ const readDocuments =
 export const load =
   (): AsyncThunk =>
   (dispatch, _, { loadQueue }) =>
-    loadQueue(() => dispatch(readDocuments()));
+    loadQueue(() =>
+      dispatch(readDocuments()).catch(() => void dispatch(statusChanged('unreadable'))),
+    );
