@@ -2,7 +2,7 @@
 import { addDays } from './time';
 import type { WakeEvent } from './wakeEvent';
 
-export const MEDIAN_DAYS = 30;
+const MEDIAN_DAYS = 30;
 
 export const isSuccess = (event: WakeEvent) => event.outcome !== 'missed';
 

@@ -3,7 +3,7 @@
 export const FILE_RATE = 16_000;
 /** Sounds are built at a multiple of the file's rate, so that peaks between its samples are seen. */
 export const OVERSAMPLING = 4;
-export const RATE = FILE_RATE * OVERSAMPLING;
+const RATE = FILE_RATE * OVERSAMPLING;
 
 /** Partials fade out between these, short of the 8 kHz that the files can hold. */
 const ROLL_OFF_HZ = { from: 6400, to: 7300 };

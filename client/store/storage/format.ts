@@ -10,7 +10,7 @@
  */
 import * as v from 'valibot';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 /** A field that is a list in `empty` is stored an item to a line, and its schema is the item's. */
 export interface Shape<T> {
