@@ -104,7 +104,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
           data={list}
           keyExtractor={({ alarm }) => alarm.id}
           initialNumToRender={3}
-          windowSize={5}
+          windowSize={3}
           contentContainerStyle={content}
           ListHeaderComponent={
             <Column gap={space.md}>

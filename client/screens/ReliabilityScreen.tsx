@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
@@ -23,7 +24,7 @@ import { useLocale } from '@/locales/locale';
 import { dayAndTime, dotted, sentences } from '@/locales/phrases';
 import { useOnFocus } from '@/navigation/useOnFocus';
 
-export default function ReliabilityScreen() {
+function Report() {
   const locale = useLocale();
   const { t } = locale;
   const { mornings, alarms, tally, unfitted, lostAt, checkedAt, warnings } = useReliability();
@@ -37,7 +38,6 @@ export default function ReliabilityScreen() {
   const [bookingTest, runTest] = useBusy();
   const [testFailed, setTestFailed] = useState(false);
   const testBooked = mornings.some(({ rings }) => rings[0]?.kind === 'test');
-  useOnFocus(commands.recheck);
 
   const header = (
     <Column gap={space.md}>
@@ -108,28 +108,38 @@ export default function ReliabilityScreen() {
   }
 
   return (
+    <FlatList
+      data={mornings}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={3}
+      windowSize={3}
+      contentContainerStyle={usePageContent('tabBar')}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon="bell-off"
+          title={t('reliability.emptyTitle')}
+          body={t('reliability.emptyBody')}
+        />
+      }
+      ListFooterComponent={
+        <AppText center size="caption" color="secondary">
+          {t(`reliability.cannotSee.${platform}`)}
+        </AppText>
+      }
+      renderItem={renderMorning}
+    />
+  );
+}
+
+/** The report covers every ring, so it is worked out only while the user is looking. */
+export default function ReliabilityScreen() {
+  const { t } = useLocale();
+  const focused = useIsFocused();
+  useOnFocus(useReliabilityCommands().recheck);
+  return (
     <Page header={<TitleBar icon="shield" title={t('tabs.reliability')} />}>
-      <FlatList
-        data={mornings}
-        keyExtractor={({ id }) => id}
-        initialNumToRender={3}
-        windowSize={5}
-        contentContainerStyle={usePageContent('tabBar')}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            icon="bell-off"
-            title={t('reliability.emptyTitle')}
-            body={t('reliability.emptyBody')}
-          />
-        }
-        ListFooterComponent={
-          <AppText center size="caption" color="secondary">
-            {t(`reliability.cannotSee.${platform}`)}
-          </AppText>
-        }
-        renderItem={renderMorning}
-      />
+      {focused && <Report />}
     </Page>
   );
 }

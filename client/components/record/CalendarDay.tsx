@@ -51,18 +51,17 @@ export function CalendarDay({
       onPress={() => onPress(date)}
       style={styles.day}
     >
-      <View style={[styles.halo, marked && styles.marked]}>
-        <View style={[styles.disc, outcome !== 'noAlarm' && dayMarks[outcome]]}>
-          <AppText
-            digits
-            size="small"
-            maxScale={1.2}
-            weight={outcome === 'noAlarm' ? 'regular' : 'heavy'}
-            color={NUMBER_COLORS[outcome]}
-          >
-            {Number(date.slice(8))}
-          </AppText>
-        </View>
+      {marked && <View style={styles.marked} />}
+      <View style={[styles.disc, outcome !== 'noAlarm' && dayMarks[outcome]]}>
+        <AppText
+          digits
+          size="small"
+          maxScale={1.2}
+          weight={outcome === 'noAlarm' ? 'regular' : 'heavy'}
+          color={NUMBER_COLORS[outcome]}
+        >
+          {Number(date.slice(8))}
+        </AppText>{' '}
         {beforeSunrise && (
           <View style={styles.sun}>
             <Icon name="sun" size={13} color="orange" />
@@ -85,14 +84,20 @@ export const dayMarks = StyleSheet.create({
 
 const styles = StyleSheet.create({
   day: { flex: 1, alignItems: 'center', paddingBottom: 5, borderRadius: radius.chip },
-  halo: { ...centered, width: 39, height: 39, borderRadius: 20 },
-  marked: { borderWidth: 1.5, borderColor: colors.orange },
-  disc: { ...centered, width: 33, height: 33, borderRadius: 17 },
+  marked: {
+    position: 'absolute',
+    width: 39,
+    height: 39,
+    borderRadius: 20,
+    borderWidth: 1.5,
+    borderColor: colors.orange,
+  },
+  disc: { ...centered, width: 33, height: 33, margin: 3, borderRadius: 17 },
   sun: {
     ...centered,
     position: 'absolute',
-    top: -2,
-    right: -5,
+    top: -5,
+    right: -8,
     width: 18,
     height: 18,
     borderRadius: 9,
