@@ -111,3 +111,13 @@ test('a change of language reaches the screens and the booked rings', async ({ p
   await phone.control('Force-quit', 'Jump to the next ring');
   await expect(phone.ringing.getByRole('button').first()).toHaveText(/^[가-힣 ]+$/);
 });
+
+test('a ring puts Stop in front of the user on any tab', async ({ phone }) => {
+  await phone.open('sample');
+  await phone.tab('Settings');
+  await phone.control('Jump to the next ring');
+  await expect(phone.page.getByText('Time to get up')).toBeAttached();
+  await phone.control('Silence unreported');
+  await phone.press('Stop');
+  await expect(phone.heading('Solve all three')).toBeVisible();
+});

@@ -23,11 +23,12 @@ export const presentCheck =
     }
 
     const { status, watched } = getState().session;
+    const launching = status !== 'ready';
     const active = selectActiveCheck(getState());
     const lead = selectLeadMorning(getState());
     if (active) dispatch(morningWatched(active));
     else if (lead?.phase === 'snoozed' && watched) dispatch(wakeUpLeft());
-    else if (lead && lead.phase !== 'snoozed' && status !== 'ready') {
+    else if (lead && lead.phase !== 'snoozed' && (launching || lead.morning.sounding)) {
       dispatch(morningWatched(lead.morning));
     }
   };
