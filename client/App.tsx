@@ -51,7 +51,10 @@ function Shell() {
   );
 }
 
-/** The whole app. The entry point gives it the phone's ports and puts it inside the safe-area contexts. */
+/**
+ * The whole app. The entry point gives it the phone's ports and puts it inside the safe-area
+ * contexts.
+ */
 export default function App({ ports }: { ports: Ports }) {
   const [store] = useState(() => createStore(ports));
   useEffect(() => run(store, ports), [store, ports]);

@@ -80,7 +80,9 @@ const described = (rings) =>
     rings.map((ring) => [ring.texts.title.split(' · ')[0], ring.kind, ring.intensity, ring.fireAt]),
   );
 
-/** In the order they are checked. `mismatches` is last, since looking at Reliability runs a pass. */
+/**
+ * In the order they are checked. `mismatches` is last, since looking at Reliability runs a pass.
+ */
 const EXPECTATIONS = {
   heard: ({ heard }, rings) => expect(described(heard.splice(0))).toEqual(inOrder(rings)),
   next: ({ system }, rings) =>

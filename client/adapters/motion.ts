@@ -3,7 +3,9 @@ import { Accelerometer } from 'expo-sensors';
 import { SECOND } from '@/domain/time';
 import type { Motion } from '@/ports/device';
 
-/** Android drops every sample that comes within the interval, so 20 ms could halve a 50 Hz sensor. */
+/**
+ * Android drops every sample that comes within the interval, so 20 ms could halve a 50 Hz sensor.
+ */
 const SAMPLE_INTERVAL_MS = 10;
 
 export const motion: Motion = {

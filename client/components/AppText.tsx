@@ -22,7 +22,9 @@ export interface Typography {
   maxScale?: number;
 }
 
-/** One style for each combination. A new one for each text would be resolved again on every render. */
+/**
+ * One style for each combination. A new one for each text would be resolved again on every render.
+ */
 const textStyle = weakMapMemoize(
   (font: TextStyle, size: TextSize, scale: number, color: ColorName) =>
     StyleSheet.create({

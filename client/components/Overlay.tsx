@@ -7,7 +7,10 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
-/** Lies over its screen and holds the focus. It gives way to a screen opened on top, such as a check. */
+/**
+ * Lies over its screen and holds the focus. It gives way to a screen opened on top, such as a
+ * check.
+ */
 export function Overlay({ label, onClose, children }: Props) {
   return (
     <Modal

@@ -3,7 +3,10 @@ import { useCallback, useState } from 'react';
 
 const DOUBLE_TAP_MS = 450;
 
-/** False for a moment after a control comes into view, so that the touch that brought it up cannot press it. */
+/**
+ * False for a moment after a control comes into view, so that the touch that brought it up cannot
+ * press it.
+ */
 export function useArmed() {
   const [armed, setArmed] = useState(false);
   useFocusEffect(

@@ -76,7 +76,9 @@ export const systemFace = {
   heavy: { fontWeight: '800' },
 } as const;
 
-/** `maxScale` limits the phone's text size setting, since type that is already large gains nothing. */
+/**
+ * `maxScale` limits the phone's text size setting, since type that is already large gains nothing.
+ */
 export const typeScale = {
   giant: { size: 76, line: 86, weight: 'heavy', maxScale: 1 },
   display: { size: 58, line: 66, weight: 'heavy', maxScale: 1.1 },

@@ -1,4 +1,6 @@
-/** An alarm as the list shows it: its next morning, and how much of that the system really holds. */
+/**
+ * An alarm as the list shows it: its next morning, and how much of that the system really holds.
+ */
 import { type Alarm, type Occurrence, repeats, skippedOccurrence } from './alarm';
 import { type MorningKey, nextMorning } from './morning';
 import { ladder, type PendingRing, type Rung } from './ring';

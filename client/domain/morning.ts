@@ -129,7 +129,9 @@ export function snooze(morning: Morning, at: number): Morning {
   return { ...morning, rungs, answeredAt: at, check: null };
 }
 
-/** Takes the check before the next ring, which is its deadline. Every ring stays until it is passed. */
+/**
+ * Takes the check before the next ring, which is its deadline. Every ring stays until it is passed.
+ */
 export function checkEarly(morning: Morning, now: number): Morning {
   const [next] = rungsToCome(morning, now);
   return next && phaseOf(morning, now) === 'snoozed'
@@ -137,7 +139,9 @@ export function checkEarly(morning: Morning, now: number): Morning {
     : morning;
 }
 
-/** After the clock was set back. A ring that lies ahead again sounds again, so no check outlasts it. */
+/**
+ * After the clock was set back. A ring that lies ahead again sounds again, so no check outlasts it.
+ */
 export function setBack(morning: Morning, now: number): Morning {
   const { answeredAt, check } = morning;
   const ahead = rungsToCome(morning, now).map(({ fireAt }) => fireAt);

@@ -6,7 +6,10 @@ const MEDIAN_DAYS = 30;
 
 export const isSuccess = (event: WakeEvent) => event.outcome !== 'missed';
 
-/** Newest first, one event a morning. The first one stands, unless it is a miss and a success follows. */
+/**
+ * Newest first, one event a morning. The first one stands, unless it is a miss and a success
+ * follows.
+ */
 export function mergeEvents(events: WakeEvent[]): WakeEvent[] {
   const byId = new Map<string, WakeEvent>();
   for (const event of events) {

@@ -82,7 +82,9 @@ export const isSettled = ({ slots, surplus }: RingDifference) =>
 
 export type SlotStatus = 'booked' | 'missing' | 'wrongTime' | 'wrongSound';
 
-/** How a slot looks to the sleeper. A ring that differs only in form or wording will be heard alike. */
+/**
+ * How a slot looks to the sleeper. A ring that differs only in form or wording will be heard alike.
+ */
 export function statusOf({ wanted, held }: Slot): SlotStatus {
   if (!held) return 'missing';
   if (held.fireAt !== wanted.fireAt) return 'wrongTime';

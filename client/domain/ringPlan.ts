@@ -53,7 +53,9 @@ export interface PlanInput {
   textsFor(label: string, kind: RingKind): RingTexts;
 }
 
-/** The rung's usual time on the clock face, if the next time the clock shows that is when it fires. */
+/**
+ * The rung's usual time on the clock face, if the next time the clock shows that is when it fires.
+ */
 function wallClockFor(settings: AlarmSettings, date: string, rung: Rung, moment: Moment) {
   const delay = (RING_KINDS.indexOf(rung.kind) * backupGap(settings.windowMin)) / MINUTE;
   const minutes = settings.hour * 60 + settings.minute + delay;

@@ -35,7 +35,8 @@ export interface LocalTime extends TimeOfDay {
 const offsetReaders = new Map<string, (instant: number) => number>();
 
 function createOffsetReader(timeZone: string) {
-  // A phone that knows its offset but not its region reports an id like GMT+05:30, which Intl refuses.
+  // A phone that knows its offset but not its region reports an id like GMT+05:30,
+  // which Intl refuses.
   const [, sign, hours, minutes = 0] = /^GMT([+-])(\d\d?):?(\d\d)?$/.exec(timeZone) ?? [];
   if (sign)
     return () => (sign === '+' ? 1 : -1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);

@@ -9,13 +9,19 @@ export interface TimeEntry {
   next: TimePart | null;
 }
 
-/** In a 12-hour wheel, 1 to 12 stay in the half of the day that is showing; 0 and 13 to 23 say which. */
+/**
+ * In a 12-hour wheel, 1 to 12 stay in the half of the day that is showing; 0 and 13 to 23 say
+ * which.
+ */
 function hourFrom(typed: number, afternoon: boolean | null) {
   if (afternoon === null || typed === 0 || typed > 12) return typed;
   return (typed % 12) + (afternoon ? 12 : 0);
 }
 
-/** Null for a text that is no time. The hour field also takes a whole one: 630, 6:30, 18.30, 6:30 pm. */
+/**
+ * Null for a text that is no time. The hour field also takes a whole one: 630, 6:30, 18.30, 6:30
+ * pm.
+ */
 export function enterTime(
   part: TimePart,
   text: string,

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 
-/** Runs one piece of work at a time, so that a double tap starts it once, and tells while it runs. */
+/**
+ * Runs one piece of work at a time, so that a double tap starts it once, and tells while it runs.
+ */
 export function useBusy() {
   const [busy, setBusy] = useState(false);
   const running = useRef(false);

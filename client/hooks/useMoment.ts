@@ -7,7 +7,9 @@ import { useAppSelector } from './useStore';
 
 export const useZone = () => useAppSelector((state) => state.agenda.seen.zone);
 
-/** The present, renewed every `step` counted from `origin`, and whenever the store reads the clock. */
+/**
+ * The present, renewed every `step` counted from `origin`, and whenever the store reads the clock.
+ */
 export function useMoment(step = MINUTE, origin = 0): Moment {
   const { clock } = usePorts();
   const seen = useAppSelector((state) => state.agenda.seen);

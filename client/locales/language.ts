@@ -2,7 +2,9 @@ import { type Language, LANGUAGES } from '@/domain/preferences';
 
 const TRADITIONAL_REGIONS = ['tw', 'hk', 'mo'];
 
-/** Extensions such as -u-ca-hebrew would name the months of a calendar that the app does not draw. */
+/**
+ * Extensions such as -u-ca-hebrew would name the months of a calendar that the app does not draw.
+ */
 const plainTag = (tag: string) => tag.replace(/_/g, '-').replace(/-[a-z]-.*/i, '');
 
 function languageOf(tag: string): Language | undefined {

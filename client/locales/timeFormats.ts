@@ -8,7 +8,9 @@ export function countdown(ms: number): string {
   return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
 }
 
-/** Times are put together from the catalogue, since Hermes cannot split Intl's into parts on iOS. */
+/**
+ * Times are put together from the catalogue, since Hermes cannot split Intl's into parts on iOS.
+ */
 export function createTimeFormats(uses24Hours: boolean, t: Translate) {
   const digits = ({ hour, minute }: TimeOfDay) =>
     `${uses24Hours ? twoDigits(hour) : hour % 12 || 12}:${twoDigits(minute)}`;

@@ -29,7 +29,8 @@ export function AppNavigator() {
   const wakingUp = useWakeUpStage() !== null;
   const home = useIsFirstRun() ? 'Welcome' : 'Tabs';
 
-  // The store decides when the check shows. It goes on top, so a half-edited alarm is still there after it.
+  // The store decides when the check shows. It goes on top, so a half-edited alarm is
+  // still there after it.
   useEffect(() => {
     if (!container.isReady() || wakingUp === (container.getCurrentRoute()?.name === 'WakeUp'))
       return;

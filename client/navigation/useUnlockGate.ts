@@ -6,7 +6,9 @@ import { useTrial } from '@/hooks/usePurchase';
 import type { StackProps } from './routes';
 import { useOnFocus } from './useOnFocus';
 
-/** Runs an action that the trial's end gates: at once, or on coming back from the Paywall unlocked. */
+/**
+ * Runs an action that the trial's end gates: at once, or on coming back from the Paywall unlocked.
+ */
 export function useUnlockGate() {
   const navigation = useNavigation<StackProps<'Tabs'>['navigation']>();
   const { checkLockedOut } = useTrial();

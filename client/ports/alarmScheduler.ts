@@ -31,7 +31,9 @@ export interface AlarmScheduler {
   cancel(systemId: string): Promise<void>;
   /** What the system holds, sounding rings included. It never shows a move half done. */
   listPending(): Promise<PendingRing[]>;
-  /** Ends a ring's sound and nothing more: a weekly ring stays booked, and nothing is journalled. */
+  /**
+   * Ends a ring's sound and nothing more: a weekly ring stays booked, and nothing is journalled.
+   */
   stop(systemId: string): Promise<void>;
   /** A nudge to read the journal: a ring was stopped, snoozed or fell silent. */
   onStopped(handler: () => void): () => void;

@@ -5,7 +5,9 @@ export interface Clock {
   now(): number;
   /** The IANA id of the phone's zone at this moment. */
   zone(): string;
-  /** Calls back once, at `instant` or sooner, so the handler rereads the clock. Returns a cancel. */
+  /**
+   * Calls back once, at `instant` or sooner, so the handler rereads the clock. Returns a cancel.
+   */
   wakeAt(instant: number, handler: () => void): () => void;
 }
 

@@ -11,7 +11,10 @@ import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
 import type { StackProps } from '@/navigation/routes';
 
-/** The real check on a task of its own. It never touches the store, so it records and cancels nothing. */
+/**
+ * The real check on a task of its own. It never touches the store, so it records and cancels
+ * nothing.
+ */
 export default function PracticeScreen({ navigation, route }: StackProps<'Practice'>) {
   const { checkMethod, windowMin } = route.params;
   const { t, language } = useLocale();

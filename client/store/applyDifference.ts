@@ -13,9 +13,14 @@ interface Circumstances {
   confirmed: MorningKey[];
   /** Wanted, but left out of the plan to make room for nearer rings. */
   unfitted: PlannedRing[];
-  /** Whether the state behind the plan is stored. If not, a relaunch will want the old rings back. */
+  /**
+   * Whether the state behind the plan is stored. If not, a relaunch will want the old rings back.
+   */
   stored: boolean;
-  /** Whether something has happened since the difference was taken. Acting on it then could cost a ring. */
+  /**
+   * Whether something has happened since the difference was taken. Acting on it then could cost a
+   * ring.
+   */
   isOutdated(): boolean;
 }
 

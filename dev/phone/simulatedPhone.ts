@@ -1,4 +1,6 @@
-/** A phone in the browser: a running clock, a system that rings by itself, and an app it can kill. */
+/**
+ * A phone in the browser: a running clock, a system that rings by itself, and an app it can kill.
+ */
 import { DAY } from '@/domain/time';
 import type { Ports } from '@/ports';
 
@@ -20,7 +22,9 @@ export type Sheet =
   | { kind: 'share'; uri: string; title: string }
   | { kind: 'mail'; to: string; subject: string; body: string };
 
-/** On a phone a native call answers in a later task, so the screen can be drawn while the app waits. */
+/**
+ * On a phone a native call answers in a later task, so the screen can be drawn while the app waits.
+ */
 const overTheBridge: Interceptor = (_, call) =>
   new Promise((arrive) => {
     const { port1, port2 } = new MessageChannel();

@@ -18,7 +18,9 @@ const PHONE = { width: 390, height: 844 };
 const PANEL = { width: 400, gap: 56 };
 const MARGIN = 24;
 
-/** On a wide window the screen sits in a frame beside the panel. On a narrow one it is the window. */
+/**
+ * On a wide window the screen sits in a frame beside the panel. On a narrow one it is the window.
+ */
 function useGeometry() {
   const window = useWindowDimensions();
   const spare = window.width - PHONE.width - PANEL.gap - PANEL.width;

@@ -22,7 +22,9 @@ export function usePhoneNow({ ports: { clock } }: SimulatedPhone, step = MINUTE)
   return now;
 }
 
-/** Writes instants as the simulated system does: in English, in the phone's zone and clock style. */
+/**
+ * Writes instants as the simulated system does: in English, in the phone's zone and clock style.
+ */
 export function useSystemFormat(phone: SimulatedPhone, options: 'time' | 'date' | 'both') {
   const { zone, language, hourCycle } = useSnapshot(phone).settings;
   const { uses24hourClock } = preferencesOf({ language, hourCycle, textScale: 1 });

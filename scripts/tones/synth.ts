@@ -1,7 +1,9 @@
 /** Additive synthesis. Every sound is a sum of sines, so nothing is made that could alias. */
 
 export const FILE_RATE = 16_000;
-/** Sounds are built at a multiple of the file's rate, so that peaks between its samples are seen. */
+/**
+ * Sounds are built at a multiple of the file's rate, so that peaks between its samples are seen.
+ */
 export const OVERSAMPLING = 4;
 const RATE = FILE_RATE * OVERSAMPLING;
 

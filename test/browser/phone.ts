@@ -1,4 +1,6 @@
-/** Drives the simulated phone as a person would: through the app's screens and the control panel. */
+/**
+ * Drives the simulated phone as a person would: through the app's screens and the control panel.
+ */
 import { test as base, expect, type Page } from '@playwright/test';
 
 /** A Thursday evening. */
@@ -85,7 +87,9 @@ export type Phone = ReturnType<typeof phoneOn>;
 
 export { expect, phoneOn };
 
-/** Every test fails on a console error or warning, and on a request that leaves the page's origin. */
+/**
+ * Every test fails on a console error or warning, and on a request that leaves the page's origin.
+ */
 export const test = base.extend<{ phone: Phone }>({
   async phone({ page, baseURL }, run) {
     const faults: string[] = [];

@@ -1,4 +1,6 @@
-/** What the user does on the app's screens. Each command tells the oracle what the user saw happen. */
+/**
+ * What the user does on the app's screens. Each command tells the oracle what the user saw happen.
+ */
 import { type AlarmSettings, DEFAULT_SETTINGS } from '@/domain/alarm';
 import { selectAlarmList } from '@/store/selectors/alarms';
 import { selectActiveCheck } from '@/store/selectors/mornings';

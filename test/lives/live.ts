@@ -11,7 +11,9 @@ import { createOracle } from './oracle';
 import { type Counts, createVerdicts, type Verdicts } from './oracle/verdicts';
 import type { Life, Step } from './steps';
 
-/** A jittery phone never forgets a journal entry, and kills and relaunches the app at each mishap. */
+/**
+ * A jittery phone never forgets a journal entry, and kills and relaunches the app at each mishap.
+ */
 type Temper = 'faulty' | 'calm' | 'jittery';
 
 /** Lets the last morning play out, and the app record it. */

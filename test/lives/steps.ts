@@ -32,13 +32,18 @@ export type Step = Action & { mishap?: Mishap };
 export interface Life {
   start: string;
   zone: string;
-  /** A calm life is lived twice: with no mishap, and with each turned into a kill and a relaunch. */
+  /**
+   * A calm life is lived twice: with no mishap, and with each turned into a kill and a relaunch.
+   */
   calm: boolean;
   /** Runs of steps that belong together, so that shrinking drops them whole. */
   episodes: Step[][];
 }
 
-/** An ordinary night, a month's end, and the eves of clock changes, at midnight and by half an hour too. */
+/**
+ * An ordinary night, a month's end, and the eves of clock changes, at midnight and by half an hour
+ * too.
+ */
 const BEGINNINGS = [
   { start: '2027-01-10T22:00+01:00', zone: 'Europe/Berlin' },
   { start: '2027-01-31T23:30+05:30', zone: 'Asia/Kolkata' },
@@ -124,7 +129,9 @@ const anything = weighted(
   ],
 );
 
-/** A change that is held up halfway through its pass, while the user changes the same alarm again. */
+/**
+ * A change that is held up halfway through its pass, while the user changes the same alarm again.
+ */
 const secondThoughts = fc
   .tuple(fc.oneof(save, change), fc.oneof(save, change), between(4, 16), fc.boolean())
   .map(([first, second, call, after]) => [

@@ -1,4 +1,6 @@
-/** Runs the fake scheduler's rules on the files that test/native/kotlin runs the Android code on. */
+/**
+ * Runs the fake scheduler's rules on the files that test/native/kotlin runs the Android code on.
+ */
 
 import { readFileSync } from 'node:fs';
 import path from 'node:path';

@@ -1,7 +1,9 @@
 /** Ways to watch, fail and hold up the app's calls to the phone. They can be combined. */
 import { settle, type TestPhone } from '../support/testPhone';
 
-/** Takes over the calls with this name, and this first argument if one is given. Returns the undo. */
+/**
+ * Takes over the calls with this name, and this first argument if one is given. Returns the undo.
+ */
 function takeOver(
   phone: TestPhone,
   [wanted, first]: [RegExp | string, unknown?],

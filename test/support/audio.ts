@@ -1,4 +1,6 @@
-/** Measurements of sound. They share no code with the synthesiser, so they cannot share its faults. */
+/**
+ * Measurements of sound. They share no code with the synthesiser, so they cannot share its faults.
+ */
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 

@@ -1,4 +1,6 @@
-/** A whole phone for tests: the real store on fake ports, with a clock that moves only when told. */
+/**
+ * A whole phone for tests: the real store on fake ports, with a clock that moves only when told.
+ */
 import type { Preferences } from '@/domain/preferences';
 import type { Ring } from '@/domain/ring';
 import type { Ports } from '@/ports';

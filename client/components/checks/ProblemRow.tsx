@@ -45,7 +45,8 @@ export function ProblemRow({
   const field = useRef<TextInput>(null);
   const reaction = useReaction(1.04);
 
-  // The field keeps the focus, also past a press on the keypad, so that a hardware keyboard reaches it.
+  // The field keeps the focus, also past a press on the keypad, so that a hardware
+  // keyboard reaches it.
   useEffect(() => {
     if (active) field.current?.focus();
   }, [active, presses]);

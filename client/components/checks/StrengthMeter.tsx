@@ -14,7 +14,9 @@ export interface Meter {
   show(strength: ShakeStrength): void;
 }
 
-/** How hard the phone is being shaken. It is fed through its ref, so that no sample causes a render. */
+/**
+ * How hard the phone is being shaken. It is fed through its ref, so that no sample causes a render.
+ */
 export function StrengthMeter({ ref }: { ref: Ref<Meter> }) {
   const { t } = useLocale();
   const strength = useSharedValue({ level: 0, tooWeak: false });

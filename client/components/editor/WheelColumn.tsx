@@ -102,7 +102,8 @@ export function WheelColumn({ value, count, textOf, onChange, onPressCurrent }: 
     onEndDrag: () => dragging.set(false),
   });
 
-  // A value that was typed or stepped moves the column; one that came from scrolling is already there.
+  // A value that was typed or stepped moves the column; one that came from scrolling is
+  // already there.
   const [jump, setJump] = useState({ row: index });
   if (index % count !== value) {
     setIndex(middle + value);

@@ -19,7 +19,10 @@ interface Label {
   width: number;
 }
 
-/** Centres two labels on their markers, pushed apart where they would touch, and stacked if they cannot fit. */
+/**
+ * Centres two labels on their markers, pushed apart where they would touch, and stacked if they
+ * cannot fit.
+ */
 export function labelStarts(left: Label, right: Label, room: number) {
   const centred = ({ x, width }: Label) => clamp(x - width / 2, 0, room - width);
   const pair = left.width + LABEL_GAP + right.width;

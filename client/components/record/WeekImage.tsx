@@ -18,7 +18,10 @@ export interface WeekImageProps {
   streak: number;
 }
 
-/** The picture of a week. Its words are ordinary text over the drawing, so every script is shaped by the system. */
+/**
+ * The picture of a week. Its words are ordinary text over the drawing, so every script is shaped by
+ * the system.
+ */
 export function WeekImage({ chart, median, streak }: WeekImageProps) {
   const locale = useLocale();
   const { t } = locale;

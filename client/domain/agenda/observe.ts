@@ -24,11 +24,15 @@ export interface Observation {
   held: PendingRing[];
   /** The user has just come to the app, so a ring that fell silent unreported counts as stopped. */
   userPresent: boolean;
-  /** When a ring was reported to have ended. Unless it had run its full length, someone stopped it. */
+  /**
+   * When a ring was reported to have ended. Unless it had run its full length, someone stopped it.
+   */
   fellSilentAt: number | null;
 }
 
-/** Entries are told apart by id, since their times mean nothing once the clock has been set back. */
+/**
+ * Entries are told apart by id, since their times mean nothing once the clock has been set back.
+ */
 const newEntries = (journal: JournalEntry[], replayedIds: string[]) =>
   [...new Map(journal.map((entry) => [entry.id, entry])).values()].filter(
     ({ id }) => !replayedIds.includes(id),
@@ -43,7 +47,9 @@ function replay(morning: Morning, journal: JournalEntry[], now: number): Morning
     }, morning);
 }
 
-/** A ring that another alarm took over ended with that alarm's stop, whose check stays on screen. */
+/**
+ * A ring that another alarm took over ended with that alarm's stop, whose check stays on screen.
+ */
 function unreportedStopAt(morning: Morning, others: Morning[], now: number): number {
   const stops = others
     .flatMap((other) =>

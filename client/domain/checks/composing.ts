@@ -29,7 +29,9 @@ const isDeadKey = (pending: string, next: string) =>
 /** Glide typing puts a space after each word, and takes it back when a mark follows. */
 const isAutomaticSpace = (pending: string, next: string) => pending === ' ' && /[.,!?]/.test(next);
 
-/** `pending` is what was typed after the last right letter, and `expected` the sentence from there. */
+/**
+ * `pending` is what was typed after the last right letter, and `expected` the sentence from there.
+ */
 export function isComposing(pending: string, expected: string): boolean {
   const next = expected.charAt(0);
   return (

@@ -8,7 +8,9 @@ import { sentencesIn } from './sentences';
 import { SHAKES_NEEDED } from './shake';
 import { matchesSentence } from './typing';
 
-/** What a check asks and how far the user has come. It is stored, so reopening deals nothing new. */
+/**
+ * What a check asks and how far the user has come. It is stored, so reopening deals nothing new.
+ */
 export const checkTaskSchema = v.variant('method', [
   v.object({ method: v.literal('tap') }),
   v.object({

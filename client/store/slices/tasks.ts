@@ -7,7 +7,10 @@ interface DealtTask {
   task: CheckTask;
 }
 
-/** The task of each check with its progress, stored apart from the agenda since it changes by the key press. */
+/**
+ * The task of each check with its progress, stored apart from the agenda since it changes by the
+ * key press.
+ */
 export interface Tasks {
   dealt: DealtTask[];
   lastSentence: string | null;

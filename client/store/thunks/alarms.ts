@@ -16,7 +16,10 @@ import type { AsyncThunk } from '../state';
 import { commit } from './commit';
 import { stamp } from './stamp';
 
-/** After `notBooked` or `notStored` the alarm is kept and the next pass tries again. The rest refuse it. */
+/**
+ * After `notBooked` or `notStored` the alarm is kept and the next pass tries again. The rest refuse
+ * it.
+ */
 export type SaveResult =
   'saved' | 'notBooked' | 'notStored' | 'noPermission' | 'lockedOut' | 'tooMany' | 'labelTooLong';
 

@@ -6,7 +6,10 @@ import type { AsyncThunk } from '../state';
 import { persist } from './persist';
 import { rebook } from './rebook';
 
-/** Applies a change to the agenda and rebooks. Storing starts at once, however slow the scheduler is. */
+/**
+ * Applies a change to the agenda and rebooks. Storing starts at once, however slow the scheduler
+ * is.
+ */
 export const commit =
   (event: UnknownAction): AsyncThunk<RebookFailure | null> =>
   (dispatch) => {

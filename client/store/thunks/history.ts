@@ -58,7 +58,10 @@ function monthsToFile({ agenda, history }: RootState): string[] {
   return [...new Set([...gaining, ...mayHoldFuture, ...history.damaged])];
 }
 
-/** Moves new events into their months, and withdraws misses that a corrected clock puts in the future. */
+/**
+ * Moves new events into their months, and withdraws misses that a corrected clock puts in the
+ * future.
+ */
 export const fileEvents =
   (): AsyncThunk =>
   async (dispatch, getState, { shelf }) => {

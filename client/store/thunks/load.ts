@@ -80,7 +80,9 @@ const readDocuments =
     }
   };
 
-/** Reads stored state, unless that has been done. Until it succeeds nothing is written or cancelled. */
+/**
+ * Reads stored state, unless that has been done. Until it succeeds nothing is written or cancelled.
+ */
 export const load =
   (): AsyncThunk =>
   (dispatch, _, { loadQueue }) =>

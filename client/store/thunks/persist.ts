@@ -14,7 +14,8 @@ const writeDocuments =
   async (dispatch, getState, { shelf }) => {
     if (!selectIsLoaded(getState())) return false;
     const writeAgenda = () => shelf.write(agendaDocument, getState().agenda);
-    // An event is stored with its closed morning first, and leaves the agenda only once it is filed.
+    // An event is stored with its closed morning first, and leaves the agenda only once
+    // it is filed.
     const agendaWritten = writeAgenda();
     const { tasks, profile, place } = getState();
     const results = await Promise.allSettled([

@@ -1,7 +1,9 @@
 import { clockRead, type Stamp } from '../actions';
 import type { Thunk } from '../state';
 
-/** Reads the clock and brings the state up to it, so that a guard that follows judges the present. */
+/**
+ * Reads the clock and brings the state up to it, so that a guard that follows judges the present.
+ */
 export const stamp =
   (): Thunk<Stamp> =>
   (dispatch, getState, { clock }) => {

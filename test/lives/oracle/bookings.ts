@@ -81,7 +81,9 @@ export function createBookings(
       }
     },
 
-    /** If no cancel takes a wanted ring's only copy, no later failure or kill can leave it short. */
+    /**
+     * If no cancel takes a wanted ring's only copy, no later failure or kill can leave it short.
+     */
     judgeCancel(systemId: string) {
       const ring = system.rings.find((one) => one.systemId === systemId);
       if (!ring || !isWanted(ring)) return;

@@ -1,4 +1,6 @@
-/** The oracle's own calendar. A day is a count of local days since 1970; a time is minutes into it. */
+/**
+ * The oracle's own calendar. A day is a count of local days since 1970; a time is minutes into it.
+ */
 import { DAY, MINUTE, type Moment } from '@/domain/time';
 
 const formats = new Map<string, Intl.DateTimeFormat>();
@@ -24,7 +26,9 @@ export const timeAt = (moment: Moment) => Math.floor((onTheWall(moment) % DAY) /
 export const dayOfDate = (date: string) => Date.parse(date) / DAY;
 export const weekdayOfDay = (day: number) => (day + 4) % 7;
 
-/** The first instant that shows the time or, if none does, the one that would have but for the gap. */
+/**
+ * The first instant that shows the time or, if none does, the one that would have but for the gap.
+ */
 export function instantOf(day: number, time: number, zone: string): number {
   const wall = day * DAY + time * MINUTE;
   const guesses = [wall - DAY, wall + DAY].map((near) => wall - offsetAt(near, zone));

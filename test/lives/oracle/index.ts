@@ -87,7 +87,8 @@ export function createOracle(phone: TestPhone, isStalled: () => boolean, verdict
     moved.clear();
     for (const [id, doubt] of doubts) {
       repairs.set(id, { at: moment.now, of: doubt });
-      // A weekly ring cannot be cancelled without ending its sound, so that waits for the next pass.
+      // A weekly ring cannot be cancelled without ending its sound, so that waits for
+      // the next pass.
       if (id !== system.state.sounding?.alarmId) doubts.delete(id);
     }
     const held = new Set([...system.state.rings, system.state.sounding ?? []].flat().map(keyOf));

@@ -1,4 +1,6 @@
-/** The mornings as the sleeper lived them: what rang, what they pressed, and what must ring next. */
+/**
+ * The mornings as the sleeper lived them: what rang, what they pressed, and what must ring next.
+ */
 import type { AlarmSettings } from '@/domain/alarm';
 import type { Ring } from '@/domain/ring';
 import { DAY, HOUR, MINUTE, type Moment } from '@/domain/time';
@@ -112,7 +114,9 @@ export function createMornings(moment: Moment, { claim, exempt }: Verdicts) {
       if (snoozed) morning.step = 0;
     },
 
-    /** The app may take any ring that fell silent as stopped now, and then has to move its backups. */
+    /**
+     * The app may take any ring that fell silent as stopped now, and then has to move its backups.
+     */
     allowUnreportedStops(sounding: Ring | null) {
       for (const morning of all()) {
         if (morning.answered || (sounding && keyOf(sounding) === morning.key)) continue;
@@ -123,7 +127,9 @@ export function createMornings(moment: Moment, { claim, exempt }: Verdicts) {
       }
     },
 
-    /** A good pass ends every excuse, but cannot bring back a ring whose time went by in a fault. */
+    /**
+     * A good pass ends every excuse, but cannot bring back a ring whose time went by in a fault.
+     */
     repaired(morning: HeardMorning) {
       const { excuse, disturbed, dueFrom } = morning;
       if (excuse && disturbed && isOwedRing(morning) && moment.now >= dueFrom)
@@ -139,7 +145,9 @@ export function createMornings(moment: Moment, { claim, exempt }: Verdicts) {
       }
     },
 
-    /** A morning that lies ahead again, or was days old, is a new one. A success holds for 3 hours. */
+    /**
+     * A morning that lies ahead again, or was days old, is a new one. A success holds for 3 hours.
+     */
     clockSetBack(from: number) {
       for (const morning of all()) {
         const ahead = morning.firstRingAt - moment.now;

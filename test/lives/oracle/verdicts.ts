@@ -12,7 +12,9 @@ export type Invariant = keyof typeof INVARIANTS;
 /** How often each claim was put to the test, and each exemption used, as "invariant: claim". */
 export type Counts = Record<string, number>;
 
-/** Breaches are collected, since one thrown inside a call would pass for the phone's own failure. */
+/**
+ * Breaches are collected, since one thrown inside a call would pass for the phone's own failure.
+ */
 export function createVerdicts(counts: Counts) {
   const breaches: string[] = [];
   const count = (name: string) => void (counts[name] = (counts[name] ?? 0) + 1);
