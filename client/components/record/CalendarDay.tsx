@@ -61,7 +61,7 @@ export function CalendarDay({
           color={NUMBER_COLORS[outcome]}
         >
           {Number(date.slice(8))}
-        </AppText>{' '}
+        </AppText>
         {beforeSunrise && (
           <View style={styles.sun}>
             <Icon name="sun" size={13} color="orange" />
