@@ -135,6 +135,7 @@ export default function RecordScreen() {
         }
         renderItem={({ item }) => <EventRow event={item} today={today} />}
         onEndReached={chosen === null ? readOlder : null}
+        onEndReachedThreshold={1}
       />
       {weekExport.week && <WeekCapture {...weekExport.week} onDrawn={weekExport.share} />}
     </Page>

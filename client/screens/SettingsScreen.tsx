@@ -118,7 +118,7 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           closeLabel={t('common.ok')}
           onClose={() => setNoMail(false)}
         >
-          <AppText center selectable weight="heavy" maxScale={1.2} color="orange">
+          <AppText center selectable weight="heavy" maxScale={1} color="orange">
             {supportAddress}
           </AppText>
         </Dialog>

@@ -18,7 +18,8 @@ test('the list reads older months as it scrolls, and draws only rows near the sc
   await phone.open('ten-years');
   await phone.tab('Record');
   await expect(async () => {
-    await phone.mornings.last().scrollIntoViewIfNeeded();
+    await phone.page.mouse.move(200, 400);
+    await phone.page.mouse.wheel(0, 600);
     await expect(phone.mornings.last()).toContainText('2026', { timeout: 200 });
   }).toPass({ intervals: [50], timeout: 60_000 });
   expect(await phone.mornings.count()).toBeLessThan(80);
