@@ -1,10 +1,14 @@
 /** Watches the events in storage, reading the bytes for itself. */
 import type { Ring } from '@/domain/ring';
+import { HOUR } from '@/domain/time';
 import type { WakeEvent } from '@/domain/wakeEvent';
 
 import type { TestPhone } from '../../support/testPhone';
+import { dayOfDate, weekdayOfDay } from './calendar';
 import { type HeardMorning, keyOf } from './mornings';
 import type { Verdicts } from './verdicts';
+
+const WIDEST_ZONE_GAP = 26 * HOUR;
 
 const keyOfEvent = ({ alarmId, firstRingAt }: WakeEvent) => `${alarmId}@${firstRingAt}`;
 
@@ -17,6 +21,7 @@ export function createRecord({ disk, moment, heard }: TestPhone, { claim, exempt
   /** The earliest instant that the clock has been set back to. */
   let setBackTo = Infinity;
   const leaps: { from: number; to: number }[] = [];
+  let travelled = false;
   const vanished = new Set<string>();
   /** Mornings that a fault kept from being booked. They are live all the same. */
   const unbooked = new Set<string>();
@@ -31,12 +36,21 @@ export function createRecord({ disk, moment, heard }: TestPhone, { claim, exempt
 
   function judgeNew(event: WakeEvent, all: WakeEvent[]) {
     const rang = heard.some((ring) => keyOf(ring) === keyOfEvent(event));
+    // On a trip that the app never saw, the morning rang by another zone's clock.
+    const rangAbroad = () =>
+      heard.some(
+        ({ alarmId, kind, wallClock, fireAt }) =>
+          alarmId === event.alarmId &&
+          kind === 'main' &&
+          wallClock?.weekday === weekdayOfDay(dayOfDate(event.date)) &&
+          Math.abs(fireAt - event.firstRingAt) <= WIDEST_ZONE_GAP,
+      );
     const together = all.filter(
       (one) => one.alarmId === event.alarmId && one.confirmedAt === event.confirmedAt,
     );
     const [statement, holds] = event.confirmedAt
       ? ['a success is recorded once', rang || together.length === 1]
-      : ['a missed morning rang', rang];
+      : ['a missed morning rang', rang || (travelled && rangAbroad())];
     const excuse = !holds && excuseForSilence(event);
     if (excuse) exempt('record', excuse);
     else claim('record', statement, holds, event);
@@ -53,6 +67,7 @@ export function createRecord({ disk, moment, heard }: TestPhone, { claim, exempt
     },
 
     clockSet(byMs: number) {
+      travelled ||= byMs === 0;
       if (byMs < 0) setBackTo = Math.min(setBackTo, moment.now);
       else leaps.push({ from: moment.now - byMs, to: moment.now });
     },
