@@ -21,7 +21,7 @@ export function createRecord({ disk, moment, heard }: TestPhone, { claim, exempt
   /** The earliest instant that the clock has been set back to. */
   let setBackTo = Infinity;
   const leaps: { from: number; to: number }[] = [];
-  let travelled = false;
+  const flights: number[] = [];
   const vanished = new Set<string>();
   /** Mornings that a fault kept from being booked. They are live all the same. */
   const unbooked = new Set<string>();
@@ -29,6 +29,10 @@ export function createRecord({ disk, moment, heard }: TestPhone, { claim, exempt
   function excuseForSilence(event: WakeEvent) {
     if (leaps.some(({ from, to }) => event.firstRingAt > from && event.firstRingAt <= to)) {
       return 'the clock leapt over the morning';
+    }
+    const nearFlight = flights.some((at) => Math.abs(at - event.firstRingAt) <= WIDEST_ZONE_GAP);
+    if (flights.length > 1 && nearFlight && !event.confirmedAt) {
+      return 'a flight of a round trip leapt over the morning';
     }
     if (vanished.has(keyOfEvent(event))) return 'a vanished one-off ring looks as if it fired';
     return event.confirmedAt && unbooked.has(keyOfEvent(event)) && 'an unbooked morning was live';
@@ -50,7 +54,7 @@ export function createRecord({ disk, moment, heard }: TestPhone, { claim, exempt
     );
     const [statement, holds] = event.confirmedAt
       ? ['a success is recorded once', rang || together.length === 1]
-      : ['a missed morning rang', rang || (travelled && rangAbroad())];
+      : ['a missed morning rang', rang || (flights.length > 1 && rangAbroad())];
     const excuse = !holds && excuseForSilence(event);
     if (excuse) exempt('record', excuse);
     else claim('record', statement, holds, event);
@@ -67,7 +71,7 @@ export function createRecord({ disk, moment, heard }: TestPhone, { claim, exempt
     },
 
     clockSet(byMs: number) {
-      travelled ||= byMs === 0;
+      if (byMs === 0) flights.push(moment.now);
       if (byMs < 0) setBackTo = Math.min(setBackTo, moment.now);
       else leaps.push({ from: moment.now - byMs, to: moment.now });
     },
