@@ -7,9 +7,10 @@ import type { Ports } from '@/ports';
 import { version } from '../../package.json';
 import { createAlarmSystem } from '../../test/fakes/alarmSystem';
 import { createAppStore } from '../../test/fakes/appStore';
-import { type Interceptor, startProcess } from '../../test/fakes/process';
+import { startProcess } from '../../test/fakes/process';
 import { createSignal } from '../../test/fakes/signal';
 import { createTimers } from '../../test/fakes/timers';
+import { overTheBridge } from './bridge';
 import { createLocation } from './location';
 import { createMotion } from './motion';
 import { browserStorage, type PhoneSettings, type PhoneState, savePhoneState } from './phoneState';
@@ -21,16 +22,6 @@ export type Sheet =
   | { kind: 'settings' | 'rating' }
   | { kind: 'share'; uri: string; title: string }
   | { kind: 'mail'; to: string; subject: string; body: string };
-
-/**
- * On a phone a native call answers in a later task, so the screen can be drawn while the app waits.
- */
-const overTheBridge: Interceptor = (_, call) =>
-  new Promise((arrive) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => arrive(port1.close());
-    port2.postMessage(null);
-  }).then(call);
 
 export function createSimulatedPhone(state: PhoneState) {
   const { settings } = state;

@@ -54,7 +54,7 @@ test('Type marks a mistake, survives a kill, and passes by itself', async ({ pho
   await page.keyboard.type(`${sentence.slice(0, 8).toUpperCase()}#`);
   await expect(phone.text('Check the marked character.')).toBeVisible();
   await page.keyboard.press('Backspace');
-  await page.reload();
+  await phone.reload();
   await expect(page.getByTestId('sentence')).toHaveText(sentence);
   await expect(page.getByLabel('Type the sentence')).toBeFocused();
   await page.keyboard.type(sentence.slice(8));
@@ -99,7 +99,7 @@ test('Shake asks for more after weak shakes, and keeps its count through a kill'
   await expect(phone.text('A little harder')).toBeVisible();
   await phone.control('Firm shake', 'Firm shake');
   await expect(counter).toHaveAttribute('aria-valuenow', '2');
-  await page.reload();
+  await phone.reload();
   await expect(counter).toHaveAttribute('aria-valuenow', '2');
   await phone.control('Firm shake');
   await expect(counter).toHaveAttribute('aria-valuenow', '3');
@@ -111,7 +111,7 @@ test('Shake becomes Math when the sensor falls silent, and stays so', async ({ p
   await phone.set('Motion sensor', false);
   await expect(phone.text('so this check is Math').first()).toBeVisible();
   const dealt = await problems(page);
-  await page.reload();
+  await phone.reload();
   await expect.poll(() => problems(page)).toEqual(dealt);
 });
 

@@ -9,7 +9,7 @@ test('a new user sleeps through the first check and confirms after the backup', 
   await phone.addAlarm('0630');
   await expect(phone.text('in 7 h 48 min')).toBeVisible();
   await phone.control('Force-quit');
-  await page.reload();
+  await phone.reload();
   await phone.answerNextRing('Press a volume button');
   await expect(phone.text('6:36 AM')).toBeVisible();
   await phone.control('Lock');

@@ -14,14 +14,22 @@ function phoneOn(page: Page) {
   const panel = page.getByRole('region', exactly('Control panel'));
   const ringing = page.getByRole('region', exactly('Ringing'));
 
+  /** Waits until the app has stored and booked all that it was asked to. */
+  const atRest = () => expect(page.locator('html')).toHaveAttribute('data-calls', '0');
+
   async function inPanel(action: () => Promise<unknown>) {
     await press('Phone controls');
+    await atRest();
     await action();
+    await atRest();
     await press('Phone controls');
   }
   const control = (...names: string[]) =>
     inPanel(async () => {
-      for (const name of names) await panel.getByRole('button', exactly(name)).click();
+      for (const name of names) {
+        await panel.getByRole('button', exactly(name)).click();
+        await atRest();
+      }
     });
 
   async function typeTime(digits: string) {
@@ -38,7 +46,15 @@ function phoneOn(page: Page) {
     control,
     ringing,
     typeTime,
-    open: (scene: string) => page.goto(`/?scene=${scene}`),
+    async open(scene: string) {
+      await page.goto(`/?scene=${scene}`);
+      await atRest();
+    },
+    /** Kills the app with its page, and starts both again. */
+    async reload() {
+      await atRest();
+      await page.reload();
+    },
     /** Text on the screen in front. */
     text: (text: string | RegExp) =>
       page.getByText(text).and(page.locator(':not([aria-hidden=true] *):visible')),

@@ -10,7 +10,7 @@ test('a dropped ring is booked again, and the notice stays until Reschedule all'
   page,
 }) => {
   await phone.control('Drop a ring');
-  await page.reload();
+  await phone.reload();
   await phone.tab('Reliability');
   await expect(phone.text('1 ring was missing')).toBeVisible();
   await expect(phone.text('18 of 18 rings booked')).toBeVisible();

@@ -58,7 +58,7 @@ test('Restore purchase answers either way, and offline the unlock stands', async
     await expect(phone.text(answer)).toBeVisible();
     await phone.press('OK');
   }
-  await page.reload();
+  await phone.reload();
   await phone.tab('Settings');
   await expect(phone.text('Unlocked')).toBeVisible();
 });
