@@ -1,11 +1,11 @@
 /**
- * Writes client/domain/zoneTable.ts from the tz database's zone.tab and tzdata.zi.
+ * Writes client/domain/sun/zoneTable.ts from the tz database's zone.tab and tzdata.zi.
  * Run it with `npm run zones`, or `npm run zones -- <folder>` for another copy than the system's.
  */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-const OUTPUT = path.join(__dirname, '../client/domain/zoneTable.ts');
+const OUTPUT = path.join(__dirname, '../client/domain/sun/zoneTable.ts');
 const LINE_WIDTH = 100;
 
 /**

@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { selectActiveCheck } from '@/store/selectors/mornings';
+import { selectActiveCheck } from '@/store/selectors/waking';
 import { selectStreak } from '@/store/selectors/record';
 import { selectTally } from '@/store/selectors/rings';
 import { deleteAlarm, skipNext, switchOff, switchOn } from '@/store/thunks/alarms';

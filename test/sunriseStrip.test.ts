@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { labelStarts } from '@/components/editor/stripLayout';
 
-import { SEEDED } from './support/chance';
+import { SEEDED } from './support/random';
 
 const ROOM = 270;
 const label = fc.record({ x: fc.nat(ROOM), width: fc.integer({ min: 40, max: 200 }) });

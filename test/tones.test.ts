@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { INTENSITIES, TONE_NAMES } from '@/domain/alarm';
+import { INTENSITIES, TONE_NAMES } from '@/domain/alarms/alarm';
 
 import {
   countOnsets,

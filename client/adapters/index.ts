@@ -1,7 +1,7 @@
 import type { Ports } from '@/ports';
 
 import { billing, rating } from './billing';
-import { chance } from './chance';
+import { random } from './random';
 import { clock } from './clock';
 import { device } from './device';
 import { location } from './location';
@@ -17,7 +17,7 @@ export const phonePorts: Ports = {
   storage,
   secureStorage,
   clock,
-  chance,
+  random,
   device,
   location,
   motion,

@@ -1,4 +1,4 @@
-import type { PendingRing } from '@/domain/ring';
+import type { PendingRing } from '@/domain/rings/ring';
 import { type AlarmScheduler, REFUSALS, RingRefused } from '@/ports/alarmScheduler';
 
 import { type PendingRing as NativeRing, SureriseAlarm } from '../../modules/surerise-alarm';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import { INTENSITIES, type Intensity } from '@/domain/alarm';
+import { INTENSITIES, type Intensity } from '@/domain/alarms/alarm';
 
 export function IntensityBars({ intensity }: { intensity: Intensity }) {
   const lit = INTENSITIES.indexOf(intensity);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space, tint } from '@/constants/theme';
-import type { Rung } from '@/domain/ring';
+import type { Rung } from '@/domain/rings/ring';
 import { localTime } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { spoken } from '@/locales/phrases';

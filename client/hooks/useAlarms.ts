@@ -2,7 +2,7 @@ import { shallowEqual } from 'react-redux';
 
 import { findAlarm } from '@/domain/agenda/agenda';
 import { liveMornings } from '@/domain/agenda/close';
-import type { AlarmSettings } from '@/domain/alarm';
+import type { AlarmSettings } from '@/domain/alarms/alarm';
 import { selectAlarmList, selectNextAlarm } from '@/store/selectors/alarms';
 import {
   deleteAlarm,

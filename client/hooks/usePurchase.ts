@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Ownership } from '@/ports/billing';
 import { selectIsLockedOut, selectTrialDaysLeft } from '@/store/selectors/profile';
 import { purchase, restorePurchase } from '@/store/thunks/purchase';
-import { stamp } from '@/store/thunks/stamp';
+import { syncClock } from '@/store/thunks/syncClock';
 
 import { useBusy } from './useBusy';
 import { usePorts } from './usePorts';
@@ -19,7 +19,7 @@ export function useTrial() {
     /** Reads the clock first, since the trial can end while the app is open. */
     checkLockedOut: () =>
       dispatch((_, getState) => {
-        dispatch(stamp());
+        dispatch(syncClock());
         return selectIsLockedOut(getState());
       }),
   };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { sunriseOn } from '@/domain/sunrise';
+import { sunriseOn } from '@/domain/sun/sunrise';
 import { eraseLocation, type LocationResult, takeLocation } from '@/store/thunks/location';
 
 import { useBusy } from './useBusy';

@@ -1,6 +1,6 @@
 import { findAlarm } from '@/domain/agenda/agenda';
 import type { CheckTask } from '@/domain/checks/task';
-import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/mornings';
+import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/waking';
 import { selectEvents } from '@/store/selectors/record';
 import { selectConfirmedStillRings } from '@/store/selectors/rings';
 import {

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { PixelRatio, Platform, type View } from 'react-native';
 
 import { weekOf } from '@/domain/calendar';
-import { medianTimeToRise, streakIn } from '@/domain/record';
+import { medianTimeToRise, streakIn } from '@/domain/record/record';
 import { monthOf } from '@/domain/time';
-import { chartWeek, WEEK_IMAGE } from '@/domain/weekChart';
+import { chartWeek, WEEK_IMAGE } from '@/domain/record/weekChart';
 import { useLocale } from '@/locales/locale';
 import type { Sharing } from '@/ports/device';
 import { selectLatestEvents } from '@/store/selectors/record';

@@ -1,7 +1,7 @@
 /** Wording that several screens put together from the domain's values. */
-import { TONE_NAMES, type ToneId } from '@/domain/alarm';
-import { presetOf } from '@/domain/repeatPresets';
-import type { Sunrise } from '@/domain/sunrise';
+import { TONE_NAMES, type ToneId } from '@/domain/alarms/alarm';
+import { presetOf } from '@/domain/alarms/repeatPresets';
+import type { Sunrise } from '@/domain/sun/sunrise';
 import { dateAt } from '@/domain/time';
 
 import type { Locale } from './locale';

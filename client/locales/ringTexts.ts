@@ -1,4 +1,4 @@
-import type { Ring, RingTexts } from '@/domain/ring';
+import type { Ring, RingTexts } from '@/domain/rings/ring';
 
 import type { Locale } from './locale';
 import { dotted } from './phrases';

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { AlarmSettings } from '@/domain/alarm';
+import type { AlarmSettings } from '@/domain/alarms/alarm';
 
 export type TabRoutes = {
   Alarms: undefined;

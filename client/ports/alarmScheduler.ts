@@ -1,5 +1,5 @@
-import type { Permission, Readiness, SystemSetting } from '@/domain/readiness';
-import type { Countdown, JournalEntry, PendingRing, Ring } from '@/domain/ring';
+import type { Permission, Readiness, SystemSetting } from '@/domain/rings/readiness';
+import type { Countdown, JournalEntry, PendingRing, Ring } from '@/domain/rings/ring';
 
 export const REFUSALS = ['PermissionDenied', 'OverLimit', 'PastTime', 'DuplicateId'] as const;
 

@@ -1,4 +1,4 @@
-import type { Place } from '@/domain/place';
+import type { Place } from '@/domain/sun/place';
 import type { Preferences } from '@/domain/preferences';
 
 export interface Clock {
@@ -11,10 +11,10 @@ export interface Clock {
   wakeAt(instant: number, handler: () => void): () => void;
 }
 
-export interface Chance {
+export interface Random {
   uuid(): string;
   /** From 0 up to, but not including, 1. */
-  random(): number;
+  fraction(): number;
 }
 
 export interface About {

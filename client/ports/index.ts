@@ -1,6 +1,6 @@
 import type { AlarmScheduler } from './alarmScheduler';
 import type { Billing, Rating } from './billing';
-import type { Chance, Clock, Device, LocationOnce, Motion, Sharing } from './device';
+import type { Random, Clock, Device, LocationOnce, Motion, Sharing } from './device';
 import type { SecureStorage, Storage } from './storage';
 
 /** Everything the app asks of the phone. The entry point hands these to `App`. */
@@ -11,7 +11,7 @@ export interface Ports {
   storage: Storage;
   secureStorage: SecureStorage;
   clock: Clock;
-  chance: Chance;
+  random: Random;
   device: Device;
   location: LocationOnce;
   motion: Motion;

@@ -16,8 +16,8 @@ import {
   nextOccurrence,
   sameSettings,
   settingsOf,
-} from '@/domain/alarm';
-import { tidyLabel } from '@/domain/label';
+} from '@/domain/alarms/alarm';
+import { tidyLabel } from '@/domain/alarms/label';
 import { type SaveResult, useAlarm, useAlarmCommands, useLiveAlarmIds } from '@/hooks/useAlarms';
 import { useBusy } from '@/hooks/useBusy';
 import { useMoment } from '@/hooks/useMoment';
@@ -50,9 +50,9 @@ function LocationOffer() {
 
 export default function AlarmEditorScreen({ navigation, route }: StackProps<'AlarmEditor'>) {
   const { t } = useLocale();
-  const { chance } = usePorts();
+  const { random } = usePorts();
   // A new alarm gets its id here, so that saving again after a failure edits it.
-  const [id] = useState(() => route.params.id ?? chance.uuid());
+  const [id] = useState(() => route.params.id ?? random.uuid());
   const alarm = useAlarm(id);
   const saved = alarm ?? DEFAULT_SETTINGS;
   const [draft, setDraft] = useState(() => settingsOf(saved));

@@ -15,7 +15,7 @@ import { Notices } from '@/components/Notice';
 import { Page, PageScroll, usePageContent } from '@/components/Page';
 import { TitleBar } from '@/components/TitleBar';
 import { space } from '@/constants/theme';
-import { type Alarm, MAX_ALARMS } from '@/domain/alarm';
+import { type Alarm, MAX_ALARMS } from '@/domain/alarms/alarm';
 import { useAlarmCommands, useAlarmList, useLiveAlarmIds, useNextMorning } from '@/hooks/useAlarms';
 import { useMoment } from '@/hooks/useMoment';
 import { usePermission } from '@/hooks/usePermission';

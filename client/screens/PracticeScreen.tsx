@@ -18,10 +18,10 @@ import type { StackProps } from '@/navigation/routes';
 export default function PracticeScreen({ navigation, route }: StackProps<'Practice'>) {
   const { checkMethod, windowMin } = route.params;
   const { t, language } = useLocale();
-  const { motion, chance, clock } = usePorts();
+  const { motion, random, clock } = usePorts();
   const [deadline] = useState(() => clock.now() + windowMin * MINUTE);
   const [task, setTask] = useState(() =>
-    dealTask(checkMethod, { language, lastSentence: null, random: chance.random }),
+    dealTask(checkMethod, { language, lastSentence: null, random: random.fraction }),
   );
   const [passed, setPassed] = useState(false);
   const { now } = useMoment(SECOND, deadline);
@@ -58,7 +58,7 @@ export default function PracticeScreen({ navigation, route }: StackProps<'Practi
       onChange={(next) => (isComplete(next) ? setPassed(true) : setTask(next))}
       exit={{ label: t('check.endPractice'), onPress: navigation.goBack }}
       sensor={motion}
-      random={chance.random}
+      random={random.fraction}
     />
   );
 }

@@ -12,7 +12,7 @@ import { ReliabilitySummary } from '@/components/reliability/ReliabilitySummary'
 import { Section } from '@/components/Section';
 import { TitleBar } from '@/components/TitleBar';
 import { space } from '@/constants/theme';
-import type { ReportedMorning } from '@/domain/reliability';
+import type { ReportedMorning } from '@/domain/rings/report';
 import { dateAt } from '@/domain/time';
 import { useBusy } from '@/hooks/useBusy';
 import { useMoment } from '@/hooks/useMoment';

@@ -10,7 +10,7 @@ import { Section } from '@/components/Section';
 import { TrialCard } from '@/components/settings/TrialCard';
 import { Switch } from '@/components/Switch';
 import { TitleBar } from '@/components/TitleBar';
-import { appliesIn, cityForZone } from '@/domain/sunrise';
+import { appliesIn, cityForZone } from '@/domain/sun/sunrise';
 import { dateAt } from '@/domain/time';
 import { useZone } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';

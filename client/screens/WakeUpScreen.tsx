@@ -32,7 +32,7 @@ function Check({
   exitHonestly,
 }: NonNullable<ReturnType<typeof useActiveCheck>>) {
   const { t, timeAt } = useLocale();
-  const { motion, chance } = usePorts();
+  const { motion, random } = usePorts();
   const { now, zone } = useMoment(SECOND, check.deadline);
   const [asking, setAsking] = useState(false);
 
@@ -55,7 +55,7 @@ function Check({
         onChange={update}
         exit={{ label: t('check.reallyUp'), onPress: () => setAsking(true) }}
         sensor={motion}
-        random={chance.random}
+        random={random.fraction}
       />
       {asking && <HonestExitDialog onConfirm={exitHonestly} onClose={() => setAsking(false)} />}
     </>

@@ -2,10 +2,10 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import type { Observation } from '@/domain/agenda/observe';
-import type { SavedLocation } from '@/domain/place';
-import type { Readiness } from '@/domain/readiness';
+import type { SavedLocation } from '@/domain/sun/place';
+import type { Readiness } from '@/domain/rings/readiness';
 import type { Moment } from '@/domain/time';
-import type { Success, WakeEvent } from '@/domain/wakeEvent';
+import type { Success, WakeEvent } from '@/domain/record/wakeEvent';
 import type { Ownership } from '@/ports/billing';
 
 /** When and where something happened. */

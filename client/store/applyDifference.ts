@@ -1,9 +1,9 @@
-import { currentMorningOf, isAmong, type MorningKey } from '@/domain/morning';
-import type { Readiness } from '@/domain/readiness';
-import type { RebookFailure } from '@/domain/reliability';
-import { byFireTime, type PendingRing } from '@/domain/ring';
-import type { RingDifference } from '@/domain/ringDifference';
-import type { PlannedRing } from '@/domain/ringPlan';
+import { currentMorningOf, isAmong, type MorningKey } from '@/domain/waking/morning';
+import type { Readiness } from '@/domain/rings/readiness';
+import type { RebookFailure } from '@/domain/rings/report';
+import { byFireTime, type PendingRing } from '@/domain/rings/ring';
+import type { RingDifference } from '@/domain/rings/difference';
+import type { PlannedRing } from '@/domain/rings/plan';
 import type { Ports } from '@/ports';
 import { RingRefused } from '@/ports/alarmScheduler';
 
@@ -28,7 +28,7 @@ interface Circumstances {
 export async function applyDifference(
   { slots, surplus }: RingDifference,
   { held, readiness, confirmed, unfitted, stored, isOutdated }: Circumstances,
-  { scheduler, chance }: Pick<Ports, 'scheduler' | 'chance'>,
+  { scheduler, random }: Pick<Ports, 'scheduler' | 'random'>,
 ): Promise<RebookFailure | null> {
   const failures: RebookFailure[] = [];
   const alarmsShort = new Set<string>();
@@ -39,7 +39,7 @@ export async function applyDifference(
   async function book(ring: PlannedRing) {
     try {
       if (readiness.permission !== 'granted') throw new RingRefused('PermissionDenied');
-      await scheduler.schedule({ ...ring, systemId: chance.uuid() });
+      await scheduler.schedule({ ...ring, systemId: random.uuid() });
       count++;
       return true;
     } catch (error) {

@@ -4,13 +4,13 @@ import type { Ports } from '@/ports';
 
 import { createQueue } from './queue';
 import { rootReducer, type Services } from './state';
-import { createShelf } from './storage/shelf';
+import { createDocumentStore } from './storage/documentStore';
 
 /** The store does nothing until `run` starts it. */
 export function createStore(ports: Ports) {
   const services: Services = {
     ...ports,
-    shelf: createShelf(ports),
+    documents: createDocumentStore(ports),
     loadQueue: createQueue(),
     storeQueue: createQueue(),
     rebookQueue: createQueue(),

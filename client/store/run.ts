@@ -1,7 +1,7 @@
 import type { Ports } from '@/ports';
 
 import type { Store } from '.';
-import { selectNextChange } from './selectors/mornings';
+import { selectNextChange } from './selectors/waking';
 import { refreshOwnership } from './thunks/purchase';
 import { rebook } from './thunks/rebook';
 import { open, ringEnded } from './thunks/lifecycle';

@@ -1,6 +1,6 @@
 import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { RebookFailure } from '@/domain/reliability';
+import type { RebookFailure } from '@/domain/rings/report';
 import type { Ports } from '@/ports';
 
 import type { Queue } from './queue';
@@ -11,7 +11,7 @@ import { profileReducer } from './slices/profile';
 import { sessionReducer } from './slices/session';
 import { systemReducer } from './slices/system';
 import { tasksReducer } from './slices/tasks';
-import type { Shelf } from './storage/shelf';
+import type { DocumentStore } from './storage/documentStore';
 
 export const rootReducer = combineReducers({
   agenda: agendaReducer,
@@ -26,7 +26,7 @@ export const rootReducer = combineReducers({
 export type RootState = ReturnType<typeof rootReducer>;
 
 export interface Services extends Ports {
-  shelf: Shelf;
+  documents: DocumentStore;
   loadQueue: Queue<void>;
   storeQueue: Queue<boolean>;
   rebookQueue: Queue<RebookFailure | null>;

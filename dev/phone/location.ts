@@ -1,4 +1,4 @@
-import { placeForZone } from '@/domain/sunrise';
+import { placeForZone } from '@/domain/sun/sunrise';
 import type { LocationOnce } from '@/ports/device';
 
 export type LocationAnswer = 'allowed' | 'refused' | 'slow';

@@ -55,7 +55,7 @@ export function createSimulatedPhone(state: PhoneState) {
         return timers.wakeAt(instant, handler);
       },
     },
-    chance: { uuid, random: Math.random },
+    random: { uuid, fraction: Math.random },
     device: {
       about: () => ({
         platform: settings.platform,

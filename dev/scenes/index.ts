@@ -1,6 +1,6 @@
 /** The named states that `?scene=` opens. */
 import { EMPTY_AGENDA } from '@/domain/agenda/agenda';
-import { type CheckMethod, MAX_ALARMS, nextOccurrence } from '@/domain/alarm';
+import { type CheckMethod, MAX_ALARMS, nextOccurrence } from '@/domain/alarms/alarm';
 import { DAY, monthOf, SECOND } from '@/domain/time';
 import { NEW_PROFILE } from '@/store/slices/profile';
 import {

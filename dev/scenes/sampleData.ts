@@ -7,12 +7,12 @@ import {
   occurrenceOn,
   TONE_IDS,
   CHECK_METHODS,
-} from '@/domain/alarm';
-import { morningId } from '@/domain/morning';
-import { backupGap } from '@/domain/ring';
-import { sunriseOn } from '@/domain/sunrise';
+} from '@/domain/alarms/alarm';
+import { morningId } from '@/domain/waking/morning';
+import { backupGap } from '@/domain/rings/ring';
+import { sunriseOn } from '@/domain/sun/sunrise';
 import { addDays, dateAt, HOUR, MINUTE, type Moment, SECOND, weekdayOf } from '@/domain/time';
-import type { WakeEvent } from '@/domain/wakeEvent';
+import type { WakeEvent } from '@/domain/record/wakeEvent';
 
 export type SampleAlarm = Partial<AlarmSettings> & { enabled?: boolean };
 

@@ -1,4 +1,4 @@
-import { READINESS_WARNINGS, type ReadinessWarning } from '@/domain/readiness';
+import { READINESS_WARNINGS, type ReadinessWarning } from '@/domain/rings/readiness';
 
 import type { AlarmSystemState } from '../../test/fakes/alarmSystem';
 import { Toggle } from './Controls';

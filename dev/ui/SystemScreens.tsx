@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon';
 import { IntensityBars } from '@/components/IntensityBars';
 import { Mark } from '@/components/Mark';
 import { TONE_FILES } from '@/constants/toneFiles';
-import { type Countdown, type Ring, soundName } from '@/domain/ring';
+import { type Countdown, type Ring, soundName } from '@/domain/rings/ring';
 import { SECOND } from '@/domain/time';
 import { countdown } from '@/locales/timeFormats';
 

@@ -2,7 +2,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { INTENSITIES, TONE_NAMES } from '../../client/domain/alarm';
+import { INTENSITIES, TONE_NAMES } from '../../client/domain/alarms/alarm';
 import { master } from './master';
 import { SCORES } from './scores';
 import { FILE_RATE, mixLoop } from './synth';

@@ -1,5 +1,5 @@
 /** What each tone plays. A stronger intensity keeps the tune and strikes more often. */
-import type { Intensity, TONE_NAMES, ToneId } from '../../client/domain/alarm';
+import type { Intensity, TONE_NAMES, ToneId } from '../../client/domain/alarms/alarm';
 import {
   birdCalls,
   glassBell,

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { dealProblems, type Problem, problemSchema, submitAnswer } from '@/domain/checks/math';
 
-import { randomSource, SEEDED } from '../support/chance';
+import { randomSource, SEEDED } from '../support/random';
 
 const solve = ({ left, operator, right }: Problem) =>
   ({ '+': left + right, '−': left - right, '×': left * right })[operator];
@@ -34,7 +34,7 @@ describe('dealProblems', () => {
     expect(new Set(dealt.map(({ operator }) => operator))).toEqual(new Set('+−×'));
   });
 
-  it.each([0, 0.5, 1])('still deals when chance is stuck at %d', (value) => {
+  it.each([0, 0.5, 1])('still deals when random is stuck at %d', (value) => {
     expectFair(dealProblems(() => value));
   });
 });

@@ -5,8 +5,8 @@ import {
   medianTimeToRise,
   mergeEvents,
   streakIn,
-} from '@/domain/record';
-import type { WakeEvent } from '@/domain/wakeEvent';
+} from '@/domain/record/record';
+import type { WakeEvent } from '@/domain/record/wakeEvent';
 
 function event(
   day: string,

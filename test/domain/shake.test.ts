@@ -9,7 +9,7 @@ import {
   type ShakeSample,
 } from '@/domain/checks/shake';
 
-import { SEEDED } from '../support/chance';
+import { SEEDED } from '../support/random';
 
 /** Each run replays hundreds of samples. */
 const FEW_RUNS = { ...SEEDED, numRuns: 25 };

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Place } from '@/domain/place';
-import { cityForZone, placeForZone, sunriseAt, sunriseOn } from '@/domain/sunrise';
+import type { Place } from '@/domain/sun/place';
+import { cityForZone, placeForZone, sunriseAt, sunriseOn } from '@/domain/sun/sunrise';
 import { addDays, dateAt, DAY, instantAt, localTime, MINUTE, SECOND } from '@/domain/time';
 
 const rowsOf = (file: string) =>

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 
-import { CHECK_METHODS } from '@/domain/alarm';
+import { CHECK_METHODS } from '@/domain/alarms/alarm';
 import { dealProblems } from '@/domain/checks/math';
 import { sentencesIn } from '@/domain/checks/sentences';
 import { checkTaskSchema, dealTask, isComplete } from '@/domain/checks/task';
 import { LANGUAGES } from '@/domain/preferences';
 
-import { randomSource, SEEDED } from '../support/chance';
+import { randomSource, SEEDED } from '../support/random';
 
 describe('dealTask', () => {
   it.each(CHECK_METHODS)('deals a fresh %s task that survives being stored', (method) => {

@@ -1,4 +1,4 @@
-import { enterTime } from '@/domain/timeEntry';
+import { enterTime } from '@/domain/alarms/timeEntry';
 
 const MORNING = { hour: 7, minute: 15 };
 const EVENING = { hour: 19, minute: 15 };

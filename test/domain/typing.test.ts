@@ -4,7 +4,7 @@ import { sentencesIn } from '@/domain/checks/sentences';
 import { looksPasted, matchesSentence, typingProgress } from '@/domain/checks/typing';
 import { LANGUAGES } from '@/domain/preferences';
 
-import { SEEDED } from '../support/chance';
+import { SEEDED } from '../support/random';
 
 const ALL = LANGUAGES.flatMap((language) => sentencesIn(language));
 const anySentence = fc.constantFrom(...ALL);

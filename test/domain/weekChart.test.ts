@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { weekOf } from '@/domain/calendar';
 import { instantAt } from '@/domain/time';
-import { chartWeek } from '@/domain/weekChart';
+import { chartWeek } from '@/domain/record/weekChart';
 
-import { SEEDED } from '../support/chance';
+import { SEEDED } from '../support/random';
 
 const ZONE = 'Europe/Berlin';
 const WEEK = weekOf('2027-03-17');

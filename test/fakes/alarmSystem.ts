@@ -1,13 +1,13 @@
 /** A phone's alarm scheduler with our native code on top. It lives on when the app is killed. */
-import { RING_DURATION } from '@/domain/morning';
-import type { Permission, ReadinessWarning, SystemSetting } from '@/domain/readiness';
+import { RING_DURATION } from '@/domain/waking/morning';
+import type { Permission, ReadinessWarning, SystemSetting } from '@/domain/rings/readiness';
 import {
   byFireTime,
   type Countdown,
   type JournalEntry,
   type PendingRing,
   type Ring,
-} from '@/domain/ring';
+} from '@/domain/rings/ring';
 import { MINUTE, type Moment, nextShowing } from '@/domain/time';
 import { type AlarmScheduler, RingRefused } from '@/ports/alarmScheduler';
 

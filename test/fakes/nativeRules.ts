@@ -1,6 +1,6 @@
 /** What native code decides alone. The vectors in test/cases hold this and the Kotlin together. */
 
-import { byFireTime, type JournalEntry, type Ring, trail } from '@/domain/ring';
+import { byFireTime, type JournalEntry, type Ring, trail } from '@/domain/rings/ring';
 import { MINUTE, type Moment, nextShowing } from '@/domain/time';
 
 type NewRing = Omit<Ring, 'systemId'>;

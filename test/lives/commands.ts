@@ -1,9 +1,9 @@
 /**
  * What the user does on the app's screens. Each command tells the oracle what the user saw happen.
  */
-import { type AlarmSettings, DEFAULT_SETTINGS } from '@/domain/alarm';
+import { type AlarmSettings, DEFAULT_SETTINGS } from '@/domain/alarms/alarm';
 import { selectAlarmList } from '@/store/selectors/alarms';
-import { selectActiveCheck } from '@/store/selectors/mornings';
+import { selectActiveCheck } from '@/store/selectors/waking';
 import { selectIsLockedOut } from '@/store/selectors/profile';
 import { selectPermission } from '@/store/selectors/rings';
 import * as alarms from '@/store/thunks/alarms';

@@ -2,7 +2,7 @@
 import { DAY, HOUR } from '@/domain/time';
 import { TRIAL_DAYS } from '@/domain/trial';
 import { rebook } from '@/store/thunks/rebook';
-import { stamp } from '@/store/thunks/stamp';
+import { syncClock } from '@/store/thunks/syncClock';
 
 import { createTestPhone, settle } from '../support/testPhone';
 import { createCommands } from './commands';
@@ -105,7 +105,7 @@ async function play({ start, zone, episodes }: Life, temper: Temper, verdicts: V
     if (!phone.isOpen) await open();
     oracle.judge();
     if (phone.state.session.status !== 'ready') return;
-    phone.store.dispatch(stamp());
+    phone.store.dispatch(syncClock());
     arm(step, true);
     commands[step.do](step);
   }

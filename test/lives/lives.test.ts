@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { SEEDED } from '../support/chance';
+import { SEEDED } from '../support/random';
 import { live } from './live';
 import { type Counts, INVARIANTS } from './oracle/verdicts';
 import { lives } from './steps';

@@ -1,7 +1,7 @@
 /** What can happen in a life. */
 import * as fc from 'fast-check';
 
-import { type AlarmSettings, CHECK_METHODS, INTENSITIES } from '@/domain/alarm';
+import { type AlarmSettings, CHECK_METHODS, INTENSITIES } from '@/domain/alarms/alarm';
 import { DAY, EVERY_DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 
 export type Action =

@@ -3,8 +3,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { READINESS_WARNINGS } from '@/domain/readiness';
-import { RING_KINDS } from '@/domain/ring';
+import { READINESS_WARNINGS } from '@/domain/rings/readiness';
+import { RING_KINDS } from '@/domain/rings/ring';
 import { REFUSALS } from '@/ports/alarmScheduler';
 
 /** All the code of one language under a folder, without its comments. */

@@ -6,7 +6,7 @@ import { describe, it } from 'node:test';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { INTENSITIES, TONE_NAMES } from '@/domain/alarm';
+import { INTENSITIES, TONE_NAMES } from '@/domain/alarms/alarm';
 import { LANGUAGES } from '@/domain/preferences';
 import { permissionTexts } from '@/locales/permissionTexts';
 

@@ -1,4 +1,4 @@
-import type { Ring } from '@/domain/ring';
+import type { Ring } from '@/domain/rings/ring';
 
 /** A weekly main ring on Mondays at 07:00. */
 export const sampleRing: Ring = {

@@ -5,7 +5,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { JournalEntry, Ring } from '@/domain/ring';
+import type { JournalEntry, Ring } from '@/domain/rings/ring';
 import { HOUR, MINUTE, SECOND, type WallClock } from '@/domain/time';
 
 import { afterClockChange, answerRing } from '../fakes/nativeRules';

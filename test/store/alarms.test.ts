@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, MAX_ALARMS, MAX_LABEL_LENGTH } from '@/domain/alarm';
+import { DEFAULT_SETTINGS, MAX_ALARMS, MAX_LABEL_LENGTH } from '@/domain/alarms/alarm';
 import { deleteAlarm, saveAlarm, skipNext, undoSkip } from '@/store/thunks/alarms';
 import { selectAlarmList } from '@/store/selectors/alarms';
 

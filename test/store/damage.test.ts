@@ -1,4 +1,4 @@
-import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/mornings';
+import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/waking';
 import { acceptDamage, rescheduleAll } from '@/store/thunks/reliability';
 
 import type { TestPhone } from '../support/testPhone';

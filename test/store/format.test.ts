@@ -1,5 +1,5 @@
 import { addDays, DAY, EVERY_DAY } from '@/domain/time';
-import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/mornings';
+import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/waking';
 import { monthDocument } from '@/store/storage/documents';
 import { encode } from '@/store/storage/format';
 

@@ -1,4 +1,4 @@
-import { placeForZone, sunriseAt } from '@/domain/sunrise';
+import { placeForZone, sunriseAt } from '@/domain/sun/sunrise';
 import { SECOND } from '@/domain/time';
 import { eraseLocation, takeLocation } from '@/store/thunks/location';
 

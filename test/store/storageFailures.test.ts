@@ -1,4 +1,4 @@
-import { selectActiveCheck } from '@/store/selectors/mornings';
+import { selectActiveCheck } from '@/store/selectors/waking';
 import { deleteAlarm } from '@/store/thunks/alarms';
 import { takeLocation } from '@/store/thunks/location';
 import { rescheduleAll } from '@/store/thunks/reliability';

@@ -1,5 +1,5 @@
-import type { CheckMethod } from '@/domain/alarm';
-import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/mornings';
+import type { CheckMethod } from '@/domain/alarms/alarm';
+import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/waking';
 import { selectConfirmedStillRings, selectTally } from '@/store/selectors/rings';
 import { bookTestRing, TEST_RING_DELAY } from '@/store/thunks/reliability';
 import { confirmAwake, stopRinging, updateTask } from '@/store/thunks/wakeUp';
@@ -67,7 +67,7 @@ describe.each(['math', 'type', 'shake'] as const)('a %s task', (method) => {
 
 test('a sentence is not dealt twice running, even across a kill', async () => {
   const phone = await ringingPhone('type');
-  phone.ports.chance.random = () => 0;
+  phone.ports.random.fraction = () => 0;
   await answerAt(phone, monday('07:00:20'));
   const { sentence } = taskOf(phone);
   await phone.open();

@@ -2,7 +2,7 @@
  * A whole phone for tests: the real store on fake ports, with a clock that moves only when told.
  */
 import type { Preferences } from '@/domain/preferences';
-import type { Ring } from '@/domain/ring';
+import type { Ring } from '@/domain/rings/ring';
 import type { Ports } from '@/ports';
 import { createStore, type Store } from '@/store';
 import { run } from '@/store/run';
@@ -58,7 +58,7 @@ export function createTestPhone(
     storage: storageOn(disk),
     secureStorage: storageOn(keychain),
     clock: { now: () => moment.now, zone: () => moment.zone, wakeAt: timers.wakeAt },
-    chance: { uuid, random: () => (seed = (seed * 48271) % 2147483647) / 2147483647 },
+    random: { uuid, fraction: () => (seed = (seed * 48271) % 2147483647) / 2147483647 },
     device: {
       about: () => ({
         platform: 'ios',

@@ -1,8 +1,8 @@
 /** What a user does in the app, through the same commands as the screens. */
-import { type AlarmSettings, DEFAULT_SETTINGS } from '@/domain/alarm';
+import { type AlarmSettings, DEFAULT_SETTINGS } from '@/domain/alarms/alarm';
 import { SHAKES_NEEDED } from '@/domain/checks/shake';
 import type { CheckTask } from '@/domain/checks/task';
-import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/mornings';
+import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/waking';
 import { selectEvents } from '@/store/selectors/record';
 import { saveAlarm } from '@/store/thunks/alarms';
 import { readBackUntil } from '@/store/thunks/history';
@@ -16,7 +16,7 @@ export const alarmNamed = (phone: TestPhone, label: string) =>
 /** Creates or edits the alarm with this label. */
 export function save(phone: TestPhone, label: string, settings: Partial<AlarmSettings> = {}) {
   const old = alarmNamed(phone, label);
-  const id = old?.id ?? phone.ports.chance.uuid();
+  const id = old?.id ?? phone.ports.random.uuid();
   return phone.store.dispatch(saveAlarm(id, { ...DEFAULT_SETTINGS, ...old, label, ...settings }));
 }
 

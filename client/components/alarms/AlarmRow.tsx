@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
-import type { Alarm } from '@/domain/alarm';
+import type { Alarm } from '@/domain/alarms/alarm';
 import { useLocale } from '@/locales/locale';
 import { repeatName, spoken } from '@/locales/phrases';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
-import type { HeldRung } from '@/domain/alarmList';
-import { lastRingAt, type Morning, type Phase } from '@/domain/morning';
+import type { HeldRung } from '@/domain/alarms/alarmList';
+import { lastRingAt, type Morning, type Phase } from '@/domain/waking/morning';
 import { localTime, type Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 

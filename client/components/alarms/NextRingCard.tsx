@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
-import type { NextMorning } from '@/domain/alarmList';
-import type { Sunrise } from '@/domain/sunrise';
+import type { NextMorning } from '@/domain/alarms/alarmList';
+import type { Sunrise } from '@/domain/sun/sunrise';
 import { dateAt, localTime, type Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { sunrisePhrase } from '@/locales/phrases';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Accent, space } from '@/constants/theme';
-import type { CheckMethod } from '@/domain/alarm';
+import type { CheckMethod } from '@/domain/alarms/alarm';
 import { dealProblems } from '@/domain/checks/math';
 import type { CheckTask } from '@/domain/checks/task';
 import { SECOND } from '@/domain/time';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { colors, space } from '@/constants/theme';
-import type { Intensity } from '@/domain/alarm';
+import type { Intensity } from '@/domain/alarms/alarm';
 import { MINUTE, SECOND } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { dotted } from '@/locales/phrases';

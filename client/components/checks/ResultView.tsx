@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { localTime } from '@/domain/time';
-import type { WakeEvent } from '@/domain/wakeEvent';
+import type { WakeEvent } from '@/domain/record/wakeEvent';
 import { useLocale } from '@/locales/locale';
 import { dayAndTime, sentences } from '@/locales/phrases';
 

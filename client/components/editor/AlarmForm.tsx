@@ -2,10 +2,10 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
-import type { AlarmSettings, Occurrence } from '@/domain/alarm';
-import { presetOf } from '@/domain/repeatPresets';
-import { ladder } from '@/domain/ring';
-import type { Sunrise } from '@/domain/sunrise';
+import type { AlarmSettings, Occurrence } from '@/domain/alarms/alarm';
+import { presetOf } from '@/domain/alarms/repeatPresets';
+import { ladder } from '@/domain/rings/ring';
+import type { Sunrise } from '@/domain/sun/sunrise';
 import type { Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { dotted } from '@/locales/phrases';

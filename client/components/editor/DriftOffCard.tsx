@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { type AlarmSettings, SNOOZE_RANGE, WINDOW_RANGE } from '@/domain/alarm';
+import { type AlarmSettings, SNOOZE_RANGE, WINDOW_RANGE } from '@/domain/alarms/alarm';
 import { useLocale } from '@/locales/locale';
 
 import { CardList } from '../Card';

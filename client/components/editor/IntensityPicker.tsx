@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { INTENSITIES, type Intensity } from '@/domain/alarm';
+import { INTENSITIES, type Intensity } from '@/domain/alarms/alarm';
 import { useLocale } from '@/locales/locale';
 
 import { IntensityBars } from '../IntensityBars';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
-import { MAX_LABEL_LENGTH } from '@/domain/alarm';
-import { labelLength } from '@/domain/label';
+import { MAX_LABEL_LENGTH } from '@/domain/alarms/alarm';
+import { labelLength } from '@/domain/alarms/label';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { CHECK_METHODS, type CheckMethod } from '@/domain/alarm';
+import { CHECK_METHODS, type CheckMethod } from '@/domain/alarms/alarm';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, TOUCH_TARGET } from '@/constants/theme';
-import { presetOf, REPEAT_PRESETS, toggleDay } from '@/domain/repeatPresets';
+import { presetOf, REPEAT_PRESETS, toggleDay } from '@/domain/alarms/repeatPresets';
 import { useLocale } from '@/locales/locale';
 
 import { Chip } from '../Chip';

@@ -1,4 +1,4 @@
-import { type Alarm, nextOccurrence, repeats, skippedOccurrence } from '@/domain/alarm';
+import { type Alarm, nextOccurrence, repeats, skippedOccurrence } from '@/domain/alarms/alarm';
 import type { Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { sentences } from '@/locales/phrases';

@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
-import type { Sunrise } from '@/domain/sunrise';
+import type { Sunrise } from '@/domain/sun/sunrise';
 import { localTime, type TimeOfDay } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { spoken, sunrisePhrase } from '@/locales/phrases';

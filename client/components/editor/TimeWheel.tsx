@@ -3,7 +3,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
 import { type TimeOfDay, twoDigits } from '@/domain/time';
-import { enterTime, type TimePart } from '@/domain/timeEntry';
+import { enterTime, type TimePart } from '@/domain/alarms/timeEntry';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
-import { type AlarmSettings, TONE_IDS, type ToneId } from '@/domain/alarm';
+import { type AlarmSettings, TONE_IDS, type ToneId } from '@/domain/alarms/alarm';
 import { useLocale } from '@/locales/locale';
 import { toneName } from '@/locales/phrases';
 

@@ -2,8 +2,8 @@ import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { useEffect, useEffectEvent } from 'react';
 
 import { TONE_FILES } from '@/constants/toneFiles';
-import type { Intensity, ToneId } from '@/domain/alarm';
-import { soundName } from '@/domain/ring';
+import type { Intensity, ToneId } from '@/domain/alarms/alarm';
+import { soundName } from '@/domain/rings/ring';
 
 interface Props {
   toneId: ToneId;

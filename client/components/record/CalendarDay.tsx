@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius } from '@/constants/theme';
-import type { Sunrise } from '@/domain/sunrise';
+import type { Sunrise } from '@/domain/sun/sunrise';
 import { localTime } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { spoken, sunrisePhrase } from '@/locales/phrases';

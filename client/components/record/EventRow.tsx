@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
-import type { WakeEvent } from '@/domain/wakeEvent';
+import type { WakeEvent } from '@/domain/record/wakeEvent';
 import { useLocale } from '@/locales/locale';
 import { dotted } from '@/locales/phrases';
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { addMonths, monthGrid } from '@/domain/calendar';
-import { dayOutcome, eventsByDate } from '@/domain/record';
-import type { Sunrise } from '@/domain/sunrise';
+import { dayOutcome, eventsByDate } from '@/domain/record/record';
+import type { Sunrise } from '@/domain/sun/sunrise';
 import { monthOf } from '@/domain/time';
-import type { WakeEvent } from '@/domain/wakeEvent';
+import type { WakeEvent } from '@/domain/record/wakeEvent';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';

@@ -13,7 +13,7 @@ import Svg, {
 } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
-import type { WeekChart } from '@/domain/weekChart';
+import type { WeekChart } from '@/domain/record/weekChart';
 
 import { CANVAS, COLUMN, columnX, minuteY, PLOT } from './weekCanvas';
 

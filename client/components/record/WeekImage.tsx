@@ -2,7 +2,7 @@ import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, type Weight } from '@/constants/theme';
 import { localTime, SECOND, weekdayOf } from '@/domain/time';
-import type { WeekChart } from '@/domain/weekChart';
+import type { WeekChart } from '@/domain/record/weekChart';
 import { useLocale } from '@/locales/locale';
 import { countdown } from '@/locales/timeFormats';
 

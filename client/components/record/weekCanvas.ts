@@ -1,5 +1,5 @@
 /** The week image is laid out on 360 × 450 units, and captured at three pixels a unit. */
-import { WEEK_IMAGE, type WeekChart } from '@/domain/weekChart';
+import { WEEK_IMAGE, type WeekChart } from '@/domain/record/weekChart';
 
 const pixelsPerUnit = 3;
 

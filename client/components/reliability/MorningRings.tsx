@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { space, tint } from '@/constants/theme';
-import type { ReportedMorning, ReportedRing } from '@/domain/reliability';
+import type { ReportedMorning, ReportedRing } from '@/domain/rings/report';
 import { useLocale } from '@/locales/locale';
 import { spoken, toneName } from '@/locales/phrases';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
-import type { Tally } from '@/domain/reliability';
+import type { Tally } from '@/domain/rings/report';
 import { dateAt, MINUTE, type Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { sentences } from '@/locales/phrases';

@@ -2,9 +2,15 @@
  * Mornings that the clock alone cannot tell of. With the app closed the system follows travel and
  * clock changes, so it may have rung at an instant that is no occurrence in today's zone.
  */
-import { type Alarm, ringsOn } from '../alarm';
-import { currentMorningOf, isAmong, type Morning, openMorning, sameMorning } from '../morning';
-import type { JournalEntry, PendingRing } from '../ring';
+import { type Alarm, ringsOn } from '../alarms/alarm';
+import {
+  currentMorningOf,
+  isAmong,
+  type Morning,
+  openMorning,
+  sameMorning,
+} from '../waking/morning';
+import type { JournalEntry, PendingRing } from '../rings/ring';
 import { dateAt, HOUR, instantAt, MINUTE } from '../time';
 import { type Agenda, findAlarm } from './agenda';
 

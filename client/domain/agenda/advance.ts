@@ -1,6 +1,6 @@
 /** Moves the agenda to a new reading of the clock. */
-import { type Alarm, nextOccurrence } from '../alarm';
-import { isAmong, type Morning, morningId, openMorning, setBack } from '../morning';
+import { type Alarm, nextOccurrence } from '../alarms/alarm';
+import { isAmong, type Morning, morningId, openMorning, setBack } from '../waking/morning';
 import { DAY, HOUR, type Moment } from '../time';
 import { type Agenda, revise } from './agenda';
 

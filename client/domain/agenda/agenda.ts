@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import type { Alarm } from '../alarm';
+import type { Alarm } from '../alarms/alarm';
 import { instantField } from '../fields';
-import type { Morning, MorningKey } from '../morning';
+import type { Morning, MorningKey } from '../waking/morning';
 import type { Moment } from '../time';
-import type { WakeEvent } from '../wakeEvent';
+import type { WakeEvent } from '../record/wakeEvent';
 import type { Booking } from './bookings';
 
 export const momentSchema = v.object({ now: instantField, zone: v.string() });

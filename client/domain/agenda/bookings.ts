@@ -2,9 +2,9 @@
 import * as v from 'valibot';
 
 import { instantField } from '../fields';
-import { type Morning, morningKeySchema, morningOf, sameMorning } from '../morning';
-import { type PendingRing, RING_KINDS } from '../ring';
-import type { RingDifference } from '../ringDifference';
+import { type Morning, morningKeySchema, morningOf, sameMorning } from '../waking/morning';
+import { type PendingRing, RING_KINDS } from '../rings/ring';
+import type { RingDifference } from '../rings/difference';
 import { DAY, weekdayOf } from '../time';
 
 export const bookingSchema = v.object({

@@ -1,10 +1,18 @@
 /** Ends mornings and writes their events. */
-import { type Alarm, occurrenceOn } from '../alarm';
-import { endsAt, isAmong, isOver, type Morning, morningId, nextMorning, phaseOf } from '../morning';
-import type { SavedLocation } from '../place';
-import { sunriseOn } from '../sunrise';
+import { type Alarm, occurrenceOn } from '../alarms/alarm';
+import {
+  endsAt,
+  isAmong,
+  isOver,
+  type Morning,
+  morningId,
+  nextMorning,
+  phaseOf,
+} from '../waking/morning';
+import type { SavedLocation } from '../sun/place';
+import { sunriseOn } from '../sun/sunrise';
 import { DAY, SECOND } from '../time';
-import type { Success, WakeEvent } from '../wakeEvent';
+import type { Success, WakeEvent } from '../record/wakeEvent';
 import { type Agenda, revise } from './agenda';
 
 function eventFor(

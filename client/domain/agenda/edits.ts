@@ -1,7 +1,13 @@
 /** What the user does to alarms. Each takes an agenda that has been advanced to the present. */
-import { type Alarm, type AlarmSettings, armAlarm, repeats, skippedOccurrence } from '../alarm';
-import { nextMorning } from '../morning';
-import type { SavedLocation } from '../place';
+import {
+  type Alarm,
+  type AlarmSettings,
+  armAlarm,
+  repeats,
+  skippedOccurrence,
+} from '../alarms/alarm';
+import { nextMorning } from '../waking/morning';
+import type { SavedLocation } from '../sun/place';
 import { type Agenda, findAlarm } from './agenda';
 import { closeAsSuccess, liveMornings } from './close';
 

@@ -11,9 +11,9 @@ import {
   setBack,
   snooze,
   stop,
-} from '../morning';
-import type { SavedLocation } from '../place';
-import type { JournalEntry, PendingRing } from '../ring';
+} from '../waking/morning';
+import type { SavedLocation } from '../sun/place';
+import type { JournalEntry, PendingRing } from '../rings/ring';
 import { adoptMornings } from './adopt';
 import { addFinding, type Agenda, findAlarm, revise } from './agenda';
 import { findLost, wasBooked } from './bookings';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { CheckMethod } from '../alarm';
+import type { CheckMethod } from '../alarms/alarm';
 import type { Language } from '../preferences';
 import { dealProblems, PROBLEM_COUNT, problemSchema } from './math';
 import { pick } from './pick';

@@ -1,4 +1,4 @@
-import { inListOrder, listAlarm } from '@/domain/alarmList';
+import { inListOrder, listAlarm } from '@/domain/alarms/alarmList';
 import { wholeMinute } from '@/domain/time';
 
 import { createSelector } from './createSelector';

@@ -1,4 +1,4 @@
-import { mergeEvents, streakIn } from '@/domain/record';
+import { mergeEvents, streakIn } from '@/domain/record/record';
 import { monthOf } from '@/domain/time';
 
 import { createSelector } from './createSelector';

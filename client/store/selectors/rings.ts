@@ -1,10 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { currentMorningOf, isAmong, lastRingAt } from '@/domain/morning';
-import { reportMornings, tally } from '@/domain/reliability';
-import type { RingKind } from '@/domain/ring';
-import { compareRings, isSettled, statusOf } from '@/domain/ringDifference';
-import { planRings } from '@/domain/ringPlan';
+import { currentMorningOf, isAmong, lastRingAt } from '@/domain/waking/morning';
+import { reportMornings, tally } from '@/domain/rings/report';
+import type { RingKind } from '@/domain/rings/ring';
+import { compareRings, isSettled, statusOf } from '@/domain/rings/difference';
+import { planRings } from '@/domain/rings/plan';
 import { wholeMinute } from '@/domain/time';
 import { ringTexts } from '@/locales/ringTexts';
 

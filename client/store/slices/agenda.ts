@@ -6,8 +6,8 @@ import type { Booking } from '@/domain/agenda/bookings';
 import { confirmAwake } from '@/domain/agenda/close';
 import { deleteAlarm, saveAlarm, skipNext, switchOff, undoSkip } from '@/domain/agenda/edits';
 import { observe } from '@/domain/agenda/observe';
-import type { AlarmSettings } from '@/domain/alarm';
-import { checkEarly, type MorningKey, sameMorning } from '@/domain/morning';
+import type { AlarmSettings } from '@/domain/alarms/alarm';
+import { checkEarly, type MorningKey, sameMorning } from '@/domain/waking/morning';
 
 import { clockRead, monthFiled, type Stamp, systemObserved, wakeConfirmed } from '../actions';
 

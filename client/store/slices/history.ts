@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { WakeEvent } from '@/domain/wakeEvent';
+import type { WakeEvent } from '@/domain/record/wakeEvent';
 
 import { monthFiled } from '../actions';
 

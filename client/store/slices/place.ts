@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { SavedLocation } from '@/domain/place';
+import type { SavedLocation } from '@/domain/sun/place';
 
 /** Stored under a key of its own, so that no copy of another damaged document holds it. */
 export interface PlaceState {

@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Morning } from '@/domain/morning';
+import type { Morning } from '@/domain/waking/morning';
 import type { Preferences } from '@/domain/preferences';
 
 import { ownershipLearned, wakeConfirmed } from '../actions';
-import type { ReadProblem } from '../storage/shelf';
+import type { ReadProblem } from '../storage/documentStore';
 
 /** What holds for this run of the app only. */
 interface Session {

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Readiness } from '@/domain/readiness';
-import type { RebookFailure } from '@/domain/reliability';
-import type { PendingRing } from '@/domain/ring';
+import type { Readiness } from '@/domain/rings/readiness';
+import type { RebookFailure } from '@/domain/rings/report';
+import type { PendingRing } from '@/domain/rings/ring';
 
 import { systemObserved } from '../actions';
 

@@ -9,12 +9,12 @@ import {
   rewindSchema,
 } from '@/domain/agenda/agenda';
 import { bookingSchema } from '@/domain/agenda/bookings';
-import { alarmSchema } from '@/domain/alarm';
+import { alarmSchema } from '@/domain/alarms/alarm';
 import { checkTaskSchema } from '@/domain/checks/task';
 import { instantField } from '@/domain/fields';
-import { morningKeySchema, morningSchema } from '@/domain/morning';
-import { savedLocationSchema } from '@/domain/place';
-import { type WakeEvent, wakeEventSchema } from '@/domain/wakeEvent';
+import { morningKeySchema, morningSchema } from '@/domain/waking/morning';
+import { savedLocationSchema } from '@/domain/sun/place';
+import { type WakeEvent, wakeEventSchema } from '@/domain/record/wakeEvent';
 
 import { NO_PLACE, type PlaceState } from '../slices/place';
 import { NEW_PROFILE, type Profile } from '../slices/profile';

@@ -1,6 +1,6 @@
 import { findAlarm } from '@/domain/agenda/agenda';
-import { type AlarmSettings, MAX_ALARMS } from '@/domain/alarm';
-import { labelFits, tidyLabel } from '@/domain/label';
+import { type AlarmSettings, MAX_ALARMS } from '@/domain/alarms/alarm';
+import { labelFits, tidyLabel } from '@/domain/alarms/label';
 
 import { selectIsLockedOut } from '../selectors/profile';
 import { selectAlarmsAmiss, selectPermission } from '../selectors/rings';
@@ -14,7 +14,7 @@ import {
 } from '../slices/agenda';
 import type { AsyncThunk } from '../state';
 import { commit } from './commit';
-import { stamp } from './stamp';
+import { syncClock } from './syncClock';
 
 /**
  * After `notBooked` or `notStored` the alarm is kept and the next pass tries again. The rest refuse
@@ -28,7 +28,7 @@ export const saveAlarm =
   (id: string, settings: AlarmSettings): AsyncThunk<SaveResult> =>
   async (dispatch, getState) => {
     if (!selectIsLoaded(getState())) return 'notStored';
-    const now = dispatch(stamp());
+    const now = dispatch(syncClock());
     const state = getState();
     const old = findAlarm(state.agenda, id);
     if (selectPermission(state) !== 'granted') return 'noPermission';
@@ -56,7 +56,7 @@ const command =
   (event: AlarmEvent) =>
   (id: string): AsyncThunk =>
   async (dispatch) => {
-    await dispatch(commit(event({ ...dispatch(stamp()), id })));
+    await dispatch(commit(event({ ...dispatch(syncClock()), id })));
   };
 
 export const switchOff = command(alarmSwitchedOff);

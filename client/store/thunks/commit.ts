@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import type { RebookFailure } from '@/domain/reliability';
+import type { RebookFailure } from '@/domain/rings/report';
 
 import type { AsyncThunk } from '../state';
 import { persist } from './persist';

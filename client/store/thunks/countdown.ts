@@ -1,6 +1,6 @@
 import { ringTexts } from '@/locales/ringTexts';
 
-import { selectActiveCheck, selectLeadMorning } from '../selectors/mornings';
+import { selectActiveCheck, selectLeadMorning } from '../selectors/waking';
 import { selectLocale } from '../selectors/session';
 import { countdownShown } from '../slices/system';
 import type { AsyncThunk } from '../state';

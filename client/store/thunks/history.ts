@@ -1,4 +1,4 @@
-import { isSuccess, medianStart, mergeEvents } from '@/domain/record';
+import { isSuccess, medianStart, mergeEvents } from '@/domain/record/record';
 import { addDays, dateAt, monthOf } from '@/domain/time';
 
 import { monthFiled } from '../actions';
@@ -10,11 +10,11 @@ import { reportReadings } from './load';
 
 export const readMonths =
   (months: string[]): AsyncThunk =>
-  async (dispatch, getState, { shelf }) => {
+  async (dispatch, getState, { documents }) => {
     const isNew = ({ month }: { month: string }) => !getState().history.months[month];
     const wanted = months.map((month) => ({ month })).filter(isNew);
     const readings = await Promise.all(
-      wanted.map(async ({ month }) => ({ month, ...(await shelf.read(monthDocument(month))) })),
+      wanted.map(async ({ month }) => ({ month, ...(await documents.read(monthDocument(month))) })),
     );
     // Another caller may have read the same month meanwhile.
     const fresh = readings.filter(isNew);
@@ -64,7 +64,7 @@ function monthsToFile({ agenda, history }: RootState): string[] {
  */
 export const fileEvents =
   (): AsyncThunk =>
-  async (dispatch, getState, { shelf }) => {
+  async (dispatch, getState, { documents }) => {
     const months = monthsToFile(getState());
     await dispatch(readMonths(months));
     for (const month of months) {
@@ -76,7 +76,7 @@ export const fileEvents =
       const withdrawn = all.filter((one) => !isSuccess(one) && one.closedAt > agenda.seen.now);
       if (filed.length + withdrawn.length === 0 && !history.damaged.includes(month)) continue;
       const events = all.filter((one) => !withdrawn.includes(one));
-      await shelf.write(monthDocument(month), { events });
+      await documents.write(monthDocument(month), { events });
       dispatch(monthFiled({ month, events, filed, withdrawnIds: withdrawn.map(({ id }) => id) }));
     }
   };

@@ -18,8 +18,8 @@ import {
   profileDocument,
   tasksDocument,
 } from '../storage/documents';
-import type { Reading } from '../storage/shelf';
-import { stamp } from './stamp';
+import type { Reading } from '../storage/documentStore';
+import { syncClock } from './syncClock';
 
 const installDateSchema = v.fallback(
   v.pipe(v.string(), v.digits(), v.transform(Number), instantField),
@@ -38,13 +38,13 @@ export const reportReadings =
 
 const readDocuments =
   (): AsyncThunk =>
-  async (dispatch, getState, { shelf, storage, secureStorage, clock }) => {
+  async (dispatch, getState, { documents, storage, secureStorage, clock }) => {
     if (selectIsLoaded(getState())) return;
     const [agenda, tasks, profile, place, keys, secured] = await Promise.all([
-      shelf.read(agendaDocument),
-      shelf.read(tasksDocument),
-      shelf.read(profileDocument),
-      shelf.read(placeDocument),
+      documents.read(agendaDocument),
+      documents.read(tasksDocument),
+      documents.read(profileDocument),
+      documents.read(placeDocument),
       storage.keys().catch(() => null),
       secureStorage.read(INSTALL_DATE_KEY).catch(() => undefined),
     ]);
@@ -71,7 +71,7 @@ const readDocuments =
       }),
     );
     dispatch(reportReadings([agenda, tasks, profile, place]));
-    dispatch(stamp());
+    dispatch(syncClock());
     dispatch(statusChanged('loaded'));
 
     if (!profile.problem && secured !== undefined && secured !== String(installAt)) {

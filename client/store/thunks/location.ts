@@ -1,11 +1,11 @@
-import { coarsen } from '@/domain/place';
+import { coarsen } from '@/domain/sun/place';
 import { SECOND } from '@/domain/time';
 import type { Clock } from '@/ports/device';
 
 import { placeChanged } from '../slices/place';
 import type { AsyncThunk } from '../state';
 import { persist } from './persist';
-import { stamp } from './stamp';
+import { syncClock } from './syncClock';
 
 const PATIENCE = 10 * SECOND;
 
@@ -25,7 +25,7 @@ export const takeLocation =
     if (!(await location.requestPermission().catch(() => false))) return 'refused';
     const place = await inTime(location.read(), clock);
     if (!place) return 'unavailable';
-    dispatch(placeChanged({ location: coarsen(place, dispatch(stamp()).moment) }));
+    dispatch(placeChanged({ location: coarsen(place, dispatch(syncClock()).moment) }));
     await dispatch(persist());
     return 'taken';
   };

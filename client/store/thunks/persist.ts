@@ -11,9 +11,9 @@ import { fileEvents } from './history';
 
 const writeDocuments =
   (): AsyncThunk<boolean> =>
-  async (dispatch, getState, { shelf }) => {
+  async (dispatch, getState, { documents }) => {
     if (!selectIsLoaded(getState())) return false;
-    const writeAgenda = () => shelf.write(agendaDocument, getState().agenda);
+    const writeAgenda = () => documents.write(agendaDocument, getState().agenda);
     // An event is stored with its closed morning first, and leaves the agenda only once
     // it is filed.
     const agendaWritten = writeAgenda();
@@ -21,9 +21,9 @@ const writeDocuments =
     const results = await Promise.allSettled([
       agendaWritten,
       agendaWritten.then(() => dispatch(fileEvents())).then(writeAgenda),
-      shelf.write(tasksDocument, tasks),
-      shelf.write(profileDocument, profile),
-      shelf.write(placeDocument, place),
+      documents.write(tasksDocument, tasks),
+      documents.write(profileDocument, profile),
+      documents.write(placeDocument, place),
     ]);
     dispatch(storingEnded({ stored: results.every(({ status }) => status === 'fulfilled') }));
     return results[0].status === 'fulfilled';

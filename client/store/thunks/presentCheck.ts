@@ -1,6 +1,6 @@
 import { dealTask } from '@/domain/checks/task';
 
-import { selectActiveCheck, selectLeadMorning, selectTask } from '../selectors/mornings';
+import { selectActiveCheck, selectLeadMorning, selectTask } from '../selectors/waking';
 import { selectLocale } from '../selectors/session';
 import { morningWatched, wakeUpLeft } from '../slices/session';
 import { taskDealt } from '../slices/tasks';
@@ -9,7 +9,7 @@ import type { Thunk } from '../state';
 /** Deals each new check its task, and puts the morning that needs the user on screen. */
 export const presentCheck =
   (): Thunk =>
-  (dispatch, getState, { chance }) => {
+  (dispatch, getState, { random }) => {
     const { mornings } = getState().agenda;
     const openCheckIds = mornings.flatMap(({ check }) => check?.id ?? []);
     for (const { check, settings } of mornings) {
@@ -17,7 +17,7 @@ export const presentCheck =
       const task = dealTask(settings.checkMethod, {
         language: selectLocale(getState()).language,
         lastSentence: getState().tasks.lastSentence,
-        random: chance.random,
+        random: random.fraction,
       });
       dispatch(taskDealt({ checkId: check.id, task, openCheckIds }));
     }

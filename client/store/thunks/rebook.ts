@@ -1,6 +1,6 @@
 /** The rebooking pass: the one place where the app's rings are booked and cancelled. */
 import { bookingsIn } from '@/domain/agenda/bookings';
-import type { RebookFailure } from '@/domain/reliability';
+import type { RebookFailure } from '@/domain/rings/report';
 import type { Ports } from '@/ports';
 
 import { systemObserved } from '../actions';
@@ -14,7 +14,7 @@ import type { AsyncThunk } from '../state';
 import { syncCountdown } from './countdown';
 import { persist } from './persist';
 import { presentCheck } from './presentCheck';
-import { stamp } from './stamp';
+import { syncClock } from './syncClock';
 
 /** The system and the user can both act mid-pass, so each step gets a few tries to catch up. */
 const TRIES = 3;
@@ -44,7 +44,7 @@ const observeSystem =
     const { userPresent, fellSilentAt } = getState().system;
     try {
       const system = await readSystem(ports);
-      dispatch(systemObserved({ ...dispatch(stamp()), ...system, userPresent, fellSilentAt }));
+      dispatch(systemObserved({ ...dispatch(syncClock()), ...system, userPresent, fellSilentAt }));
       dispatch(bookingsNoted(bookingsIn(selectDifference(getState()))));
       return system;
     } finally {
@@ -96,7 +96,7 @@ export const rebook =
   async (dispatch, getState, { rebookQueue }) => {
     if (!selectIsLoaded(getState())) return null;
     dispatch(passRequested());
-    dispatch(stamp());
+    dispatch(syncClock());
     const failure = await rebookQueue(() => dispatch(runPass()).catch(() => 'system'));
     dispatch(passEnded(failure));
     return failure;

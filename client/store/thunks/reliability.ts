@@ -1,5 +1,5 @@
-import { DEFAULT_SETTINGS } from '@/domain/alarm';
-import { soundName } from '@/domain/ring';
+import { DEFAULT_SETTINGS } from '@/domain/alarms/alarm';
+import { soundName } from '@/domain/rings/ring';
 import { SECOND } from '@/domain/time';
 import { ringTexts } from '@/locales/ringTexts';
 
@@ -46,12 +46,12 @@ export const acceptDamage = (): AsyncThunk => async (dispatch) => {
 /** Books one ring outside the plan, sounding as the next alarm will. Tells whether that worked. */
 export const bookTestRing =
   (): AsyncThunk<boolean> =>
-  async (dispatch, getState, { scheduler, clock, chance }) => {
+  async (dispatch, getState, { scheduler, clock, random }) => {
     const { toneId, intensity, snoozeMin, windowMin } =
       selectNextAlarm(getState())?.alarm ?? DEFAULT_SETTINGS;
     const [booking] = await Promise.allSettled([
       scheduler.schedule({
-        systemId: chance.uuid(),
+        systemId: random.uuid(),
         alarmId: 'test',
         kind: 'test',
         fireAt: clock.now() + TEST_RING_DELAY,

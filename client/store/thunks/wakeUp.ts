@@ -1,8 +1,8 @@
 import { morningInCheck } from '@/domain/agenda/close';
 import { type CheckTask, isComplete } from '@/domain/checks/task';
-import { morningId, type MorningKey } from '@/domain/morning';
-import { isSuccess } from '@/domain/record';
-import type { Success } from '@/domain/wakeEvent';
+import { morningId, type MorningKey } from '@/domain/waking/morning';
+import { isSuccess } from '@/domain/record/record';
+import type { Success } from '@/domain/record/wakeEvent';
 
 import { wakeConfirmed } from '../actions';
 import { selectEvents } from '../selectors/record';
@@ -17,7 +17,7 @@ import { readBackUntil } from './history';
 import { persist } from './persist';
 import { presentCheck } from './presentCheck';
 import { rebook } from './rebook';
-import { stamp } from './stamp';
+import { syncClock } from './syncClock';
 
 const MORNINGS_BEFORE_RATING = 5;
 
@@ -40,7 +40,7 @@ export const stopRinging =
 export const takeCheckEarly =
   (key: MorningKey): AsyncThunk =>
   async (dispatch) => {
-    const committed = dispatch(commit(checkTakenEarly({ ...dispatch(stamp()), key })));
+    const committed = dispatch(commit(checkTakenEarly({ ...dispatch(syncClock()), key })));
     dispatch(presentCheck());
     await committed;
   };
@@ -49,7 +49,7 @@ export const takeCheckEarly =
 export const confirmAwake =
   (checkId: string, outcome: Success): AsyncThunk =>
   async (dispatch, getState) => {
-    const now = dispatch(stamp());
+    const now = dispatch(syncClock());
     const morning = morningInCheck(getState().agenda, checkId);
     const event =
       morning && wakeConfirmed({ ...now, checkId, outcome, morningId: morningId(morning) });

@@ -1,5 +1,5 @@
 /** Judges the rings that the system holds against what the user wants. */
-import type { Ring } from '@/domain/ring';
+import type { Ring } from '@/domain/rings/ring';
 import { DAY } from '@/domain/time';
 import { selectAlarmList } from '@/store/selectors/alarms';
 

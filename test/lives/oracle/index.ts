@@ -4,9 +4,9 @@
  *
  * A fault excuses only what it touches, and only until the app next finishes a pass without failure.
  */
-import type { Ring } from '@/domain/ring';
+import type { Ring } from '@/domain/rings/ring';
 import { DAY, HOUR } from '@/domain/time';
-import { selectActiveCheck } from '@/store/selectors/mornings';
+import { selectActiveCheck } from '@/store/selectors/waking';
 import { selectIsLoaded } from '@/store/selectors/session';
 
 import type { TestPhone } from '../../support/testPhone';

@@ -1,8 +1,8 @@
 /**
  * The mornings as the sleeper lived them: what rang, what they pressed, and what must ring next.
  */
-import type { AlarmSettings } from '@/domain/alarm';
-import type { Ring } from '@/domain/ring';
+import type { AlarmSettings } from '@/domain/alarms/alarm';
+import type { Ring } from '@/domain/rings/ring';
 import { DAY, HOUR, MINUTE, type Moment } from '@/domain/time';
 
 import type { Verdicts } from './verdicts';

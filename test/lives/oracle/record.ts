@@ -1,7 +1,7 @@
 /** Watches the events in storage, reading the bytes for itself. */
-import type { Ring } from '@/domain/ring';
+import type { Ring } from '@/domain/rings/ring';
 import { HOUR } from '@/domain/time';
-import type { WakeEvent } from '@/domain/wakeEvent';
+import type { WakeEvent } from '@/domain/record/wakeEvent';
 
 import type { TestPhone } from '../../support/testPhone';
 import { dayOfDate, weekdayOfDay } from './calendar';

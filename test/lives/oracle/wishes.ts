@@ -1,5 +1,5 @@
 /** The alarms as the user has set them. */
-import type { Alarm, AlarmSettings } from '@/domain/alarm';
+import type { Alarm, AlarmSettings } from '@/domain/alarms/alarm';
 import type { Moment } from '@/domain/time';
 
 import { dayAt, dayOfDate, instantOf, weekdayOfDay } from './calendar';

@@ -22,7 +22,7 @@ export const en: readonly string[] = [
   'The cat has found a patch of sun.',
   'Mist is lifting slowly from the river.',
   'My shoes are waiting by the front door.',
-  'The plants on the shelf need some water.',
+  'The plants on the documents need some water.',
   'A warm shower is a fine way to begin.',
   'The boats are heading out to sea.',
   'Last night the rain washed the streets clean.',

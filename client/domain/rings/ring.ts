@@ -1,5 +1,11 @@
-import { type AlarmSettings, INTENSITIES, type Intensity, TONE_NAMES, type ToneId } from './alarm';
-import { MINUTE, type WallClock, wholeMinute } from './time';
+import {
+  type AlarmSettings,
+  INTENSITIES,
+  type Intensity,
+  TONE_NAMES,
+  type ToneId,
+} from '../alarms/alarm';
+import { MINUTE, type WallClock, wholeMinute } from '../time';
 
 export const RING_KINDS = ['main', 'backup1', 'backup2'] as const;
 

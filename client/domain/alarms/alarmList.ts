@@ -2,9 +2,9 @@
  * An alarm as the list shows it: its next morning, and how much of that the system really holds.
  */
 import { type Alarm, type Occurrence, repeats, skippedOccurrence } from './alarm';
-import { type MorningKey, nextMorning } from './morning';
-import { ladder, type PendingRing, type Rung } from './ring';
-import type { Moment } from './time';
+import { type MorningKey, nextMorning } from '../waking/morning';
+import { ladder, type PendingRing, type Rung } from '../rings/ring';
+import type { Moment } from '../time';
 
 export interface HeldRung extends Rung {
   booked: boolean;

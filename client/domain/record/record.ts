@@ -1,5 +1,5 @@
 /** What the Record shows, all derived from wake events. */
-import { addDays } from './time';
+import { addDays } from '../time';
 import type { WakeEvent } from './wakeEvent';
 
 const MEDIAN_DAYS = 30;

@@ -1,7 +1,7 @@
 /** A week's mornings on an axis of minutes since midnight. */
 import { isSuccess } from './record';
-import type { Sunrise } from './sunrise';
-import { localTime, MINUTE } from './time';
+import type { Sunrise } from '../sun/sunrise';
+import { localTime, MINUTE } from '../time';
 import type { WakeEvent } from './wakeEvent';
 
 /** In pixels. */

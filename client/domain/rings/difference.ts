@@ -1,8 +1,14 @@
 /** The plan set against what the system holds. Rebooking acts on it, and Reliability shows it. */
-import { currentMorningOf, isAmong, type MorningKey, morningOf, RING_DURATION } from './morning';
+import {
+  currentMorningOf,
+  isAmong,
+  type MorningKey,
+  morningOf,
+  RING_DURATION,
+} from '../waking/morning';
 import type { PendingRing } from './ring';
-import type { PlannedRing } from './ringPlan';
-import { dateAt, type Moment } from './time';
+import type { PlannedRing } from './plan';
+import { dateAt, type Moment } from '../time';
 
 export interface Slot {
   wanted: PlannedRing;

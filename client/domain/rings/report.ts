@@ -1,9 +1,9 @@
 /** The system's rings as the sleeper reads them: by morning, each with what is wrong with it. */
-import type { ToneId } from './alarm';
-import { morningId, morningOf } from './morning';
+import type { ToneId } from '../alarms/alarm';
+import { morningId, morningOf } from '../waking/morning';
 import { byFireTime, type PendingRing, type Ring } from './ring';
-import { type RingDifference, type SlotStatus, statusOf } from './ringDifference';
-import type { PlannedRing } from './ringPlan';
+import { type RingDifference, type SlotStatus, statusOf } from './difference';
+import type { PlannedRing } from './plan';
 
 export type RingStatus = SlotStatus | 'unknown';
 

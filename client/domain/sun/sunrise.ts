@@ -2,7 +2,7 @@
 import { getTimes } from 'suncalc';
 
 import type { Place, SavedLocation } from './place';
-import { instantAt, MINUTE, zoneOffset } from './time';
+import { instantAt, MINUTE, zoneOffset } from '../time';
 import { ZONE_ALIASES, ZONE_CITIES } from './zoneTable';
 
 const SEA_LEVEL = 0;

@@ -1,4 +1,4 @@
-import { EVERY_DAY } from './time';
+import { EVERY_DAY } from '../time';
 
 export const REPEAT_PRESETS = [
   { name: 'once', days: [] as number[] },

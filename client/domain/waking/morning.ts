@@ -17,10 +17,10 @@ import {
   nextOccurrence,
   type Occurrence,
   settingsOf,
-} from './alarm';
-import { dateField, instantField } from './fields';
-import { ladder, type PendingRing, type Ring, RING_KINDS, type Rung, trail } from './ring';
-import { MINUTE, type Moment } from './time';
+} from '../alarms/alarm';
+import { dateField, instantField } from '../fields';
+import { ladder, type PendingRing, type Ring, RING_KINDS, type Rung, trail } from '../rings/ring';
+import { MINUTE, type Moment } from '../time';
 
 /** How long an unanswered ring sounds. */
 export const RING_DURATION = 15 * MINUTE;

@@ -4,7 +4,7 @@ import type { Thunk } from '../state';
 /**
  * Reads the clock and brings the state up to it, so that a guard that follows judges the present.
  */
-export const stamp =
+export const syncClock =
   (): Thunk<Stamp> =>
   (dispatch, getState, { clock }) => {
     const moment = { now: clock.now(), zone: clock.zone() };

@@ -13,7 +13,7 @@ export interface Reading<T> {
 }
 
 /** Reads and writes documents, and never overwrites bytes that it has not understood or copied. */
-export function createShelf({ storage, clock }: Pick<Ports, 'storage' | 'clock'>) {
+export function createDocumentStore({ storage, clock }: Pick<Ports, 'storage' | 'clock'>) {
   /** What each readable key holds. */
   const stored = new Map<string, { value: object; text: string | null; damaged: boolean }>();
 
@@ -45,4 +45,4 @@ export function createShelf({ storage, clock }: Pick<Ports, 'storage' | 'clock'>
   return { read, write };
 }
 
-export type Shelf = ReturnType<typeof createShelf>;
+export type DocumentStore = ReturnType<typeof createDocumentStore>;

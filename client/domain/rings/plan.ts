@@ -7,8 +7,8 @@ import {
   repeats,
   ringsOn,
   sameSettings,
-} from './alarm';
-import { isAmong, type Morning, type MorningKey, morningOf, rungsToCome } from './morning';
+} from '../alarms/alarm';
+import { isAmong, type Morning, type MorningKey, morningOf, rungsToCome } from '../waking/morning';
 import {
   backupGap,
   byFireTime,
@@ -30,7 +30,7 @@ import {
   nextShowing,
   type WallClock,
   weekdayOf,
-} from './time';
+} from '../time';
 
 /** A weekday that has no weekly ring is booked this many more weeks ahead, so as not to run out. */
 const SPARE_WEEKS = 3;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { BACKUP_RANGE } from './alarm';
-import { dateField, instantField, wholeNumber, zoneField } from './fields';
+import { BACKUP_RANGE } from '../alarms/alarm';
+import { dateField, instantField, wholeNumber, zoneField } from '../fields';
 
 /** How one morning ended. */
 export const wakeEventSchema = v.object({

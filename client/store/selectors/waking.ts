@@ -1,6 +1,6 @@
 import { liveMornings } from '@/domain/agenda/close';
-import { asHeld } from '@/domain/alarmList';
-import { endsAt, lastRingAt, type Phase, phaseOf, rungsToCome } from '@/domain/morning';
+import { asHeld } from '@/domain/alarms/alarmList';
+import { endsAt, lastRingAt, type Phase, phaseOf, rungsToCome } from '@/domain/waking/morning';
 
 import type { RootState } from '../state';
 import { selectNextAlarm } from './alarms';

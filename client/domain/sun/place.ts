@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { instantField } from './fields';
-import type { Moment } from './time';
+import { instantField } from '../fields';
+import type { Moment } from '../time';
 
 export interface Place {
   lat: number;

@@ -1,5 +1,5 @@
 /** Reads a time typed into the wheel. */
-import type { TimeOfDay } from './time';
+import type { TimeOfDay } from '../time';
 
 export type TimePart = keyof TimeOfDay;
 

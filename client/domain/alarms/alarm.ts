@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { dateField, instantField, weekdayField, wholeNumber } from './fields';
-import { addDays, dateAt, instantAt, type Moment, weekdayOf } from './time';
+import { dateField, instantField, weekdayField, wholeNumber } from '../fields';
+import { addDays, dateAt, instantAt, type Moment, weekdayOf } from '../time';
 
 export const INTENSITIES = ['soft', 'normal', 'strong'] as const;
 export const CHECK_METHODS = ['tap', 'math', 'type', 'shake'] as const;
