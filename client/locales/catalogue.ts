@@ -5,7 +5,7 @@ type Source = typeof en;
 
 type Plural = { other: string } & Partial<Record<'one' | 'few' | 'many', string>>;
 
-type Translated<T> = T extends string
+export type Translated<T> = T extends string
   ? string
   : T extends { other: string }
     ? Plural

@@ -1,0 +1,62 @@
+import type { Translated } from '../../catalogue';
+import type { common as source } from '../en/common';
+
+export const common: Translated<typeof source> = {
+  common: {
+    appName: 'Surerise',
+    alarm: 'Sveglia',
+    cancel: 'Annulla',
+    close: 'Chiudi',
+    done: 'Fine',
+    ok: 'OK',
+    retry: 'Riprova',
+    openSettings: 'Apri impostazioni',
+  },
+  time: {
+    am: 'AM',
+    pm: 'PM',
+    withPeriod: '%{time} %{period}',
+    today: 'Oggi',
+    tomorrow: 'Domani',
+    yesterday: 'Ieri',
+    dayAt: '%{day}, ore %{time}',
+    days: '%{n} g',
+    hours: '%{n} h',
+    minutes: '%{n} min',
+    seconds: '%{n} s',
+    from: 'tra %{duration}',
+  },
+  tabs: {
+    alarms: 'Sveglie',
+    record: 'Diario',
+    reliability: 'Affidabilità',
+    settings: 'Impostazioni',
+  },
+  kind: { main: 'Principale', backup1: 'Riserva 1', backup2: 'Riserva 2', test: 'Prova' },
+  intensity: { soft: 'Lieve', normal: 'Normale', strong: 'Forte' },
+  method: { tap: 'Tocca', math: 'Calcola', type: 'Scrivi', shake: 'Scuoti' },
+  methodHint: {
+    tap: 'Un solo grande pulsante.',
+    math: 'Tre brevi calcoli.',
+    type: 'Una frase da ricopiare.',
+    shake: 'Quindici scosse decise.',
+  },
+  tone: {
+    glass: 'Campane di vetro',
+    marimba: 'Marimba',
+    harp: 'Arpa',
+    birds: 'Cinguettio',
+    sonar: 'Sonar',
+    beeper: 'Cicalino',
+    square: 'Ronzio basso',
+    siren: 'Sirena',
+  },
+  repeat: { once: 'Una volta', weekdays: 'Feriali', weekends: 'Weekend', everyDay: 'Ogni giorno' },
+  system: {
+    stop: 'Interrompi',
+    snooze: 'Posticipa',
+    snoozed: 'Posticipata',
+    confirmBy: 'Conferma entro le ore %{time}',
+    channel: 'Sveglie',
+  },
+};

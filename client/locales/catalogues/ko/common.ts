@@ -1,0 +1,57 @@
+import type { Translated } from '../../catalogue';
+import type { common as source } from '../en/common';
+
+export const common: Translated<typeof source> = {
+  common: {
+    appName: 'Surerise',
+    alarm: '알람',
+    cancel: '취소',
+    close: '닫기',
+    done: '완료',
+    ok: '확인',
+    retry: '다시 시도',
+    openSettings: '설정 열기',
+  },
+  time: {
+    am: '오전',
+    pm: '오후',
+    withPeriod: '%{period} %{time}',
+    today: '오늘',
+    tomorrow: '내일',
+    yesterday: '어제',
+    dayAt: '%{day} %{time}',
+    days: '%{n}일',
+    hours: '%{n}시간',
+    minutes: '%{n}분',
+    seconds: '%{n}초',
+    from: '%{duration} 후',
+  },
+  tabs: { alarms: '알람', record: '기록', reliability: '예약 상태', settings: '설정' },
+  kind: { main: '기본 벨', backup1: '예비 벨 1', backup2: '예비 벨 2', test: '테스트 벨' },
+  intensity: { soft: '약하게', normal: '보통', strong: '강하게' },
+  method: { tap: '누르기', math: '계산', type: '입력', shake: '흔들기' },
+  methodHint: {
+    tap: '큰 버튼을 한 번 누릅니다.',
+    math: '간단한 문제 3개를 풉니다.',
+    type: '한 문장을 따라 입력합니다.',
+    shake: '힘껏 15번 흔듭니다.',
+  },
+  tone: {
+    glass: '유리 종',
+    marimba: '마림바',
+    harp: '하프',
+    birds: '새소리',
+    sonar: '음파 탐지기',
+    beeper: '전자음',
+    square: '저음 버저',
+    siren: '사이렌',
+  },
+  repeat: { once: '한 번', weekdays: '주중', weekends: '주말', everyDay: '매일' },
+  system: {
+    stop: '중단',
+    snooze: '다시 알림',
+    snoozed: '다시 알림 대기 중',
+    confirmBy: '%{time}까지 확인하세요',
+    channel: '알람',
+  },
+};

@@ -1,0 +1,62 @@
+import type { Translated } from '../../catalogue';
+import type { common as source } from '../en/common';
+
+export const common: Translated<typeof source> = {
+  common: {
+    appName: 'Surerise',
+    alarm: 'Alarme',
+    cancel: 'Cancelar',
+    close: 'Fechar',
+    done: 'Concluir',
+    ok: 'OK',
+    retry: 'Tentar de novo',
+    openSettings: 'Abrir ajustes',
+  },
+  time: {
+    am: 'AM',
+    pm: 'PM',
+    withPeriod: '%{time} %{period}',
+    today: 'Hoje',
+    tomorrow: 'Amanhã',
+    yesterday: 'Ontem',
+    dayAt: '%{day}, %{time}',
+    days: '%{n} d',
+    hours: '%{n} h',
+    minutes: '%{n} min',
+    seconds: '%{n} s',
+    from: 'em %{duration}',
+  },
+  tabs: { alarms: 'Alarmes', record: 'Histórico', reliability: 'Diagnóstico', settings: 'Ajustes' },
+  kind: { main: 'Principal', backup1: 'Reforço 1', backup2: 'Reforço 2', test: 'Teste' },
+  intensity: { soft: 'Suave', normal: 'Normal', strong: 'Forte' },
+  method: { tap: 'Botão', math: 'Contas', type: 'Frase', shake: 'Agitar' },
+  methodHint: {
+    tap: 'Um único botão grande.',
+    math: 'Três contas rápidas.',
+    type: 'Uma frase para escrever.',
+    shake: 'Agite com força 15 vezes.',
+  },
+  tone: {
+    glass: 'Sinos de vidro',
+    marimba: 'Marimba',
+    harp: 'Harpa',
+    birds: 'Pássaros',
+    sonar: 'Sonar',
+    beeper: 'Bipe',
+    square: 'Zumbido grave',
+    siren: 'Sirene',
+  },
+  repeat: {
+    once: 'Uma vez',
+    weekdays: 'Dias de semana',
+    weekends: 'Fins de semana',
+    everyDay: 'Todos os dias',
+  },
+  system: {
+    stop: 'Parar',
+    snooze: 'Adiar',
+    snoozed: 'Adiado',
+    confirmBy: 'Confirme até %{time}',
+    channel: 'Alarmes',
+  },
+};

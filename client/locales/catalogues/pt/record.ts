@@ -1,0 +1,50 @@
+import type { Translated } from '../../catalogue';
+import type { record as source } from '../en/record';
+
+export const record: Translated<typeof source> = {
+  sunrise: {
+    name: 'Nascer do sol',
+    at: 'Nascer do sol %{time}',
+    alarmAt: 'Alarme %{time}',
+    polar: 'Sem nascer do sol',
+    unknown: 'Nascer do sol indisponível',
+    useLocation: 'Usar localização uma vez',
+    estimated: 'Estimativa atual para %{city}',
+    noCity: 'Nascer do sol indisponível neste fuso horário',
+    located: 'Com a localização aproximada de %{day}',
+    elsewhere: 'Obtida em outro fuso horário, não é usada aqui',
+    locating: 'Obtendo a localização…',
+    refused: 'A localização não foi permitida. O nascer do sol continua a seguir o fuso horário.',
+    unavailable:
+      'A localização não chegou a tempo. O nascer do sol continua a seguir o fuso horário.',
+  },
+  record: {
+    streak: 'Sequência',
+    days: { one: '%{count} dia', other: '%{count} dias' },
+    median: 'Mediana, 30 dias',
+    previousMonth: 'Mês anterior',
+    nextMonth: 'Próximo mês',
+    confirmed: 'Confirmado',
+    missed: 'Perdido',
+    noAlarm: 'Sem alarme',
+    beforeSunrise: 'Antes de o sol nascer',
+    mornings: 'Manhãs',
+    showAll: 'Ver todas',
+    confirmedAt: 'Confirmado: %{time}',
+    honestExitAt: 'Disse estar de pé: %{time}',
+    missedAt: 'Perdido, primeiro toque: %{time}',
+    backupsUsed: { one: '%{count} reforço', other: '%{count} reforços' },
+    noBackups: 'sem reforços',
+    emptyDay: 'Não há nada no Histórico para este dia.',
+    emptyTitle: 'Ainda não há manhãs',
+    emptyBody: 'Cada manhã aparece aqui depois de o alarme tocar.',
+  },
+  week: {
+    export: 'Exportar semana',
+    title: 'Manhãs da semana',
+    median: 'Tempo mediano para levantar',
+    legend: 'Do 1º toque até levantar',
+    empty: 'Sem alarmes nesta semana',
+    failed: 'Não foi possível compartilhar a imagem. Tente de novo.',
+  },
+};

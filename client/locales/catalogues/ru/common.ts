@@ -1,0 +1,62 @@
+import type { Translated } from '../../catalogue';
+import type { common as source } from '../en/common';
+
+export const common: Translated<typeof source> = {
+  common: {
+    appName: 'Surerise',
+    alarm: 'Будильник',
+    cancel: 'Отмена',
+    close: 'Закрыть',
+    done: 'Готово',
+    ok: 'ОК',
+    retry: 'Повторить',
+    openSettings: 'Открыть настройки',
+  },
+  time: {
+    am: 'AM',
+    pm: 'PM',
+    withPeriod: '%{time} %{period}',
+    today: 'Сегодня',
+    tomorrow: 'Завтра',
+    yesterday: 'Вчера',
+    dayAt: '%{day} в %{time}',
+    days: '%{n} д',
+    hours: '%{n} ч',
+    minutes: '%{n} мин',
+    seconds: '%{n} с',
+    from: 'через %{duration}',
+  },
+  tabs: {
+    alarms: 'Будильники',
+    record: 'Журнал',
+    reliability: 'Надёжность',
+    settings: 'Настройки',
+  },
+  kind: { main: 'Основной', backup1: 'Резерв 1', backup2: 'Резерв 2', test: 'Тест' },
+  intensity: { soft: 'Тихо', normal: 'Средне', strong: 'Громко' },
+  method: { tap: 'Кнопка', math: 'Счёт', type: 'Фраза', shake: 'Тряска' },
+  methodHint: {
+    tap: 'Одна большая кнопка.',
+    math: 'Три коротких примера.',
+    type: 'Одна фраза по образцу.',
+    shake: '15 сильных встряхиваний.',
+  },
+  tone: {
+    glass: 'Хрусталь',
+    marimba: 'Маримба',
+    harp: 'Арфа',
+    birds: 'Пение птиц',
+    sonar: 'Сонар',
+    beeper: 'Зуммер',
+    square: 'Низкий гул',
+    siren: 'Сирена',
+  },
+  repeat: { once: 'Один раз', weekdays: 'Будни', weekends: 'Выходные', everyDay: 'Каждый день' },
+  system: {
+    stop: 'Остановить',
+    snooze: 'Отложить',
+    snoozed: 'Отложен',
+    confirmBy: 'Подтвердите до %{time}',
+    channel: 'Будильники',
+  },
+};

@@ -1,0 +1,49 @@
+import type { Translated } from '../../catalogue';
+import type { settings as source } from '../en/settings';
+
+export const settings: Translated<typeof source> = {
+  settings: {
+    trial: 'Пробный период',
+    daysLeft: {
+      one: 'Ещё %{count} день',
+      few: 'Ещё %{count} дня',
+      many: 'Ещё %{count} дней',
+      other: 'Ещё %{count} дня',
+    },
+    trialEnded: 'Закончился',
+    pitch: 'Одна покупка — и навсегда. Без подписки.',
+    unlock: 'Купить',
+    purchase: 'Покупка',
+    unlocked: 'Полная версия',
+    unlockedBody: 'Surerise с вами навсегда. Спасибо.',
+    app: 'Приложение',
+    language: 'Язык',
+    followsSystem: 'Как в системе',
+    support: 'Написать в поддержку',
+    supportSubject: 'Поддержка Surerise',
+    noMailTitle: 'На телефоне не настроена почта',
+    noMailBody: 'Напишите нам с любого устройства. Каждое письмо читает человек.',
+    promise: 'Без аккаунта, рекламы и отслеживания.',
+  },
+  paywall: {
+    title: 'Surerise навсегда',
+    blocked:
+      'Пробный период закончился, поэтому этот будильник не поставлен. Уже включённые будильники продолжат звонить.',
+    onceTitle: 'Один платёж',
+    onceBody: 'И никаких подписок',
+    allTitle: 'Все будильники и проверки',
+    allBody: 'С резервными сигналами и Журналом',
+    privateTitle: 'Всё остаётся на телефоне',
+    privateBody: 'Без аккаунта, рекламы и отслеживания',
+    unlockFor: 'Купить за %{price}',
+    waiting: 'Ждём ответа магазина…',
+    error: 'Покупка не завершена. Деньги не списаны.',
+    restore: 'Восстановить покупку',
+  },
+  ownership: {
+    owned: 'Покупка восстановлена.',
+    pending: 'Покупка ожидает одобрения. Как только она пройдёт, откроется полная версия Surerise.',
+    notOwned: 'В этом аккаунте магазина нет покупки Surerise.',
+    unreachable: 'Не удалось связаться с магазином. Проверьте подключение и повторите попытку.',
+  },
+};

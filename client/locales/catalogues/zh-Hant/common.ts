@@ -1,0 +1,57 @@
+import type { Translated } from '../../catalogue';
+import type { common as source } from '../en/common';
+
+export const common: Translated<typeof source> = {
+  common: {
+    appName: 'Surerise',
+    alarm: '鬧鐘',
+    cancel: '取消',
+    close: '關閉',
+    done: '完成',
+    ok: '好',
+    retry: '重試',
+    openSettings: '前往設定',
+  },
+  time: {
+    am: '上午',
+    pm: '下午',
+    withPeriod: '%{period} %{time}',
+    today: '今天',
+    tomorrow: '明天',
+    yesterday: '昨天',
+    dayAt: '%{day} %{time}',
+    days: '%{n} 天',
+    hours: '%{n} 小時',
+    minutes: '%{n} 分',
+    seconds: '%{n} 秒',
+    from: '%{duration}後',
+  },
+  tabs: { alarms: '鬧鐘', record: '紀錄', reliability: '響鈴狀態', settings: '設定' },
+  kind: { main: '主要', backup1: '備用 1', backup2: '備用 2', test: '測試響鈴' },
+  intensity: { soft: '輕柔', normal: '標準', strong: '強力' },
+  method: { tap: '點按', math: '算術', type: '打字', shake: '搖動' },
+  methodHint: {
+    tap: '按一下大按鈕。',
+    math: '回答三道簡單的題目。',
+    type: '照著輸入一個句子。',
+    shake: '用力搖動 15 下。',
+  },
+  tone: {
+    glass: '玻璃風鈴',
+    marimba: '馬林巴琴',
+    harp: '豎琴',
+    birds: '鳥鳴',
+    sonar: '聲納',
+    beeper: '嗶嗶聲',
+    square: '低音蜂鳴',
+    siren: '警笛',
+  },
+  repeat: { once: '僅一次', weekdays: '平日', weekends: '週末', everyDay: '每天' },
+  system: {
+    stop: '停止',
+    snooze: '稍後提醒',
+    snoozed: '已延後',
+    confirmBy: '確認期限：%{time}',
+    channel: '鬧鐘',
+  },
+};
