@@ -120,7 +120,6 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...phoneSyntax],
     },
   },
-  { files: ['client/locales/catalogues/**'], rules: { 'max-lines': 'off' } },
   {
     files: ['client/**'],
     ignores: ['client/adapters/**'],

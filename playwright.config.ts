@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/chromium';
 
-const PORT = 8391;
+const PORT = Number(process.env.TEST_PORT ?? 8391);
 
 /** Everything that drives the web export: the tests, the benchmark and the README's pictures. */
 export default defineConfig({

@@ -1,21 +1,39 @@
-/** Runs timelines through the real store and the fake system. docs/testing.md has the format. */
-import { readFileSync } from 'node:fs';
+/** Runs timelines through the real store on the phone named in PHONE. See docs/testing.md. */
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { selectActiveCheck } from '@/store/selectors/waking';
 import { selectStreak } from '@/store/selectors/record';
 import { selectTally } from '@/store/selectors/rings';
-import { deleteAlarm, skipNext, switchOff, switchOn } from '@/store/thunks/alarms';
+import { selectOpenCheck } from '@/store/selectors/waking';
+import {
+  deleteAlarm,
+  endPause,
+  pauseAlarm,
+  skipNext,
+  switchOff,
+  switchOn,
+} from '@/store/thunks/alarms';
 import { readRecent } from '@/store/thunks/history';
 import { rebook } from '@/store/thunks/rebook';
 import { rescheduleAll } from '@/store/thunks/reliability';
 
 import { createTestPhone, settle } from './support/testPhone';
-import { alarmNamed, allEvents, exitHonestly, passCheck, save, startCheck } from './support/user';
+import {
+  alarmNamed,
+  allEvents,
+  exitHonestly,
+  heldRings,
+  passCheck,
+  save,
+  startCheck,
+} from './support/user';
+import { PLATFORM } from './systems';
+
+const FOLDER = path.join(__dirname, 'cases/timelines');
 
 const files = process.env.SCENARIOS
   ? [process.env.SCENARIOS]
-  : ['mornings.json', 'edge-mornings.json'].map((name) => path.join(__dirname, 'cases', name));
+  : readdirSync(FOLDER).map((name) => path.join(FOLDER, name));
 const scenarios = files.flatMap((file) => JSON.parse(readFileSync(file, 'utf8')));
 
 function known(table, name, what) {
@@ -27,14 +45,18 @@ const SETTINGS = {
   time: (time) => ({ hour: Number(time.split(':')[0]), minute: Number(time.split(':')[1]) }),
   days: (repeatDays) => ({ repeatDays }),
   method: (checkMethod) => ({ checkMethod }),
+  date: (pickedDate) => ({ pickedDate }),
   intensity: (intensity) => ({ intensity }),
   snoozeMin: (snoozeMin) => ({ snoozeMin }),
+  snoozeLimit: (snoozeLimit) => ({ snoozeLimit }),
+  rounds: (rounds) => ({ rounds }),
   windowMin: (windowMin) => ({ windowMin }),
   backupCount: (backupCount) => ({ backupCount }),
+  secondCheckMin: (secondCheckMin) => ({ secondCheckMin }),
 };
 
 const onAlarm = (command) => (phone, step) =>
-  phone.store.dispatch(command(alarmNamed(phone, step.alarm).id));
+  phone.store.dispatch(command(alarmNamed(phone, step.alarm).id, step.until));
 
 const STEPS = {
   open: (phone) => phone.open(),
@@ -48,6 +70,8 @@ const STEPS = {
   switch: (phone, step) => onAlarm(step.on ? switchOn : switchOff)(phone, step),
   delete: onAlarm(deleteAlarm),
   skipNext: onAlarm(skipNext),
+  pause: onAlarm(pauseAlarm),
+  endPause: onAlarm(endPause),
   stop: ({ system }) => system.answer('stop'),
   snooze: ({ system }) => system.answer('snooze'),
   silence: ({ system }) => system.silence(),
@@ -63,7 +87,16 @@ const STEPS = {
   },
   failBooking: ({ system }, { on }) => system.update({ failBooking: on }),
   failCancel: ({ system }, { on }) => system.update({ failCancel: on }),
-  dropAll: ({ system }) => system.drop(system.state.rings),
+  dropAll: ({ system }) => system.drop(),
+  powerOff(phone) {
+    phone.quit();
+    phone.system.powerOff();
+  },
+  powerOn: ({ system }) => system.powerOn(),
+  load(phone, { storage }) {
+    phone.quit();
+    for (const [key, text] of Object.entries(storage)) phone.disk.set(key, text);
+  },
   forgetHeard: ({ heard }) => heard.splice(0),
 };
 
@@ -76,22 +109,20 @@ const inOrder = (rings) =>
     .sort((a, b) => a[3].localeCompare(b[3]) || a[0].localeCompare(b[0]));
 
 const described = (rings) =>
-  inOrder(
-    rings.map((ring) => [ring.texts.title.split(' · ')[0], ring.kind, ring.intensity, ring.fireAt]),
-  );
+  inOrder(rings.map(({ label, kind, intensity, fireAt }) => [label, kind, intensity, fireAt]));
 
 /**
  * In the order they are checked. `mismatches` is last, since looking at Reliability runs a pass.
  */
 const EXPECTATIONS = {
   heard: ({ heard }, rings) => expect(described(heard.splice(0))).toEqual(inOrder(rings)),
-  next: ({ system }, rings) =>
-    expect(described(system.state.rings).slice(0, rings.length || undefined)).toEqual(
+  next: async (phone, rings) =>
+    expect(described(await heldRings(phone)).slice(0, rings.length || undefined)).toEqual(
       inOrder(rings),
     ),
-  pending: ({ system }, count) => expect(system.state.rings.length).toBe(count),
+  pending: async (phone, count) => expect((await heldRings(phone)).length).toBe(count),
   deadline: ({ state }, deadline) =>
-    expect(iso(selectActiveCheck(state)?.check.deadline ?? null)).toBe(iso(deadline)),
+    expect(iso(selectOpenCheck(state)?.deadline ?? null)).toBe(iso(deadline)),
   async events(phone, events) {
     const rows = (await allEvents(phone)).map((event) => [
       event.label,
@@ -111,7 +142,7 @@ const EXPECTATIONS = {
       state.agenda.alarms.flatMap((alarm) => (alarm.enabled ? alarm.label : [])).sort(),
     ).toEqual([...labels].sort()),
   async mismatches(phone, count) {
-    await phone.store.dispatch(rebook());
+    await phone.store.dispatch(rebook('command'));
     const { wrong, repaired } = selectTally(phone.state);
     expect(wrong + repaired).toBe(count);
   },
@@ -123,17 +154,23 @@ async function check(phone, expectations) {
   Object.keys(expectations).forEach((name) => known(EXPECTATIONS, name, 'expectation'));
   for (const [name, assert] of Object.entries(EXPECTATIONS)) {
     if (!(name in expectations)) continue;
-    const needsApp = !phone.isOpen && !ABOUT_THE_SYSTEM.includes(name);
-    await assert(needsApp ? await phone.openCopy() : phone, expectations[name]);
+    const copy = !phone.isOpen && !ABOUT_THE_SYSTEM.includes(name) ? phone.copy() : null;
+    await copy?.open();
+    await assert(copy ?? phone, expectations[name]);
+    copy?.quit();
   }
 }
 
-test.each(scenarios.map((scenario) => [scenario.name, scenario]))('%s', async (_, scenario) => {
-  const phone = createTestPhone(scenario.start, scenario.zone);
-  for (const { at, do: action, expect: expectations, ...fields } of scenario.steps) {
-    if (at) await phone.waitUntil(at);
-    if (action || Object.keys(fields).length > 0) await known(STEPS, action, 'step')(phone, fields);
-    await settle();
-    if (expectations) await check(phone, expectations);
-  }
-});
+for (const { name, only = PLATFORM, start, zone, steps } of scenarios) {
+  (only === PLATFORM ? test : test.skip)(name, async () => {
+    const phone = createTestPhone(start, zone);
+    for (const { at, do: action, expect: expectations, ...fields } of steps) {
+      if (at) await phone.waitUntil(at);
+      if (action || Object.keys(fields).length > 0)
+        await known(STEPS, action, 'step')(phone, fields);
+      await settle();
+      if (expectations) await check(phone, expectations);
+    }
+    phone.quit();
+  });
+}

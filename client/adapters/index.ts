@@ -5,10 +5,12 @@ import { random } from './random';
 import { clock } from './clock';
 import { device } from './device';
 import { location } from './location';
+import { log } from './log';
 import { motion } from './motion';
 import { scheduler } from './scheduler';
 import { sharing } from './sharing';
 import { secureStorage, storage } from './storage';
+import { tones } from './tones';
 
 export const phonePorts: Ports = {
   scheduler,
@@ -16,10 +18,12 @@ export const phonePorts: Ports = {
   rating,
   storage,
   secureStorage,
+  log,
   clock,
   random,
   device,
   location,
   motion,
   sharing,
+  tones,
 };

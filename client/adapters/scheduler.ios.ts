@@ -1,21 +1,18 @@
-import { dismissNotificationAsync, requestPermissionsAsync } from 'expo-notifications';
+import { requestPermissionsAsync } from 'expo-notifications';
 
 import type { AlarmScheduler } from '@/ports/alarmScheduler';
 
-import { nativeScheduler } from './nativeScheduler';
-
-/** The notice that the stop intent posts in place of a countdown where Live Activities are off. */
-const CHECK_NOTICE = 'surerise.check';
+import { SureriseAlarm } from '../../modules/surerise-alarm';
+import { schedulerOn } from './schedulerOn';
 
 export const scheduler: AlarmScheduler = {
-  ...nativeScheduler,
+  ...schedulerOn(SureriseAlarm),
+  // iOS never shows an app over the lock.
+  hideOverLock: async () => {},
   async requestPermission() {
-    const permission = await nativeScheduler.requestPermission();
+    const permission = await SureriseAlarm.requestPermission();
     // Asked even after a refusal: Settings has no notification switch until an app has asked.
     await requestPermissionsAsync({ ios: { allowAlert: true } });
     return permission;
-  },
-  async endCountdown() {
-    await Promise.all([nativeScheduler.endCountdown(), dismissNotificationAsync(CHECK_NOTICE)]);
   },
 };

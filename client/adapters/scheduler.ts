@@ -1,3 +1,6 @@
-// On Android the module posts its own notifications. Only scheduler.ios.ts imports
+import { SureriseAlarm } from '../../modules/surerise-alarm';
+import { schedulerOn } from './schedulerOn';
+
+// On Android the module asks for its own permission. Only scheduler.ios.ts imports
 // expo-notifications, which keeps that package out of the Android bundle.
-export { nativeScheduler as scheduler } from './nativeScheduler';
+export const scheduler = schedulerOn(SureriseAlarm);

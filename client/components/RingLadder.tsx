@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space, tint } from '@/constants/theme';
-import type { Rung } from '@/domain/rings/ring';
+import type { LadderStep } from '@/domain/rings/ladder';
 import { localTime } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { spoken } from '@/locales/phrases';
@@ -13,17 +13,17 @@ import { Row } from './Layout';
 import { useRoom } from './useRoom';
 
 interface Props {
-  rungs: (Rung & { booked?: boolean })[];
+  steps: (LadderStep & { booked?: boolean })[];
   zone: string;
 }
 
 /** A morning's rings side by side: time, kind and strength. */
-export function RingLadder({ rungs, zone }: Props) {
+export function RingLadder({ steps, zone }: Props) {
   const { t, digits, timeAt } = useLocale();
   const { narrow, largeText } = useRoom();
   return (
     <View style={[styles.ladder, !largeText && styles.across, narrow && styles.close]}>
-      {rungs.map(({ kind, fireAt, intensity, booked = true }) => {
+      {steps.map(({ kind, fireAt, intensity, booked = true }) => {
         const name = kind === 'main' ? t('common.alarm') : t(`kind.${kind}`);
         const label = spoken(
           name,
@@ -32,12 +32,12 @@ export function RingLadder({ rungs, zone }: Props) {
         );
         return (
           <View
-            key={kind}
+            key={kind + fireAt}
             accessible
             role="group"
             aria-label={label}
             style={[
-              styles.rung,
+              styles.step,
               !largeText && styles.third,
               narrow && styles.tight,
               !booked && styles.missing,
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   ladder: { gap: space.sm },
   across: { flexDirection: 'row' },
   close: { gap: 6 },
-  rung: {
+  step: {
     paddingVertical: 10,
     paddingHorizontal: space.md,
     borderRadius: radius.tile,

@@ -1,4 +1,4 @@
-import type { soundName } from '@/domain/rings/ring';
+import type { soundName } from '@/domain/rings/ladder';
 
 /** The bundler needs each path written out. */
 export const TONE_FILES: Record<ReturnType<typeof soundName>, number> = {

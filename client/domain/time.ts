@@ -22,11 +22,6 @@ export interface TimeOfDay {
   minute: number;
 }
 
-/** A time on the clock face: weekly on `weekday`, or once when that is null. */
-export interface WallClock extends TimeOfDay {
-  weekday: number | null;
-}
-
 export interface LocalTime extends TimeOfDay {
   date: string;
   weekday: number;
@@ -115,13 +110,6 @@ export function instantAt(date: string, hour: number, minute: number, zone: stri
   return fits(before) || !fits(after) ? wall - before : wall - after;
 }
 
-/** When a ring booked for this wall-clock time next fires, strictly after `now`. */
-export function nextShowing({ hour, minute, weekday }: WallClock, { now, zone }: Moment): number {
-  // From yesterday, since a gap at midnight pushes yesterday's last times into today.
-  const yesterday = addDays(dateAt(now, zone), -1);
-  let ahead = weekday === null ? 0 : (weekday - weekdayOf(yesterday) + 7) % 7;
-  for (; ; ahead += weekday === null ? 1 : 7) {
-    const instant = instantAt(addDays(yesterday, ahead), hour, minute, zone);
-    if (instant > now) return instant;
-  }
-}
+/** The first date with this weekday, from `date` on. */
+export const onWeekdayFrom = (date: string, weekday: number) =>
+  addDays(date, (weekday - weekdayOf(date) + 7) % 7);

@@ -1,7 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
 import { findAlarm } from '@/domain/agenda/agenda';
-import { liveMornings } from '@/domain/agenda/close';
 import type { AlarmSettings } from '@/domain/alarms/alarm';
 import { selectAlarmList, selectNextAlarm } from '@/store/selectors/alarms';
 import {
@@ -10,7 +9,7 @@ import {
   skipNext,
   switchOff,
   switchOn,
-  undoSkip,
+  endPause,
 } from '@/store/thunks/alarms';
 
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -25,7 +24,10 @@ export const useAlarm = (id: string) => useAppSelector((state) => findAlarm(stat
 
 /** The ids of the alarms that have a morning under way. */
 export const useLiveAlarmIds = () =>
-  useAppSelector((state) => liveMornings(state.agenda).map(({ alarmId }) => alarmId), shallowEqual);
+  useAppSelector(
+    (state) => state.agenda.waking?.mornings.map(({ alarmId }) => alarmId) ?? [],
+    shallowEqual,
+  );
 
 export function useAlarmCommands() {
   const dispatch = useAppDispatch();
@@ -35,6 +37,6 @@ export function useAlarmCommands() {
     switchOff: (id: string) => dispatch(switchOff(id)),
     remove: (id: string) => dispatch(deleteAlarm(id)),
     skipNext: (id: string) => dispatch(skipNext(id)),
-    undoSkip: (id: string) => dispatch(undoSkip(id)),
+    endPause: (id: string) => dispatch(endPause(id)),
   };
 }

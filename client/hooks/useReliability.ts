@@ -1,4 +1,4 @@
-import { selectPlan, selectReport, selectTally } from '@/store/selectors/rings';
+import { selectReport, selectTally } from '@/store/selectors/rings';
 import { rebook } from '@/store/thunks/rebook';
 import { bookTestRing, rescheduleAll } from '@/store/thunks/reliability';
 
@@ -10,9 +10,8 @@ export function useReliability() {
     mornings: useAppSelector(selectReport),
     alarms: useAppSelector((state) => state.agenda.alarms),
     tally: useAppSelector(selectTally),
-    unfitted: useAppSelector((state) => selectPlan(state).unfitted),
-    lostAt: useAppSelector((state) => state.agenda.lostRings?.at),
-    checkedAt: useAppSelector((state) => state.system.checkedAt),
+    lostAt: useAppSelector((state) => state.agenda.notices.lostRings?.at),
+    checkedAt: useAppSelector((state) => state.system.checked?.now ?? null),
     warnings: useAppSelector((state) => state.system.readiness?.warnings),
   };
 }
@@ -20,7 +19,7 @@ export function useReliability() {
 export function useReliabilityCommands() {
   const dispatch = useAppDispatch();
   return {
-    recheck: () => dispatch(rebook()),
+    recheck: () => dispatch(rebook('command')),
     rescheduleAll: () => dispatch(rescheduleAll()),
     bookTestRing: () => dispatch(bookTestRing()),
     openSettings: usePorts().scheduler.openSettings,

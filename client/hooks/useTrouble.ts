@@ -6,7 +6,7 @@ import { usePermission } from './usePermission';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /** A rebooking pass is under way. */
-export const useIsBooking = () => useAppSelector((state) => state.system.waiting > 0);
+export const useIsBooking = () => useAppSelector((state) => state.system.rebooking);
 
 interface Trouble {
   text: string;
@@ -18,7 +18,7 @@ const present = (items: (Trouble | false | null)[]) => items.flatMap((item) => i
 
 function useRetry() {
   const dispatch = useAppDispatch();
-  return { label: useLocale().t('common.retry'), onPress: () => dispatch(rebook()) };
+  return { label: useLocale().t('common.retry'), onPress: () => dispatch(rebook('userArrived')) };
 }
 
 /** What has gone wrong with the stored data, each with its remedy. */
@@ -28,8 +28,8 @@ export function useStorageTrouble() {
   const retry = useRetry();
   const unsaved = useAppSelector((state) => state.session.unsaved);
   const readProblem = useAppSelector((state) => state.session.readProblem);
-  const damaged = useAppSelector((state) => state.agenda.damage !== null);
-  const orphaned = useAppSelector((state) => Boolean(state.agenda.orphans?.length));
+  const damaged = useAppSelector((state) => state.agenda.notices.damage !== null);
+  const orphaned = useAppSelector((state) => Boolean(state.agenda.notices.orphans?.length));
   const accept = () => dispatch(acceptDamage());
   return present([
     unsaved && { text: t('trouble.unsaved'), action: retry },

@@ -1,8 +1,7 @@
-import { findAlarm } from '@/domain/agenda/agenda';
 import type { CheckTask } from '@/domain/checks/task';
-import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/waking';
-import { selectEvents } from '@/store/selectors/record';
+import { sunriseOn } from '@/domain/sun/sunrise';
 import { selectConfirmedStillRings } from '@/store/selectors/rings';
+import { selectDealt, selectOpenCheck, selectWaking } from '@/store/selectors/waking';
 import {
   confirmAwake,
   leaveWakeUp,
@@ -15,58 +14,56 @@ import { useAppDispatch, useAppSelector } from './useStore';
 
 /** Which part of waking up is on screen, if any. */
 export const useWakeUpStage = () =>
-  useAppSelector((state) => {
-    if (selectActiveCheck(state)) return 'check';
-    if (state.session.resultId !== null) return 'result';
-    return state.session.watched ? 'lapsed' : null;
-  });
+  useAppSelector((state) =>
+    selectOpenCheck(state) ? 'check' : (state.session.wakeUp?.view ?? null),
+  );
 
 export function useLeaveWakeUp() {
   const dispatch = useAppDispatch();
   return () => dispatch(leaveWakeUp());
 }
 
-export const useWatchedLabel = () =>
-  useAppSelector((state) => state.session.watched?.settings.label);
+export const useShownLabel = () =>
+  useAppSelector(({ session: { wakeUp } }) => (wakeUp?.view === 'waking' ? wakeUp.label : ''));
 
-export function useLiveMorning() {
+export function useWaking() {
   const dispatch = useAppDispatch();
-  const live = useAppSelector(selectLeadMorning);
+  const waking = useAppSelector(selectWaking);
   return (
-    live && {
-      live,
+    waking && {
+      waking,
       onStop: () => dispatch(stopRinging()),
-      onCheckNow: () => dispatch(takeCheckEarly(live.morning)),
+      onCheckNow: () => dispatch(takeCheckEarly()),
     }
   );
 }
 
-export function useActiveCheck() {
+export function useOpenCheck() {
   const dispatch = useAppDispatch();
-  const morning = useAppSelector(selectActiveCheck);
-  const task = useAppSelector((state) => morning && selectTask(state, morning.check.id));
-  const nextRing = useAppSelector((state) => selectLeadMorning(state)?.toCome[0]);
-  if (!morning || !task) return null;
-  const { check, settings } = morning;
+  const check = useAppSelector(selectOpenCheck);
+  const dealt = useAppSelector(selectDealt);
+  const waking = useAppSelector(selectWaking);
+  if (!check || !dealt || !waking) return null;
   return {
     check,
-    settings,
-    task,
-    nextRing,
-    update: (next: CheckTask) => dispatch(updateTask(check.id, next)),
+    label: waking.label,
+    round: dealt.round,
+    task: dealt.task,
+    nextRing: waking.toCome.find(({ booked }) => booked),
+    update: (next: CheckTask) => dispatch(updateTask(dealt, next)),
     exitHonestly: () => dispatch(confirmAwake(check.id, 'honestExit')),
   };
 }
 
 export function useResult() {
-  const event = useAppSelector((state) =>
-    selectEvents(state).find(({ id }) => id === state.session.resultId),
-  );
-  const backupsCancelled = useAppSelector((state) => {
-    const alarm = event && findAlarm(state.agenda, event.alarmId);
-    return Boolean(
-      alarm && event.backupsUsed < alarm.backupCount && !selectConfirmedStillRings(state),
-    );
-  });
-  return { event, backupsCancelled };
+  const wakeUp = useAppSelector((state) => state.session.wakeUp);
+  const location = useAppSelector((state) => state.place.location);
+  const stillRings = useAppSelector(selectConfirmedStillRings);
+  if (wakeUp?.view !== 'result') return null;
+  return {
+    firstRingAt: wakeUp.firstRingAt,
+    upAt: wakeUp.upAt,
+    sunrise: sunriseOn(wakeUp.date, wakeUp.zone, location),
+    backupsCancelled: wakeUp.hadRingsToCome && !stillRings,
+  };
 }

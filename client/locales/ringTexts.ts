@@ -1,4 +1,4 @@
-import type { Ring, RingTexts } from '@/domain/rings/ring';
+import type { Countdown, Ring, RingTexts } from '@/domain/rings/ring';
 
 import type { Locale } from './locale';
 import { dotted } from './phrases';
@@ -16,4 +16,9 @@ export function ringTexts({ t }: Locale, label: string, kind: Ring['kind']): Rin
     timeUp: t('check.timeUp'),
     channel: t('system.channel'),
   };
+}
+
+export function countdownTexts(locale: Locale, label: string, type: Countdown['type']): RingTexts {
+  const texts = ringTexts(locale, label, 'main');
+  return type === 'secondCheck' ? { ...texts, check: locale.t('check.second') } : texts;
 }

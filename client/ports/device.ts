@@ -1,5 +1,6 @@
 import type { Place } from '@/domain/sun/place';
 import type { Preferences } from '@/domain/preferences';
+import type { SoundName } from '@/domain/rings/ladder';
 
 export interface Clock {
   now(): number;
@@ -44,6 +45,13 @@ export interface Motion {
   onSample(
     handler: (sample: { x: number; y: number; z: number; atMs: number }) => void,
   ): () => void;
+}
+
+/** Previews tones, one at a time. */
+export interface TonePlayer {
+  /** Resolves when the tone has ended or was stopped. Rejects if it cannot play, as in a call. */
+  play(sound: SoundName): Promise<void>;
+  stop(): void;
 }
 
 export interface Sharing {

@@ -1,6 +1,7 @@
 import type { AlarmScheduler } from './alarmScheduler';
 import type { Billing, Rating } from './billing';
-import type { Random, Clock, Device, LocationOnce, Motion, Sharing } from './device';
+import type { Random, Clock, Device, LocationOnce, Motion, Sharing, TonePlayer } from './device';
+import type { Log } from './log';
 import type { SecureStorage, Storage } from './storage';
 
 /** Everything the app asks of the phone. The entry point hands these to `App`. */
@@ -10,10 +11,12 @@ export interface Ports {
   rating: Rating;
   storage: Storage;
   secureStorage: SecureStorage;
+  log: Log;
   clock: Clock;
   random: Random;
   device: Device;
   location: LocationOnce;
   motion: Motion;
   sharing: Sharing;
+  tones: TonePlayer;
 }

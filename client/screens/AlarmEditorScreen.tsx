@@ -10,13 +10,8 @@ import { buzz } from '@/components/haptics';
 import { Notice } from '@/components/Notice';
 import { Page, PageScroll } from '@/components/Page';
 import { TitleBar } from '@/components/TitleBar';
-import {
-  armAlarm,
-  DEFAULT_SETTINGS,
-  nextOccurrence,
-  sameSettings,
-  settingsOf,
-} from '@/domain/alarms/alarm';
+import { DEFAULT_SETTINGS, nextOccurrence, sameSettings, settingsOf } from '@/domain/alarms/alarm';
+import { armAlarm } from '@/domain/alarms/arm';
 import { tidyLabel } from '@/domain/alarms/label';
 import { type SaveResult, useAlarm, useAlarmCommands, useLiveAlarmIds } from '@/hooks/useAlarms';
 import { useBusy } from '@/hooks/useBusy';
@@ -65,7 +60,7 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
   const moment = useMoment();
   const { sunriseOf } = useSunrise();
   const next = nextOccurrence(
-    armAlarm(alarm ?? { id, createdAt: 0, skipDate: null }, draft, moment),
+    armAlarm(alarm ?? { id, createdAt: 0, pause: null }, draft, moment),
     moment,
   );
 
@@ -153,7 +148,7 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
               alarm={alarm}
               moment={moment}
               onSkip={() => commands.skipNext(id)}
-              onUndo={() => commands.undoSkip(id)}
+              onUndo={() => commands.endPause(id)}
             />
             <DeleteAlarm
               live={live}

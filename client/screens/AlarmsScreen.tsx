@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { AlarmRow } from '@/components/alarms/AlarmRow';
-import { LiveMorningCard } from '@/components/alarms/LiveMorningCard';
+import { WakingCard } from '@/components/checks/WakingCard';
 import { NextRingCard } from '@/components/alarms/NextRingCard';
 import { Button, GuardedButton } from '@/components/Button';
 import { CardList } from '@/components/Card';
@@ -22,7 +22,7 @@ import { usePermission } from '@/hooks/usePermission';
 import { useTrial } from '@/hooks/usePurchase';
 import { useSunrise } from '@/hooks/useSunrise';
 import { useIsBooking, useTrouble } from '@/hooks/useTrouble';
-import { useLiveMorning } from '@/hooks/useWakeUp';
+import { useWaking } from '@/hooks/useWakeUp';
 import { useLocale } from '@/locales/locale';
 import type { TabProps } from '@/navigation/routes';
 import { useUnlockGate } from '@/navigation/useUnlockGate';
@@ -30,11 +30,11 @@ import { useUnlockGate } from '@/navigation/useUnlockGate';
 function LeadCard() {
   const { t } = useLocale();
   const moment = useMoment();
-  const live = useLiveMorning();
+  const live = useWaking();
   const next = useNextMorning();
   const booking = useIsBooking();
   const { sunriseOf } = useSunrise();
-  if (live) return <LiveMorningCard {...live} moment={moment} />;
+  if (live) return <WakingCard {...live} moment={moment} />;
   if (next)
     return (
       <NextRingCard next={next} moment={moment} sunrise={sunriseOf(next.date)} booking={booking} />
@@ -112,12 +112,12 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
               <LeadCard />
             </Column>
           }
-          renderItem={({ item: { alarm, next, skippedDate } }) => (
+          renderItem={({ item: { alarm, next, pause } }) => (
             <AlarmRow
               alarm={alarm}
               nextDate={next?.date ?? null}
-              skippedDate={skippedDate}
-              unbooked={!booking && next?.rungs[0]?.booked === false}
+              skippedDate={pause?.from ?? null}
+              unbooked={!booking && next?.steps[0]?.booked === false}
               onOpen={open}
               onSwitch={flip}
             />

@@ -15,7 +15,7 @@ import { Stats, streakStat } from '@/components/Stats';
 import { TitleBar } from '@/components/TitleBar';
 import { useRoom } from '@/components/useRoom';
 import { space } from '@/constants/theme';
-import { eventsBetween, medianStart, medianTimeToRise } from '@/domain/record/record';
+import { eventsBetween, medianStart, medianTimeToRise, wakingsIn } from '@/domain/record/record';
 import { dateAt, monthOf } from '@/domain/time';
 import type { WakeEvent } from '@/domain/record/wakeEvent';
 import { useMoment } from '@/hooks/useMoment';
@@ -124,7 +124,7 @@ export default function RecordScreen() {
       <FlatList
         ref={list}
 
-        data={chosen === null ? latest : eventsBetween(events, chosen, chosen)}
+        data={wakingsIn(chosen === null ? latest : eventsBetween(events, chosen, chosen))}
         keyExtractor={({ id }) => id}
         initialNumToRender={1}
         windowSize={5}

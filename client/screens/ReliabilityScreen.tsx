@@ -27,7 +27,7 @@ import { useOnFocus } from '@/navigation/useOnFocus';
 function Report() {
   const locale = useLocale();
   const { t } = locale;
-  const { mornings, alarms, tally, unfitted, lostAt, checkedAt, warnings } = useReliability();
+  const { mornings, alarms, tally, lostAt, checkedAt, warnings } = useReliability();
   const commands = useReliabilityCommands();
   const { granted } = usePermission();
   const { platform } = usePorts().device.about();
@@ -73,13 +73,13 @@ function Report() {
           )}
         />
       )}
-      {unfitted.length > 0 && (
+      {tally.noRoomAt.length > 0 && (
         <Notice
           accent="orange"
           text={sentences(
             t('reliability.unfitted', {
-              count: unfitted.length,
-              when: dayAndTime(locale, Math.min(...unfitted.map(({ fireAt }) => fireAt)), zone),
+              count: tally.noRoomAt.length,
+              when: dayAndTime(locale, Math.min(...tally.noRoomAt), zone),
             }),
             t('reliability.unfittedHint'),
           )}

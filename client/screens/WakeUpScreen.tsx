@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { LiveMorningCard } from '@/components/alarms/LiveMorningCard';
+import { WakingCard } from '@/components/checks/WakingCard';
 import { CheckView } from '@/components/checks/CheckView';
 import { LapsedView } from '@/components/checks/LapsedView';
 import { ResultView } from '@/components/checks/ResultView';
@@ -14,23 +14,24 @@ import { usePorts } from '@/hooks/usePorts';
 import { useStreak } from '@/hooks/useRecord';
 import { useTrouble } from '@/hooks/useTrouble';
 import {
-  useActiveCheck,
+  useOpenCheck,
   useLeaveWakeUp,
-  useLiveMorning,
+  useWaking,
   useResult,
   useWakeUpStage,
-  useWatchedLabel,
+  useShownLabel,
 } from '@/hooks/useWakeUp';
 import { useLocale } from '@/locales/locale';
 
 function Check({
   check,
-  settings,
+  label,
+  round,
   task,
   nextRing,
   update,
   exitHonestly,
-}: NonNullable<ReturnType<typeof useActiveCheck>>) {
+}: NonNullable<ReturnType<typeof useOpenCheck>>) {
   const { t, timeAt } = useLocale();
   const { motion, random } = usePorts();
   const { now, zone } = useMoment(SECOND, check.deadline);
@@ -46,11 +47,12 @@ function Check({
   return (
     <>
       <CheckView
-        label={settings.label}
+        key={round}
+        label={label}
         leftMs={check.deadline - now}
         totalMs={check.deadline - check.startedAt}
         after={after ?? { text: t('check.noBackup') }}
-        method={settings.checkMethod}
+        method={check.method}
         task={task}
         onChange={update}
         exit={{ label: t('check.reallyUp'), onPress: () => setAsking(true) }}
@@ -64,14 +66,14 @@ function Check({
 
 function Lapsed() {
   const { t } = useLocale();
-  const live = useLiveMorning();
+  const live = useWaking();
   const moment = useMoment();
-  const frame = { label: useWatchedLabel(), onClose: useLeaveWakeUp() };
+  const frame = { label: useShownLabel(), onClose: useLeaveWakeUp() };
   if (!live)
     return (
       <LapsedView {...frame} icon="moon" title={t('check.overTitle')} body={t('check.overBody')} />
     );
-  const ringing = live.live.phase === 'ringing';
+  const ringing = live.waking.phase === 'ringing';
   return (
     <LapsedView
       {...frame}
@@ -79,13 +81,13 @@ function Lapsed() {
       title={t(ringing ? 'check.ringingTitle' : 'check.timeUp')}
       body={t('check.timeUpBody')}
     >
-      <LiveMorningCard {...live} moment={moment} />
+      <WakingCard {...live} moment={moment} />
     </LapsedView>
   );
 }
 
 function Result() {
-  const { event, backupsCancelled } = useResult();
+  const result = useResult();
   const figures = {
     streak: useStreak(),
     nextRingAt: useNextMorning()?.firstRingAt ?? null,
@@ -94,8 +96,8 @@ function Result() {
   const notices = useTrouble();
   const leave = useLeaveWakeUp();
   return (
-    event && (
-      <ResultView event={event} backupsCancelled={backupsCancelled} {...figures} onDone={leave}>
+    result && (
+      <ResultView {...result} {...figures} onDone={leave}>
         <Notices notices={notices} />
       </ResultView>
     )
@@ -105,11 +107,11 @@ function Result() {
 /** From a stopped ring to the result. The store opens and closes it; Back cannot leave a check. */
 export default function WakeUpScreen() {
   const stage = useWakeUpStage();
-  const active = useActiveCheck();
+  const active = useOpenCheck();
   const leave = useLeaveWakeUp();
   usePreventRemove(stage !== null, () => stage !== 'check' && leave());
 
   if (active) return <Check key={active.check.id} {...active} />;
-  if (stage === 'lapsed') return <Lapsed />;
+  if (stage === 'waking') return <Lapsed />;
   return stage === 'result' && <Result />;
 }

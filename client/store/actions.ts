@@ -2,35 +2,40 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import type { Observation } from '@/domain/agenda/observe';
-import type { SavedLocation } from '@/domain/sun/place';
+import type { Success, WakeEvent } from '@/domain/record/wakeEvent';
 import type { Readiness } from '@/domain/rings/readiness';
 import type { Moment } from '@/domain/time';
-import type { Success, WakeEvent } from '@/domain/record/wakeEvent';
 import type { Ownership } from '@/ports/billing';
 
-/** When and where something happened. */
-export interface Stamp {
-  moment: Moment;
-  location: SavedLocation | null;
-}
+export const clockRead = createAction<Moment>('clockRead');
 
-export const clockRead = createAction<Stamp>('clockRead');
-
-export const systemObserved = createAction<Stamp & Observation & { readiness: Readiness }>(
+export const systemObserved = createAction<Observation & { readiness: Readiness }>(
   'systemObserved',
 );
 
-export const wakeConfirmed = createAction<
-  Stamp & { checkId: string; morningId: string; outcome: Success }
->('wakeConfirmed');
+/** What the result screen shows. */
+export interface Result {
+  outcome: Success;
+  upAt: number;
+  /** The waking's earliest morning. */
+  firstRingAt: number;
+  date: string;
+  zone: string;
+  /** The system held rings that the success does away with. */
+  hadRingsToCome: boolean;
+}
+
+export const wakeConfirmed = createAction<{
+  moment: Moment;
+  checkId: string;
+  outcome: Success;
+  result: Result;
+}>('wakeConfirmed');
 
 /** A month's stored events were rewritten. */
-export const monthFiled = createAction<{
-  month: string;
-  events: WakeEvent[];
-  filed: WakeEvent[];
-  withdrawnIds: string[];
-}>('monthFiled');
+export const monthFiled = createAction<{ month: string; events: WakeEvent[]; filed: WakeEvent[] }>(
+  'monthFiled',
+);
 
 export const ownershipLearned = createAction<{ ownership: Ownership; at: number }>(
   'ownershipLearned',

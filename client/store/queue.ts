@@ -1,19 +1,27 @@
-export type Queue<Result> = (job: () => Promise<Result>) => Promise<Result>;
+export interface Queue<Result, Reason = void> {
+  run(job: (reasons: Set<Reason>) => Promise<Result>, reason: Reason): Promise<Result>;
+  hasWaiting(): boolean;
+}
 
 /**
  * Runs one job at a time. A job reads the latest state when it starts, so all who ask while one is
- * waiting for its turn share that run and its result.
+ * waiting for its turn share that run and its result. It is given all their reasons.
  */
-export function createQueue<Result>(): Queue<Result> {
+export function createQueue<Result, Reason = void>(): Queue<Result, Reason> {
   let last: Promise<unknown> = Promise.resolve();
-  let waiting: Promise<Result> | null = null;
-  return (job) => {
-    const start = () => {
-      waiting = null;
-      return job();
-    };
-    waiting ??= last.then(start, start);
-    last = waiting;
-    return waiting;
+  let waiting: { result: Promise<Result>; reasons: Set<Reason> } | null = null;
+  return {
+    hasWaiting: () => waiting !== null,
+    run(job, reason) {
+      const reasons = new Set<Reason>();
+      const start = () => {
+        waiting = null;
+        return job(reasons);
+      };
+      waiting ??= { result: last.then(start, start), reasons };
+      waiting.reasons.add(reason);
+      last = waiting.result;
+      return waiting.result;
+    },
   };
 }

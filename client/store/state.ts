@@ -5,6 +5,7 @@ import type { Ports } from '@/ports';
 
 import type { Queue } from './queue';
 import { agendaReducer } from './slices/agenda';
+import { clockReducer } from './slices/clock';
 import { historyReducer } from './slices/history';
 import { placeReducer } from './slices/place';
 import { profileReducer } from './slices/profile';
@@ -15,6 +16,7 @@ import type { DocumentStore } from './storage/documentStore';
 
 export const rootReducer = combineReducers({
   agenda: agendaReducer,
+  clock: clockReducer,
   history: historyReducer,
   place: placeReducer,
   profile: profileReducer,
@@ -25,11 +27,14 @@ export const rootReducer = combineReducers({
 
 export type RootState = ReturnType<typeof rootReducer>;
 
+/** With `userArrived`, a ring that has fallen silent unanswered counts as stopped. */
+export type RebookReason = 'userArrived' | 'command' | 'ring' | 'timer';
+
 export interface Services extends Ports {
   documents: DocumentStore;
   loadQueue: Queue<void>;
   storeQueue: Queue<boolean>;
-  rebookQueue: Queue<RebookFailure | null>;
+  rebookQueue: Queue<RebookFailure | null, RebookReason>;
 }
 
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

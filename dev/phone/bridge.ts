@@ -8,8 +8,6 @@ function countCalls(change: number) {
   document.documentElement.dataset.calls = String(calls);
 }
 
-countCalls(0);
-
 /**
  * On a phone a native call answers in a later task, so the screen can be drawn while the app waits.
  */

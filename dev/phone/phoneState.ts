@@ -43,7 +43,8 @@ export const newPhoneState = (): PhoneState => ({
   appStore: newAppStoreState(),
 });
 
-const PHONE_KEY = 'simulated-phone';
+const PHONE_KEY = 'surerise.phone';
+const LOG_KEY = 'surerise.log';
 
 export const savePhoneState = (state: PhoneState) =>
   localStorage.setItem(PHONE_KEY, JSON.stringify(state));
@@ -53,9 +54,7 @@ export const savedPhoneState = (): PhoneState | null =>
 
 /** Removes the phone and the app's data, and nothing that another project keeps on this origin. */
 export function wipePhone() {
-  const ours = Object.keys(localStorage).filter(
-    (key) => key === PHONE_KEY || key.includes('surerise'),
-  );
+  const ours = Object.keys(localStorage).filter((key) => key.includes('surerise'));
   ours.forEach((key) => localStorage.removeItem(key));
 }
 
@@ -64,4 +63,9 @@ export const browserStorage: Storage = {
   keys: async () => Object.keys(localStorage),
   read: async (key) => localStorage.getItem(key),
   write: async (key, text) => localStorage.setItem(key, text),
+};
+
+export const browserLogFile = {
+  read: async () => localStorage.getItem(LOG_KEY) ?? '',
+  write: (text: string) => localStorage.setItem(LOG_KEY, text),
 };

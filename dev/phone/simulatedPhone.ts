@@ -1,6 +1,7 @@
 /**
  * A phone in the browser: a running clock, a system that rings by itself, and an app it can kill.
  */
+import { createLog } from '@/adapters/createLog';
 import { DAY } from '@/domain/time';
 import type { Ports } from '@/ports';
 
@@ -13,8 +14,15 @@ import { createTimers } from '../../test/fakes/timers';
 import { overTheBridge } from './bridge';
 import { createLocation } from './location';
 import { createMotion } from './motion';
-import { browserStorage, type PhoneSettings, type PhoneState, savePhoneState } from './phoneState';
+import {
+  browserLogFile,
+  browserStorage,
+  type PhoneSettings,
+  type PhoneState,
+  savePhoneState,
+} from './phoneState';
 import { BROWSER_ZONE, preferencesOf } from './preferences';
+import { tones } from './tones';
 
 /** What the system shows over the app. */
 export type Sheet =
@@ -47,6 +55,7 @@ export function createSimulatedPhone(state: PhoneState) {
     rating: appStore.rating,
     storage: browserStorage,
     secureStorage: browserStorage,
+    log: createLog(browserLogFile, now),
     clock: {
       now,
       zone,
@@ -68,6 +77,7 @@ export function createSimulatedPhone(state: PhoneState) {
     },
     location: createLocation(() => settings.locationAnswer, zone),
     motion: motion.port,
+    tones,
     sharing: {
       imageAs: 'data-uri',
       shareImage: async (uri, title) => show({ kind: 'share', uri, title }),
@@ -125,8 +135,9 @@ export function createSimulatedPhone(state: PhoneState) {
 
   /** Changes the phone, then returns to the app if it is in front. */
   function change(fields: Partial<PhoneSettings> = {}) {
+    const before = { now: now(), zone: zone() };
     Object.assign(settings, fields);
-    if ('zone' in fields) system.clockChanged();
+    if ('zone' in fields) system.clockChanged(before);
     if (settings.app === 'quit') process?.kill();
     process = settings.app === 'quit' ? null : (process ?? startProcess(ports, overTheBridge));
     publish();
@@ -153,7 +164,7 @@ export function createSimulatedPhone(state: PhoneState) {
     },
     /** Stop opens the app, as it does on a phone. Snooze leaves it as it is. */
     answerRing(action: 'stop' | 'snooze') {
-      const opensApp = action === 'stop' && system.state.sounding?.kind !== 'test';
+      const opensApp = action === 'stop' && system.state.sounding?.ring.kind !== 'test';
       system.answer(action);
       if (opensApp) change({ app: 'open' });
       else publish();

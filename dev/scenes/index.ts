@@ -7,6 +7,7 @@ import {
   agendaDocument,
   type Document,
   monthDocument,
+  partKey,
   profileDocument,
 } from '@/store/storage/documents';
 import { encode } from '@/store/storage/format';
@@ -65,39 +66,41 @@ export const SCENES: Record<string, Scene | null> = {
 };
 
 const store = <T extends object>(document: Document<T>, value: T) =>
-  localStorage.setItem(document.key, encode(value, document));
+  encode(value, document).forEach((part, index) =>
+    localStorage.setItem(partKey(document.key, index), part),
+  );
 
 function stage(scene: Scene, phone: PhoneState, label: string | null) {
-  const seen = { now: Date.now(), zone: BROWSER_ZONE };
+  const moment = { now: Date.now(), zone: BROWSER_ZONE };
   const alarms = alarmsFrom(
     scene.alarms.map((alarm) => (label ? { ...alarm, label } : alarm)),
-    seen,
+    moment,
   );
 
   const [first] = alarms;
-  const ring = first && scene.justStopped && nextOccurrence(first, seen);
+  const ring = first && scene.justStopped && nextOccurrence(first, moment);
   if (ring) {
     const { firstRingAt } = ring;
     const at = firstRingAt + 12 * SECOND;
-    phone.settings.clockAhead = at - seen.now;
-    phone.system.journal = [
-      { id: 'scene', action: 'stop', at, systemId: 'scene', alarmId: first.id, firstRingAt },
-    ];
-    seen.now = firstRingAt - SECOND;
+    phone.settings.clockAhead = at - moment.now;
+    const { zone } = moment;
+    const firing = { alarmId: first.id, kind: 'main', fireAt: firstRingAt, ...ring, zone } as const;
+    phone.system.journal = [{ id: 'scene', type: 'stop', at, zone, firing }];
+    moment.now = at;
   }
 
   const unlocked = scene.unlocked ?? false;
   phone.system.permission = scene.permissionOff ? 'denied' : 'granted';
   phone.appStore.ownership = unlocked ? 'owned' : 'notOwned';
-  store(agendaDocument, { ...EMPTY_AGENDA, alarms, seen });
+  store(agendaDocument, { ...EMPTY_AGENDA, alarms });
   store(profileDocument, {
     ...NEW_PROFILE,
     unlocked,
     onboardingDone: true,
     ratingAsked: true,
-    installAt: seen.now - scene.installedDaysAgo * DAY,
+    installAt: moment.now - scene.installedDaysAgo * DAY,
   });
-  const months = Map.groupBy(pastMornings(alarms, scene.daysOfHistory, seen), ({ date }) =>
+  const months = Map.groupBy(pastMornings(alarms, scene.daysOfHistory, moment), ({ date }) =>
     monthOf(date),
   );
   months.forEach((events, month) => store(monthDocument(month), { events }));

@@ -2,15 +2,14 @@
 import {
   type Alarm,
   type AlarmSettings,
-  armAlarm,
   DEFAULT_SETTINGS,
   occurrenceOn,
   TONE_IDS,
   CHECK_METHODS,
 } from '@/domain/alarms/alarm';
+import { armAlarm } from '@/domain/alarms/arm';
 import { morningId } from '@/domain/waking/morning';
-import { backupGap } from '@/domain/rings/ring';
-import { sunriseOn } from '@/domain/sun/sunrise';
+import { backupGap } from '@/domain/rings/ladder';
 import { addDays, dateAt, HOUR, MINUTE, type Moment, SECOND, weekdayOf } from '@/domain/time';
 import type { WakeEvent } from '@/domain/record/wakeEvent';
 
@@ -54,15 +53,12 @@ export const manyAlarms = (count: number): SampleAlarm[] => [
 export const alarmsFrom = (samples: SampleAlarm[], moment: Moment): Alarm[] =>
   samples.map(({ enabled = true, ...settings }) => ({
     ...armAlarm(
-      { id: crypto.randomUUID(), createdAt: moment.now, skipDate: null },
+      { id: crypto.randomUUID(), createdAt: moment.now, pause: null },
       { ...DEFAULT_SETTINGS, ...settings },
       moment,
     ),
     enabled,
   }));
-
-/** Working out the sunrise of ten years would make that scene slow to open. */
-const DAYS_WITH_SUNRISE = 62;
 
 /** Mostly up within a few minutes, now and then after a backup, and a miss about once a month. */
 function morningOf(alarm: Alarm, date: string, daysAgo: number, zone: string): WakeEvent {
@@ -70,7 +66,6 @@ function morningOf(alarm: Alarm, date: string, daysAgo: number, zone: string): W
   const missed = daysAgo % 29 === 9;
   const seconds = 35 + ((daysAgo * 53) % 130) + (daysAgo % 6 === 3 ? 370 : 0);
   const confirmedAt = missed ? null : firstRingAt + seconds * SECOND;
-  const sunrise = daysAgo < DAYS_WITH_SUNRISE && sunriseOn(date, zone, null);
   const success = daysAgo % 11 === 4 ? 'honestExit' : 'confirmed';
   return {
     id: morningId({ alarmId: alarm.id, firstRingAt }),
@@ -84,7 +79,7 @@ function morningOf(alarm: Alarm, date: string, daysAgo: number, zone: string): W
     timeToRiseSec: missed ? null : seconds,
     outcome: missed ? 'missed' : success,
     backupsUsed: missed ? 2 : Math.floor((seconds * SECOND) / backupGap(alarm.windowMin)),
-    sunriseAt: typeof sunrise === 'number' ? sunrise : null,
+    snoozes: 0,
   };
 }
 

@@ -39,7 +39,7 @@ const ZONES = named([
 function TimeControls({ phone }: PhoneProps) {
   const { settings, system } = useSnapshot(phone);
   const format = useSystemFormat(phone, 'both');
-  const [next] = system.rings;
+  const next = system.bookings.find(({ status }) => status === 'held')?.next;
   return (
     <section className="group lead" aria-label="Time">
       <p className="readout">
@@ -110,7 +110,7 @@ function PhoneControls({ phone }: PhoneProps) {
         value={settings.platform}
         options={{ android: `Android, ${BUDGETS.android}`, ios: `iOS, ${BUDGETS.ios}` }}
         onChange={(platform) => {
-          phone.system.update({ budget: BUDGETS[platform] });
+          phone.system.update({ capacity: BUDGETS[platform] });
           phone.change({ platform });
         }}
       />
@@ -133,10 +133,7 @@ function FaultControls({ phone }: PhoneProps) {
   return (
     <Group title="Faults">
       <div className="buttons">
-        <button
-          disabled={system.rings.length === 0}
-          onClick={() => phone.system.drop(system.rings.slice(0, 1))}
-        >
+        <button disabled={system.bookings.length === 0} onClick={() => phone.system.drop(Infinity)}>
           Drop a ring
         </button>
         <button disabled={!system.sounding} onClick={phone.system.silence}>

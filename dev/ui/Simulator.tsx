@@ -80,7 +80,7 @@ export function Simulator({ phone }: PhoneProps) {
           <div className="screen system">
             {settings.app !== 'open' && !system.sounding && <LockScreen phone={phone} />}
             {sheet && <SystemSheet phone={phone} sheet={sheet} />}
-            {system.sounding && <RingingScreen phone={phone} ring={system.sounding} />}
+            {system.sounding && <RingingScreen phone={phone} ring={system.sounding.ring} />}
             <StatusBar phone={phone} />
           </div>
           {(wide || panelOpen) && <ControlPanel phone={phone} drawer={!wide} />}

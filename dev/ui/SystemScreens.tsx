@@ -5,7 +5,8 @@ import { Icon } from '@/components/Icon';
 import { IntensityBars } from '@/components/IntensityBars';
 import { Mark } from '@/components/Mark';
 import { TONE_FILES } from '@/constants/toneFiles';
-import { type Countdown, type Ring, soundName } from '@/domain/rings/ring';
+import { soundName } from '@/domain/rings/ladder';
+import type { Countdown, Ring } from '@/domain/rings/ring';
 import { SECOND } from '@/domain/time';
 import { countdown } from '@/locales/timeFormats';
 
@@ -16,12 +17,12 @@ function useDigits(phone: PhoneProps['phone']) {
 }
 
 export function StatusBar({ phone }: PhoneProps) {
-  const { rings } = useSnapshot(phone).system;
+  const { bookings } = useSnapshot(phone).system;
   return (
     <div className="status-bar" aria-hidden>
       <span>{useDigits(phone)}</span>
       <span>
-        {rings.length > 0 && <Icon name="bell" size={13} color="text" />}
+        {bookings.length > 0 && <Icon name="bell" size={13} color="text" />}
         <Icon name="battery" size={17} color="text" />
       </span>
     </div>
@@ -86,7 +87,7 @@ export function RingingScreen({ phone, ring }: PhoneProps & { ring: Ring }) {
         <IntensityBars intensity={ring.intensity} /> {ring.sound}.wav
       </div>
       <div className="cover-actions">
-        {ring.kind === 'main' && (
+        {ring.snoozesLeft !== 0 && (
           <button className="system-button" onClick={() => phone.answerRing('snooze')}>
             {ring.texts.snooze}
           </button>

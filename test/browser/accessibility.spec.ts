@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './phone';
-import { tour } from './tour';
+import { AREAS, tour } from './tour';
 
 async function graveFindings(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
@@ -12,14 +12,15 @@ async function graveFindings(page) {
     );
 }
 
-test('no screen or dialog has a serious or critical axe finding', async ({ phone, page }) => {
-  const findings = [];
-  await tour(phone, { locale: 'en-US', textSize: '100%' }, async (name) => {
-    await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
-    findings.push(...(await graveFindings(page)).map((finding) => `${name}: ${finding}`));
+for (const area of AREAS)
+  test(`no screen has a serious or critical axe finding: ${area}`, async ({ phone, page }) => {
+    const findings = [];
+    await tour(phone, { area, locale: 'en-US', textSize: '100%' }, async (name) => {
+      await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
+      findings.push(...(await graveFindings(page)).map((finding) => `${name}: ${finding}`));
+    });
+    expect(findings).toEqual([]);
   });
-  expect(findings).toEqual([]);
-});
 
 test('nor has the simulated phone beside its panel', async ({ phone, page }) => {
   await page.setViewportSize({ width: 1280, height: 900 });

@@ -1,7 +1,7 @@
 /** Set PICTURES to a folder to get a picture of every stop. */
 import { layoutFaults } from './layoutFaults';
 import { expect, test } from './phone';
-import { tour } from './tour';
+import { AREAS, tour } from './tour';
 
 const LOCALES = ['en-US', 'zh-TW', 'ko-KR', 'it-IT', 'pt-BR', 'ru-RU'];
 const PHONES = [
@@ -15,16 +15,17 @@ for (const locale of LOCALES) {
     test.describe(`${locale} at ${viewport.width} × ${viewport.height}, text ${textSize}`, () => {
       test.use({ locale, viewport, reducedMotion: 'reduce' });
 
-      test('every screen fits', async ({ phone, page }) => {
-        const faults = [];
-        await tour(phone, { locale, textSize }, async (name) => {
-          faults.push(...(await page.evaluate(layoutFaults)).map((fault) => `${name}: ${fault}`));
-          const folder = `${process.env.PICTURES}/${locale}-${viewport.width}-${parseInt(textSize)}`;
-          if (process.env.PICTURES)
-            await page.screenshot({ path: `${folder}/${name}.png`, animations: 'disabled' });
+      for (const area of AREAS)
+        test(`every screen fits: ${area}`, async ({ phone, page }) => {
+          const faults = [];
+          await tour(phone, { area, locale, textSize }, async (name) => {
+            faults.push(...(await page.evaluate(layoutFaults)).map((fault) => `${name}: ${fault}`));
+            const folder = `${process.env.PICTURES}/${locale}-${viewport.width}-${parseInt(textSize)}`;
+            if (process.env.PICTURES)
+              await page.screenshot({ path: `${folder}/${name}.png`, animations: 'disabled' });
+          });
+          expect(faults).toEqual([]);
         });
-        expect(faults).toEqual([]);
-      });
     });
   }
 }

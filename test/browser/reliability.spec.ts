@@ -79,7 +79,7 @@ test('what does not fit the budget is named', async ({ phone }) => {
   await phone.open('ten-years');
   await phone.set('Ring limit', 'ios');
   await phone.tab('Reliability');
-  await expect(phone.text('60 of 60 rings booked')).toBeVisible();
+  await expect(phone.text('60 of 261 rings booked')).toBeVisible();
   await expect(phone.text("201 rings did not fit your phone's limit")).toBeVisible();
 });
 
@@ -102,7 +102,7 @@ test("a damaged alarm's rings stay until the user cancels them", async ({ phone,
 });
 
 test('data from a newer version is left alone, and its rings still sound', async ({ phone }) => {
-  await rewriteAgenda(phone, '"format":1', '"format":2');
+  await rewriteAgenda(phone, '"format":2', '"format":99');
   await expect(phone.heading('Surerise needs an update')).toBeVisible();
   await phone.control('Jump to the next ring');
   await expect(phone.ringing).toContainText('Work');

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { addDays, instantAt, localTime, nextShowing, weekdayOf } from '@/domain/time';
+import { nextFiring } from '@/domain/rings/firing';
+import { addDays, instantAt, localTime, weekdayOf } from '@/domain/time';
 
 const rows = readFileSync(path.join(__dirname, '../cases/wallclock.csv'), 'utf8')
   .trim()
@@ -39,13 +40,14 @@ test('Sunday is day 0', () => {
 });
 
 test.each([
-  ['is later today', null, '2027-11-06T01:29-04:00', '2027-11-06T01:30-04:00'],
-  ['is never this very instant', null, '2027-11-05T01:30-04:00', '2027-11-06T01:30-04:00'],
+  ['is later today', 1, '2027-01-11T01:00-05:00', '2027-01-11T01:30-05:00'],
+  ['is never this very instant', 1, '2027-01-11T01:30-05:00', '2027-01-18T01:30-05:00'],
   ['waits for its weekday', 3, '2027-11-06T00:00-04:00', '2027-11-10T01:30-05:00'],
   ['leaves out the repeat of an hour', 0, '2027-11-07T01:10-05:00', '2027-11-14T01:30-05:00'],
-])('the next showing of a time %s', (_, weekday, now, next) => {
+])('a weekly ring’s next firing %s', (_, weekday, now, next) => {
   const moment = { now: Date.parse(now), zone: 'America/New_York' };
-  expect(nextShowing({ hour: 1, minute: 30, weekday }, moment)).toBe(Date.parse(next));
+  const timing = { type: 'weekly', hour: 1, minute: 30, offsetMin: 0, weekday, leftOut: [] };
+  expect(nextFiring({ timing }, moment).fireAt).toBe(Date.parse(next));
 });
 
 test.each([

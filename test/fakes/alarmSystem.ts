@@ -1,49 +1,54 @@
-/** A phone's alarm scheduler with our native code on top. It lives on when the app is killed. */
-import { RING_DURATION } from '@/domain/waking/morning';
+/** An Android phone's scheduler with our native code on top. It lives on when the app is killed. */
 import type { Permission, ReadinessWarning, SystemSetting } from '@/domain/rings/readiness';
 import {
-  byFireTime,
   type Countdown,
+  type Firing,
   type JournalEntry,
   type PendingRing,
   type Ring,
+  RING_DURATION,
+  type RingChanges,
 } from '@/domain/rings/ring';
-import { MINUTE, type Moment, nextShowing } from '@/domain/time';
-import { type AlarmScheduler, RingRefused } from '@/ports/alarmScheduler';
+import { MINUTE, type Moment } from '@/domain/time';
+import type { AlarmScheduler, ChangeResult } from '@/ports/alarmScheduler';
 
-import { afterClockChange, answerRing } from './nativeRules';
+import {
+  afterClockChange,
+  afterRestart,
+  type Booking,
+  bookingsFor,
+  fixedCopy,
+  inFiringOrder,
+  trail,
+} from './heldRings';
 import { createSignal } from './signal';
-
-/** How far the system's real limit lies above the budget that it states. */
-const HEADROOM = 4;
-
-/** Which of two simultaneous rings takes over does not depend on the order of booking. */
-const inFiringOrder = (a: Ring, b: Ring) =>
-  byFireTime(a, b) || b.afterFirstMs - a.afterFirstMs || a.alarmId.localeCompare(b.alarmId);
 
 /** Plain data, so that the simulated phone can keep it across a page reload. */
 export interface AlarmSystemState {
-  /** Still to fire, each at its next firing. */
-  rings: Ring[];
-  /** The ring that sounds, with the instant it was due as its `fireAt`. */
-  sounding: Ring | null;
+  /** In the order they fire. */
+  bookings: Booking[];
+  sounding: { ring: Ring; firing: Firing; since: number } | null;
   journal: JournalEntry[];
   countdown: Countdown | null;
+  /** As with Android's notifications, rings are booked and sound whatever it says. */
   permission: Permission;
   warnings: ReadinessWarning[];
-  budget: number;
+  /** How many rings the system holds. The others wait for room. */
+  capacity: number;
+  powered: boolean;
   failBooking: boolean;
   failCancel: boolean;
 }
 
 export const newAlarmSystemState = (): AlarmSystemState => ({
-  rings: [],
+  bookings: [],
   sounding: null,
   journal: [],
   countdown: null,
   permission: 'undetermined',
   warnings: [],
-  budget: 450,
+  capacity: 450,
+  powered: true,
   failBooking: false,
   failCancel: false,
 });
@@ -57,103 +62,144 @@ export interface Surroundings {
 }
 
 export function createAlarmSystem(state: AlarmSystemState, phone: Surroundings) {
-  const stopped = createSignal();
+  const nudged = createSignal();
   const changed = createSignal();
-  const rang = createSignal<Ring>();
+  const rang = createSignal<{ ring: Ring; firing: Firing }>();
 
   function update(fields: Partial<AlarmSystemState>) {
     Object.assign(state, fields);
     changed.emit();
   }
-  const setRings = (rings: Ring[]) => update({ rings: [...rings].sort(inFiringOrder) });
-  const without = (ids: string[]) => state.rings.filter(({ systemId }) => !ids.includes(systemId));
-  const silenceAt = () => (state.sounding ? state.sounding.fireAt + RING_DURATION : Infinity);
+  const setBookings = (bookings: Booking[]) => update({ bookings: bookings.sort(inFiringOrder) });
+  const nextHeld = () => state.bookings.find(({ status }) => status === 'held');
+  const silenceAt = () => (state.sounding ? state.sounding.since + RING_DURATION : Infinity);
+
+  function note(type: JournalEntry['type'], firing?: Firing, at = phone.moment().now) {
+    const entry = { id: phone.uuid(), type, at, zone: phone.moment().zone, firing };
+    state.journal.push(entry as JournalEntry);
+  }
+
+  /** Whenever native code runs, it notes dropped rings and books what it can. */
+  function repair(moment = phone.moment()) {
+    if (state.bookings.every(({ status }) => status === 'held')) return;
+    const repaired = state.bookings.flatMap((booking) => {
+      if (booking.status === 'held') return booking;
+      if (booking.status === 'dropped') note('lost', booking.next, moment.now);
+      return bookingsFor(booking.ring, moment, state.failBooking ? 'refused' : 'held');
+    });
+    setBookings(repaired);
+  }
 
   /** When the system next does something by itself. */
-  const nextEventAt = () => Math.min(state.rings[0]?.fireAt ?? Infinity, silenceAt());
+  const nextEventAt = () =>
+    state.powered ? Math.min(nextHeld()?.next.fireAt ?? Infinity, silenceAt()) : Infinity;
 
-  /** Fires every ring that is due. A new ring takes over from one still sounding. */
-  function catchUp() {
+  function silence() {
+    update({ sounding: null });
+    nudged.emit();
+  }
+
+  /** Fires every ring that is due, none before `from`. A new ring takes over from one sounding. */
+  function catchUp(from = 0) {
     const { now, zone } = phone.moment();
     while (nextEventAt() <= now) {
-      const [ring, ...rest] = state.rings;
-      if (!ring || silenceAt() < ring.fireAt) {
-        update({ sounding: null });
-        stopped.emit();
+      const due = nextHeld();
+      if (!due || silenceAt() < due.next.fireAt) {
+        silence();
         continue;
       }
-      if (ring.wallClock?.weekday != null) {
-        rest.push({ ...ring, fireAt: nextShowing(ring.wallClock, { now: ring.fireAt, zone }) });
-      }
-      state.sounding = ring;
-      setRings(rest);
-      rang.emit(ring);
+      const { ring, next: firing } = due;
+      const then = { now: Math.max(from, firing.fireAt), zone };
+      setBookings(state.bookings.flatMap((one) => (one === due ? bookingsFor(ring, then) : one)));
+      repair(then);
+      note('rang', firing, then.now);
+      update({ sounding: { ring, firing, since: then.now } });
+      rang.emit({ ring, firing });
+      nudged.emit();
     }
   }
 
-  /** Stop or Snooze on the system's ringing screen. Tells whether there was such a button. */
-  function answer(action: JournalEntry['action']): boolean {
-    const ring = state.sounding;
-    if (!ring || (action === 'snooze' && ring.kind !== 'main')) return false;
-    const at = phone.moment().now;
-    state.sounding = null;
+  /** Stop or Snooze on the system's ringing screen. Tells whether it took effect. */
+  function answer(action: 'stop' | 'snooze'): boolean {
+    const { sounding } = state;
+    const isSnooze = action === 'snooze';
+    if (!sounding || (isSnooze && (sounding.ring.snoozesLeft === 0 || state.failBooking)))
+      return false;
+    repair();
+    const { ring, firing } = sounding;
+    const moment = phone.moment();
+    const anchor = moment.now + (isSnooze ? ring.snoozeMin * MINUTE : 0);
+    note(action, firing);
     if (ring.kind !== 'test') {
-      const { systemId, alarmId, texts } = ring;
-      const firstRingAt = ring.fireAt - ring.afterFirstMs;
-      const deadline = at + ring.windowMin * MINUTE;
-      const entry = { id: phone.uuid(), action, at, systemId, alarmId, firstRingAt };
-      state.journal = [...state.journal, entry];
-      if (action === 'stop') state.countdown = { startedAt: at, deadline, texts };
+      const copy = fixedCopy(ring, { ...firing, fireAt: anchor }, phone.uuid());
+      const snoozesLeft = ring.snoozesLeft && ring.snoozesLeft - 1;
+      const snoozed = isSnooze ? bookingsFor({ ...copy, snoozesLeft }, moment) : [];
+      if (!state.failBooking) {
+        setBookings([...trail(state.bookings, sounding, anchor, moment, phone.uuid), ...snoozed]);
+      }
+      state.countdown = {
+        type: isSnooze ? 'snooze' : 'check',
+        startedAt: moment.now,
+        deadline: isSnooze ? anchor : anchor + ring.windowMin * MINUTE,
+        texts: ring.texts,
+      };
     }
-    const { book, cancel } = answerRing(state.rings, ring, ring.fireAt, action, at);
-    setRings([...without(cancel), ...book.map((copy) => ({ ...copy, systemId: phone.uuid() }))]);
-    stopped.emit();
+    silence();
     return true;
   }
 
-  function pending(): PendingRing[] {
-    const { rings, sounding } = state;
-    const isSounding = ({ systemId }: Ring) => systemId === sounding?.systemId;
-    const all = sounding && !rings.some(isSounding) ? [sounding, ...rings] : rings;
-    return all.map((ring) => ({
-      ...ring,
-      soundingSince: sounding && isSounding(ring) ? sounding.fireAt : null,
-    }));
+  async function apply(changes: Partial<RingChanges>): Promise<ChangeResult> {
+    const { book = [], cancel = [], lastEntryId } = changes;
+    repair();
+    const newest = state.journal.at(-1);
+    if (newest && lastEntryId !== undefined && newest.id !== lastEntryId) return 'superseded';
+    if (state.sounding && changes.silence?.includes(state.sounding.ring.alarmId)) silence();
+
+    const refused = state.failBooking ? book.map(({ alarmId }) => alarmId) : [];
+    const leaving = new Set(cancel);
+    const kept = state.bookings.filter(
+      ({ ring }) =>
+        state.failCancel || !leaving.has(ring.systemId) || refused.includes(ring.alarmId),
+    );
+    const added = state.failBooking
+      ? []
+      : book.flatMap((ring) => bookingsFor(ring, phone.moment()));
+    setBookings([...kept, ...added]);
+    if (refused.length > 0) return 'bookingRefused';
+    return state.failCancel && cancel.length > 0 ? 'cancelRefused' : 'done';
   }
 
+  const pending = (): PendingRing[] =>
+    state.bookings.map(({ ring, next, status }, place) => {
+      if (status !== 'held') return { ...ring, next, status: 'refused' };
+      return { ...ring, next, status: place < state.capacity ? 'held' : 'noRoom' };
+    });
+
   const scheduler: AlarmScheduler = {
-    async schedule(ring) {
-      const moment = phone.moment();
-      if (state.permission !== 'granted') throw new RingRefused('PermissionDenied');
-      if (state.failBooking) throw new Error('The system did not book the ring');
-      if (ring.fireAt <= moment.now) throw new RingRefused('PastTime');
-      if (without([ring.systemId]).length < state.rings.length)
-        throw new RingRefused('DuplicateId');
-      if (state.rings.length >= state.budget + HEADROOM) throw new RingRefused('OverLimit');
-      // Like the phones, it goes by the wall-clock time and not by the instant that the app meant.
-      const fireAt = ring.wallClock ? nextShowing(ring.wallClock, moment) : ring.fireAt;
-      setRings([...state.rings, { ...ring, fireAt }]);
-    },
-    async cancel(systemId) {
-      if (state.failCancel) throw new Error('The system did not cancel the ring');
-      if (state.sounding?.systemId === systemId) state.sounding = null;
-      setRings(without([systemId]));
-    },
+    schedule: (ring) => apply({ book: [ring] }),
+    cancel: (systemId) => apply({ cancel: [systemId] }),
+    apply,
     listPending: async () => pending(),
-    async stop(systemId) {
-      if (state.sounding?.systemId === systemId) update({ sounding: null });
+    onStopped: nudged.subscribe,
+    async readActivity() {
+      repair();
+      const { journal, sounding, countdown } = state;
+      return {
+        ...phone.moment(),
+        journal: [...journal],
+        sounding: sounding ? [sounding.firing] : [],
+        countdown: countdown ?? undefined,
+      };
     },
-    onStopped: stopped.subscribe,
-    readJournal: async () => [...state.journal],
-    acknowledge: async (ids) =>
-      update({ journal: state.journal.filter(({ id }) => !ids.includes(id)) }),
-    showCountdown: async (countdown) => update({ countdown }),
-    endCountdown: async () => update({ countdown: null }),
-    getReadiness: async () => ({
-      permission: state.permission,
-      budget: state.budget,
-      warnings: [...state.warnings],
-    }),
+    async acknowledge(entryId) {
+      update({
+        journal: state.journal.slice(state.journal.findIndex(({ id }) => id === entryId) + 1),
+      });
+    },
+    stop: async () => void answer('stop'),
+    setCountdown: async (countdown) => update({ countdown }),
+    hideOverLock: async () => {},
+    getReadiness: async () => ({ permission: state.permission, warnings: [...state.warnings] }),
     async requestPermission() {
       if (state.permission === 'undetermined') {
         update({ permission: (await phone.prompt()) ? 'granted' : 'denied' });
@@ -168,17 +214,37 @@ export function createAlarmSystem(state: AlarmSystemState, phone: Surroundings) 
     scheduler,
     update,
     nextEventAt,
-    catchUp,
+    catchUp: () => catchUp(),
     answer,
-    /** Ends the sound and reports nothing, as iOS sometimes does. */
-    silence: () => update({ sounding: null }),
-    drop: (rings: Ring[]) => setRings(without(rings.map(({ systemId }) => systemId))),
+    /** Ends the sound with no journal entry, as iOS sometimes does. */
+    silence,
+    /** The system forgets every ring, or every nth. */
+    drop: (every = 1) =>
+      setBookings(
+        state.bookings.map((one, index) =>
+          index % every === 0 && one.status === 'held' ? { ...one, status: 'dropped' } : one,
+        ),
+      ),
     /** The clock was set or the zone changed. Nothing fires on the way. */
-    clockChanged() {
+    clockChanged(before: Moment) {
+      note('clock');
       const moment = phone.moment();
-      if (state.sounding && state.sounding.fireAt > moment.now) state.sounding = null;
-      setRings(afterClockChange(state.rings, moment));
-      catchUp();
+      setBookings(
+        state.bookings.flatMap((one) => afterClockChange(one, before, moment, phone.uuid)),
+      );
+      repair();
+      if (state.sounding && state.sounding.since > moment.now + MINUTE) silence();
+      catchUp(moment.now);
+    },
+    powerOff: () => update({ powered: false }),
+    powerOn() {
+      const moment = phone.moment();
+      note('restart');
+      update({ powered: true });
+      setBookings(
+        state.bookings.flatMap((one) => afterRestart({ ...one, status: 'held' }, moment)),
+      );
+      catchUp(moment.now);
     },
     onChanged: changed.subscribe,
     onRang: rang.subscribe,

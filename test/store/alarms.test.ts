@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS, MAX_ALARMS, MAX_LABEL_LENGTH } from '@/domain/alarms/alarm';
-import { deleteAlarm, saveAlarm, skipNext, undoSkip } from '@/store/thunks/alarms';
+import { deleteAlarm, saveAlarm, skipNext, endPause } from '@/store/thunks/alarms';
 import { selectAlarmList } from '@/store/selectors/alarms';
 
 import { openTestPhone, type TestPhone } from '../support/testPhone';
-import { alarmNamed, allEvents, answerAt, passCheck, save } from '../support/user';
+import { heldRings, alarmNamed, allEvents, answerAt, passCheck, save } from '../support/user';
 
 let phone: TestPhone;
 
@@ -15,7 +15,7 @@ test('the alarm after the hundredth is refused, while edits and replacements go 
   await Promise.all(Array.from({ length: MAX_ALARMS }, (_, index) => save(phone, `${index}`)));
   expect(await save(phone, 'One more')).toBe('tooMany');
   expect(phone.state.agenda.alarms).toHaveLength(100);
-  expect(phone.system.state.rings).toHaveLength(300);
+  expect(await heldRings(phone)).toHaveLength(300);
 
   expect(await save(phone, '0', { hour: 8 })).toBe('saved');
   await phone.store.dispatch(deleteAlarm(alarmNamed(phone, '1').id));
@@ -42,7 +42,7 @@ test.each(['%{time} $&', '{time} {{count}} $1', '"],["alarms",\\'])(
   'the label %s stays text in rings, storage and the record',
   async (label) => {
     await save(phone, label);
-    const titles = phone.system.state.rings.map(({ texts }) => texts.title);
+    const titles = (await heldRings(phone)).map(({ texts }) => texts.title);
     expect(titles).toEqual([label, `${label} · Backup 1`, `${label} · Backup 2`]);
     await answerAt(phone, '2027-01-11T07:00:20+01:00');
     await passCheck(phone);
@@ -55,11 +55,11 @@ test('a double tap on Save makes one alarm with one ladder', async () => {
   const tap = () => phone.store.dispatch(saveAlarm('draft', DEFAULT_SETTINGS));
   expect(await Promise.all([tap(), tap()])).toEqual(['saved', 'saved']);
   expect(phone.state.agenda.alarms).toHaveLength(1);
-  expect(phone.system.state.rings).toHaveLength(3);
+  expect(await heldRings(phone)).toHaveLength(3);
 });
 
 test('an alarm that could not be booked is kept, marked, and booked at the next open', async () => {
-  const isBooked = () => selectAlarmList(phone.state)[0].next.rungs[0].booked;
+  const isBooked = () => selectAlarmList(phone.state)[0].next.steps[0].booked;
   phone.system.update({ failBooking: true });
   expect(await save(phone, 'Work')).toBe('notBooked');
   expect([phone.state.system.failure, isBooked()]).toEqual(['booking', false]);
@@ -73,7 +73,7 @@ test('a backup at the same instant does not pass for a main ring that could not 
   await answerAt(phone, '2027-01-11T07:00:20+01:00');
   phone.system.update({ failBooking: true });
   await save(phone, 'Work', { minute: 6 });
-  expect(selectAlarmList(phone.state)[0].next.rungs.filter(({ booked }) => booked)).toEqual([]);
+  expect(selectAlarmList(phone.state)[0].next.steps.filter(({ booked }) => booked)).toEqual([]);
 });
 
 test('the row shows a skip with the real next date, and undoing it brings the morning back', async () => {
@@ -81,11 +81,11 @@ test('the row shows a skip with the real next date, and undoing it brings the mo
   const { id } = alarmNamed(phone, 'Work');
   await phone.store.dispatch(skipNext(id));
   expect(selectAlarmList(phone.state)).toMatchObject([
-    { skippedDate: '2027-01-11', next: { date: '2027-01-13' } },
+    { pause: { from: '2027-01-11' }, next: { date: '2027-01-13' } },
   ]);
-  await phone.store.dispatch(undoSkip(id));
+  await phone.store.dispatch(endPause(id));
   expect(selectAlarmList(phone.state)).toMatchObject([
-    { skippedDate: null, next: { date: '2027-01-11' } },
+    { pause: null, next: { date: '2027-01-11' } },
   ]);
-  expect(phone.system.state.rings).toHaveLength(6);
+  expect(await heldRings(phone)).toHaveLength(6);
 });

@@ -1,4 +1,5 @@
 /** Ways to watch, fail and hold up the app's calls to the phone. They can be combined. */
+import { InjectedError } from '../fakes/injectedError';
 import { settle, type TestPhone } from '../support/testPhone';
 
 /**
@@ -30,7 +31,7 @@ export function watch(phone: TestPhone, name: RegExp | string) {
 
 /** Returns the repair. */
 export const fail = (phone: TestPhone, name: string, first?: unknown) =>
-  takeOver(phone, [name, first], () => Promise.reject(new Error(`${name} failed`)));
+  takeOver(phone, [name, first], () => Promise.reject(new InjectedError(`${name} failed`)));
 
 /** Returns the release, which lets the app finish. */
 export function holdUp(phone: TestPhone, name: string) {
@@ -43,4 +44,5 @@ export function holdUp(phone: TestPhone, name: string) {
   };
 }
 
-export const SCHEDULER_WRITES = /^scheduler\.(schedule|cancel|stop|acknowledge|\w+Countdown)$/;
+export const SCHEDULER_WRITES =
+  /^scheduler\.(schedule|cancel|apply|stop|acknowledge|setCountdown)$/;

@@ -4,7 +4,7 @@ import { purchase, restorePurchase } from '@/store/thunks/purchase';
 import { leaveWakeUp } from '@/store/thunks/wakeUp';
 
 import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
-import { answerAt, exitHonestly, passCheck, save } from '../support/user';
+import { heldRings, answerAt, exitHonestly, passCheck, save } from '../support/user';
 import { holdUp } from './calls';
 
 let phone: TestPhone;
@@ -73,7 +73,7 @@ test('a refund locks the app again and cancels no ring', async () => {
   await settle();
   expect(isLockedOut()).toBe(true);
   await phone.open();
-  expect(phone.system.state.rings).toHaveLength(3);
+  expect(await heldRings(phone)).toHaveLength(3);
 });
 
 test('the rating prompt comes once, when the fifth success is dismissed, and a miss does not count', async () => {
@@ -90,7 +90,7 @@ test('the rating prompt comes once, when the fifth success is dismissed, and a m
     passCheck,
     passCheck,
   ]) {
-    await answerAt(phone, phone.system.state.rings[0].fireAt + SECOND);
+    await answerAt(phone, (await heldRings(phone))[0].fireAt + SECOND);
     await phone.open();
     await wake(phone);
     expect(phone.appStore.state.ratingRequests).toBe(asked.at(-1) ?? 0);

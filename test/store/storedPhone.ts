@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { createTestPhone } from '../support/testPhone';
 
-const fixture = (name: string) =>
-  readFileSync(path.join(__dirname, '../fixtures/format-1', name), 'utf8').trimEnd();
+export const fixture = (format: number, name: string) =>
+  readFileSync(path.join(__dirname, `../fixtures/format-${format}`, name), 'utf8').trimEnd();
 
 export const AGENDA = 'surerise/agenda';
 
@@ -18,13 +18,17 @@ export const KEYS = [
 ];
 
 /**
- * A phone as stored format 1 left it, in the middle of a snooze. Phones in use hold such bytes, so
+ * A phone as a stored format left it, in the middle of a snooze. Phones in use hold such bytes, so
  * the files never change: a new format gets a fixture of its own.
  */
-export function storedPhone() {
+export async function storedPhone(format = 1) {
   const phone = createTestPhone('2027-02-02T07:03+01:00');
-  for (const key of KEYS) phone.disk.set(key, fixture(`${key}.jsonl`));
-  phone.system.update({ rings: JSON.parse(fixture('rings.json')) });
   phone.appStore.state.answer = 'offline';
+  const fill = () => KEYS.forEach((key) => phone.disk.set(key, fixture(format, `${key}.jsonl`)));
+  // A first run books the rings. The disk then goes back to how the fixture has it.
+  fill();
+  await phone.open();
+  phone.quit();
+  fill();
   return phone;
 }

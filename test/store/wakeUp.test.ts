@@ -1,11 +1,11 @@
 import type { CheckMethod } from '@/domain/alarms/alarm';
-import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/waking';
+import { selectOpenCheck, selectWaking, selectDealt } from '@/store/selectors/waking';
 import { selectConfirmedStillRings, selectTally } from '@/store/selectors/rings';
 import { bookTestRing, TEST_RING_DELAY } from '@/store/thunks/reliability';
 import { confirmAwake, stopRinging, updateTask } from '@/store/thunks/wakeUp';
 
 import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
-import { allEvents, answerAt, passCheck, save, startCheck } from '../support/user';
+import { heldRings, allEvents, answerAt, passCheck, save, startCheck } from '../support/user';
 import { fail, holdUp, watch } from './calls';
 
 const monday = (time: string) => Date.parse(`2027-01-11T${time}+01:00`);
@@ -23,8 +23,8 @@ async function phoneInCheck(checkMethod?: CheckMethod) {
   return phone;
 }
 
-const checkId = ({ state }: TestPhone) => selectActiveCheck(state).check.id;
-const taskOf = (phone: TestPhone) => selectTask(phone.state, checkId(phone));
+const checkId = ({ state }: TestPhone) => selectOpenCheck(state).id;
+const taskOf = (phone: TestPhone) => selectDealt(phone.state).task;
 
 const PROGRESS = {
   math: (task) => ({
@@ -45,7 +45,7 @@ describe.each(['math', 'type', 'shake'] as const)('a %s task', (method) => {
   async function halfDone() {
     const phone = await phoneInCheck(method);
     const task = PROGRESS[method](taskOf(phone));
-    await phone.store.dispatch(updateTask(checkId(phone), task));
+    await phone.store.dispatch(updateTask(selectDealt(phone.state), task));
     return { phone, task };
   }
 
@@ -59,9 +59,10 @@ describe.each(['math', 'type', 'shake'] as const)('a %s task', (method) => {
   test('is dealt afresh for the next ring', async () => {
     const { phone } = await halfDone();
     await answerAt(phone, monday('07:06:10'));
-    expect(phone.state.tasks.dealt).toMatchObject([
-      { checkId: checkId(phone), task: UNTOUCHED[method] },
-    ]);
+    expect(phone.state.tasks.dealt).toMatchObject({
+      checkId: checkId(phone),
+      task: UNTOUCHED[method],
+    });
   });
 });
 
@@ -80,16 +81,15 @@ test('passing twice makes one event, which the result shows', async () => {
   const id = checkId(phone);
   await Promise.all([passCheck(phone), phone.store.dispatch(confirmAwake(id, 'confirmed'))]);
   await phone.store.dispatch(confirmAwake(id, 'honestExit'));
-  expect(await allEvents(phone)).toMatchObject([
-    { id: phone.state.session.resultId, outcome: 'confirmed' },
-  ]);
+  expect(await allEvents(phone)).toMatchObject([{ outcome: 'confirmed' }]);
+  expect(phone.state.session.wakeUp).toMatchObject({ view: 'result', outcome: 'confirmed' });
 });
 
 test('the task of an earlier ring cannot pass a later check', async () => {
   const phone = await phoneInCheck();
   const id = checkId(phone);
   await answerAt(phone, monday('07:06:10'));
-  await phone.store.dispatch(updateTask(id, { method: 'tap' }));
+  await phone.store.dispatch(updateTask({ checkId: id, round: 0 }, { method: 'tap' }));
   expect(await allEvents(phone)).toEqual([]);
 });
 
@@ -100,15 +100,15 @@ test('a success is stored however slow the scheduler is, and a relaunch cancels 
   await settle();
   phone.quit();
   await release();
-  expect(phone.system.state.rings).toHaveLength(2);
+  expect(await heldRings(phone)).toHaveLength(2);
   await phone.open();
   expect(await allEvents(phone)).toMatchObject([{ outcome: 'confirmed' }]);
-  expect(phone.system.state.rings).toEqual([]);
+  expect(await heldRings(phone)).toEqual([]);
 });
 
 test('a backup that stays after a cancel that reported success is owned up to', async () => {
   const phone = await phoneInCheck();
-  phone.intercept = async (name, call) => (name === 'scheduler.cancel' ? undefined : call());
+  phone.intercept = async (name, call) => (name === 'scheduler.apply' ? 'done' : call());
   await passCheck(phone);
   expect(selectConfirmedStillRings(phone.state)).toBe(true);
   expect(phone.state.system.failure).toBe('system');
@@ -116,18 +116,17 @@ test('a backup that stays after a cancel that reported success is owned up to', 
 
 test('the app’s own Stop ends the sound and starts the check', async () => {
   const phone = await ringingPhone();
-  expect(selectLeadMorning(phone.state).phase).toBe('ringing');
+  expect(selectWaking(phone.state).phase).toBe('ringing');
   await phone.store.dispatch(stopRinging());
-  expect(phone.system.state.sounding).toBeNull();
-  expect(selectActiveCheck(phone.state).check.deadline).toBe(monday('07:05:20'));
+  expect(phone.system.sounding()).toBeNull();
+  expect(selectOpenCheck(phone.state).deadline).toBe(monday('07:05:20'));
 });
 
 test('a ring that ends early with no journal entry starts the check', async () => {
   const phone = await ringingPhone();
-  phone.system.answer('stop');
-  phone.system.update({ journal: [] });
+  phone.system.silence();
   await settle();
-  expect(selectActiveCheck(phone.state).check.deadline).toBe(monday('07:05:20'));
+  expect(selectOpenCheck(phone.state).deadline).toBe(monday('07:05:20'));
 });
 
 test('word of an earlier ring’s end, left over from a failed pass, stops no later ring', async () => {
@@ -139,7 +138,7 @@ test('word of an earlier ring’s end, left over from a failed pass, stops no la
   // A phone can start a ring a moment after the app has looked for it.
   phone.system.silence();
   await settle();
-  expect(selectLeadMorning(phone.state).phase).toBe('ringing');
+  expect(selectWaking(phone.state).phase).toBe('ringing');
 });
 
 test('a test ring sounds as the next alarm will, and records nothing', async () => {
@@ -151,10 +150,10 @@ test('a test ring sounds as the next alarm will, and records nothing', async () 
   await answerAt(phone, phone.moment.now + TEST_RING_DELAY);
   await phone.waitUntil(monday('06:00'));
   await phone.open();
-  expect(phone.heard).toMatchObject([{ kind: 'test', sound: 'harp_normal' }]);
-  expect(phone.state.agenda).toMatchObject({ mornings: [], lostRings: null });
+  expect(phone.heard).toMatchObject([{ label: 'Test ring', sound: 'harp_normal' }]);
+  expect(phone.state.agenda).toMatchObject({ waking: null, notices: { lostRings: null } });
   expect(await allEvents(phone)).toEqual([]);
-  expect(phone.system.state.rings).toHaveLength(3);
+  expect(await heldRings(phone)).toHaveLength(3);
 });
 
 describe('the Lock Screen countdown', () => {
@@ -162,7 +161,7 @@ describe('the Lock Screen countdown', () => {
     const phone = await ringingPhone();
     const calls = watch(phone, /Countdown/);
     await answerAt(phone, monday('07:00:20'), 'snooze');
-    expect(selectLeadMorning(phone.state).phase).toBe('snoozed');
+    expect(selectWaking(phone.state).phase).toBe('snoozed');
     expect(calls).toEqual([]);
   });
 
@@ -189,16 +188,17 @@ describe('the Lock Screen countdown', () => {
   test('runs to the snoozed ring for a check taken early', async () => {
     const phone = await ringingPhone();
     await answerAt(phone, monday('07:00:20'), 'snooze');
-    expect(phone.system.state.countdown).toBeNull();
+    const deadline = monday('07:09:20');
+    expect(phone.system.state.countdown).toMatchObject({ type: 'snooze', deadline });
     await startCheck(phone);
-    expect(phone.system.state.countdown.deadline).toBe(monday('07:09:20'));
+    expect(phone.system.state.countdown).toMatchObject({ type: 'check', deadline });
   });
 
   test('holds up no success when it cannot be ended, and ends at the next pass', async () => {
     const phone = await phoneInCheck();
-    const repair = fail(phone, 'scheduler.endCountdown');
+    const repair = fail(phone, 'scheduler.setCountdown');
     await passCheck(phone);
-    expect(phone.system.state.rings).toEqual([]);
+    expect(await heldRings(phone)).toEqual([]);
     repair();
     await phone.resume();
     expect(phone.system.state.countdown).toBeNull();

@@ -1,20 +1,28 @@
 /**
  * A whole phone for tests: the real store on fake ports, with a clock that moves only when told.
  */
+import { createLog } from '@/adapters/createLog';
 import type { Preferences } from '@/domain/preferences';
-import type { Ring } from '@/domain/rings/ring';
 import type { Ports } from '@/ports';
 import { createStore, type Store } from '@/store';
 import { run } from '@/store/run';
 
-import { createAlarmSystem, newAlarmSystemState } from '../fakes/alarmSystem';
 import { createAppStore, newAppStoreState } from '../fakes/appStore';
+import { InjectedError } from '../fakes/injectedError';
 import { type Interceptor, startProcess } from '../fakes/process';
 import { createSignal } from '../fakes/signal';
 import { createTimers } from '../fakes/timers';
+import { createSystem, type HeardRing, PHONE } from '../systems';
+
+/** What the app logged and no test had injected. It fails the test at its next step. */
+const unexpectedErrors: unknown[] = [];
 
 /** The fakes answer at once, so one turn of the event loop lets the app finish all it can. */
-export const settle = () => new Promise((resolve) => setImmediate(resolve));
+export async function settle() {
+  await new Promise((resolve) => setImmediate(resolve));
+  const [error] = unexpectedErrors.splice(0);
+  if (error) throw error;
+}
 
 const storageOn = (map: Map<string, string>) => ({
   keys: async () => [...map.keys()],
@@ -30,19 +38,17 @@ const instant = (time: string | number) => (typeof time === 'string' ? Date.pars
 export function createTestPhone(
   start: string | number = '2027-01-10T22:00+01:00',
   zone = 'Europe/Berlin',
+  kind = PHONE,
 ) {
   const moment = { now: instant(start), zone };
   let seed = 1;
-  const system = createAlarmSystem(
-    { ...newAlarmSystemState(), permission: 'granted' },
-    { moment: () => ({ ...moment }), uuid, prompt: async () => true },
-  );
+  const system = createSystem(kind, { moment, uuid, settle });
   const appStore = createAppStore(newAppStoreState());
   const timers = createTimers();
   const resumed = createSignal();
   const disk = new Map<string, string>();
   const keychain = new Map<string, string>();
-  const heard: Ring[] = [];
+  const heard: HeardRing[] = [];
   system.onRang((ring) => heard.push(ring));
   const preferences: Preferences = {
     languageTags: ['en-US'],
@@ -51,17 +57,30 @@ export function createTestPhone(
     textScale: 1,
   };
 
+  const logFile = { text: '' };
+  const log = createLog(
+    { read: async () => logFile.text, write: (text) => (logFile.text = text) },
+    () => moment.now,
+  );
+
   const ports: Ports = {
     scheduler: system.scheduler,
     billing: appStore.billing,
     rating: appStore.rating,
     storage: storageOn(disk),
     secureStorage: storageOn(keychain),
+    log: {
+      ...log,
+      error(during, error) {
+        if (!(error instanceof InjectedError)) unexpectedErrors.push(error);
+        log.error(during, error);
+      },
+    },
     clock: { now: () => moment.now, zone: () => moment.zone, wakeAt: timers.wakeAt },
     random: { uuid, fraction: () => (seed = (seed * 48271) % 2147483647) / 2147483647 },
     device: {
       about: () => ({
-        platform: 'ios',
+        platform: kind === 'ios' ? 'ios' : 'android',
         systemVersion: '27.0',
         appVersion: '1',
         supportAddress: '',
@@ -74,6 +93,7 @@ export function createTestPhone(
       read: async () => ({ lat: 48.13743, lon: 11.57549 }),
     },
     motion: { isAvailable: async () => false, onSample: () => () => {} },
+    tones: { play: async () => {}, stop() {} },
     sharing: { shareImage: async () => {}, composeMail: async () => true },
   };
 
@@ -86,6 +106,7 @@ export function createTestPhone(
     disk,
     keychain,
     heard,
+    logFile,
     preferences,
     ports,
     /** Replace it to make calls fail, take time, or kill the app. */
@@ -105,6 +126,7 @@ export function createTestPhone(
     /** Launches a new store on the same storage and system. */
     async open() {
       phone.quit();
+      system.appStarted();
       const process = startProcess(ports, (...call) => phone.intercept(...call));
       const store = createStore(process.ports);
       const stop = run(store, process.ports);
@@ -117,15 +139,15 @@ export function createTestPhone(
       };
       await settle();
     },
-    /** Opens the app on a copy of the phone, to see what it holds without disturbing this one. */
-    async openCopy() {
-      const copy = createTestPhone(moment.now, moment.zone);
+    /** The same phone with the app closed, to look into without disturbing this one. */
+    copy() {
+      const copy = createTestPhone(moment.now, moment.zone, kind);
       Object.assign(copy.system.state, structuredClone(system.state));
       disk.forEach((text, key) => copy.disk.set(key, text));
-      await copy.open();
       return copy;
     },
     quit() {
+      if (app) system.appEnded();
       app?.end();
       app = null;
     },
@@ -152,8 +174,9 @@ export function createTestPhone(
     },
     /** Changes the clock or the zone in the phone's settings, and comes back. */
     async jump(to: { now?: string | number; zone?: string }) {
+      const before = { ...moment };
       Object.assign(moment, { now: instant(to.now ?? moment.now), zone: to.zone ?? moment.zone });
-      system.clockChanged();
+      system.clockChanged(before);
       await phone.resume();
     },
   };

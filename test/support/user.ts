@@ -2,12 +2,13 @@
 import { type AlarmSettings, DEFAULT_SETTINGS } from '@/domain/alarms/alarm';
 import { SHAKES_NEEDED } from '@/domain/checks/shake';
 import type { CheckTask } from '@/domain/checks/task';
-import { selectActiveCheck, selectLeadMorning, selectTask } from '@/store/selectors/waking';
+import { byFireTime, isHeld } from '@/domain/rings/ring';
 import { selectEvents } from '@/store/selectors/record';
 import { saveAlarm } from '@/store/thunks/alarms';
 import { readBackUntil } from '@/store/thunks/history';
 import { confirmAwake, takeCheckEarly, updateTask } from '@/store/thunks/wakeUp';
 
+import { heardAs } from '../systems/heard';
 import { settle, type TestPhone } from './testPhone';
 
 export const alarmNamed = (phone: TestPhone, label: string) =>
@@ -20,7 +21,7 @@ export function save(phone: TestPhone, label: string, settings: Partial<AlarmSet
   return phone.store.dispatch(saveAlarm(id, { ...DEFAULT_SETTINGS, ...old, label, ...settings }));
 }
 
-function completed(task: CheckTask): CheckTask {
+export function completed(task: CheckTask): CheckTask {
   if (task.method === 'math') {
     return { ...task, problems: task.problems.map((problem) => ({ ...problem, solved: true })) };
   }
@@ -28,24 +29,32 @@ function completed(task: CheckTask): CheckTask {
   return task.method === 'shake' ? { ...task, count: SHAKES_NEEDED } : task;
 }
 
-/** The check on screen, even one that has run out, so that refusing it is left to the app. */
-const checkOnScreen = ({ state }: TestPhone) =>
-  (selectActiveCheck(state) ?? state.session.watched)?.check?.id;
-
+/** Completes every round. It tries even if the check has run out, and leaves refusing to the app. */
 export async function passCheck(phone: TestPhone) {
-  const id = checkOnScreen(phone);
-  const task = id && selectTask(phone.state, id);
-  if (id && task) await phone.store.dispatch(updateTask(id, completed(task)));
+  const { store } = phone;
+  const rounds = Array.from({ length: phone.state.agenda.waking?.check?.rounds ?? 0 }, () => {
+    const { dealt } = store.getState().tasks;
+    return dealt && store.dispatch(updateTask(dealt, completed(dealt.task)));
+  });
+  await Promise.all(rounds);
 }
 
 export async function exitHonestly(phone: TestPhone) {
-  const id = checkOnScreen(phone);
+  const id = phone.state.agenda.waking?.check?.id;
   if (id) await phone.store.dispatch(confirmAwake(id, 'honestExit'));
 }
 
-export async function startCheck(phone: TestPhone) {
-  const lead = selectLeadMorning(phone.state);
-  if (lead) await phone.store.dispatch(takeCheckEarly(lead.morning));
+export const startCheck = (phone: TestPhone) => phone.store.dispatch(takeCheckEarly());
+
+/** The rings that `listPending` reports as held and still to fire, soonest first. */
+export async function heldRings(phone: TestPhone) {
+  const copy = phone.copy();
+  const rings = await copy.system.scheduler.listPending();
+  copy.system.appEnded();
+  return rings
+    .filter((ring) => isHeld(ring) && ring.next)
+    .map((ring) => ({ ...heardAs(ring, ring.next.fireAt), ...ring }))
+    .sort(byFireTime);
 }
 
 /** Waits for a ring and answers it on the system's screen. */
@@ -55,7 +64,7 @@ export async function answerAt(
   action: 'stop' | 'snooze' = 'stop',
 ) {
   await phone.waitUntil(time);
-  phone.system.answer(action);
+  await phone.system.answer(action);
   await settle();
 }
 

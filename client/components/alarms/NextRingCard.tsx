@@ -26,8 +26,8 @@ interface Props {
 
 function BookedPill({ next, booking }: Pick<Props, 'next' | 'booking'>) {
   const { t } = useLocale();
-  const wanted = next.rungs.length;
-  const booked = next.rungs.filter((rung) => rung.booked).length;
+  const wanted = next.steps.length;
+  const booked = next.steps.filter((step) => step.booked).length;
   if (booked === wanted) {
     return <Chip accent="green" icon="check" label={t('alarms.ringsBooked', { count: booked })} />;
   }
@@ -65,7 +65,7 @@ export function NextRingCard({ next, moment: { now, zone }, sunrise, booking }: 
         </Row>
       </View>
       <RingLadder
-        rungs={booking ? next.rungs.map((rung) => ({ ...rung, booked: true })) : next.rungs}
+        steps={booking ? next.steps.map((step) => ({ ...step, booked: true })) : next.steps}
         zone={zone}
       />
     </Card>

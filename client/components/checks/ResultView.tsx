@@ -2,8 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { localTime } from '@/domain/time';
-import type { WakeEvent } from '@/domain/record/wakeEvent';
+import type { Sunrise } from '@/domain/sun/sunrise';
+import { localTime, SECOND } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { dayAndTime, sentences } from '@/locales/phrases';
 
@@ -17,7 +17,9 @@ import { Passed } from './Passed';
 const LONG_RISE = 10;
 
 interface Props extends PropsWithChildren {
-  event: WakeEvent;
+  firstRingAt: number;
+  upAt: number;
+  sunrise: Sunrise;
   /** There were backups to come, and the system no longer holds them. */
   backupsCancelled: boolean;
   streak: number | null;
@@ -27,7 +29,9 @@ interface Props extends PropsWithChildren {
 }
 
 export function ResultView({
-  event,
+  firstRingAt,
+  upAt,
+  sunrise,
   backupsCancelled,
   streak,
   nextRingAt,
@@ -38,17 +42,16 @@ export function ResultView({
   const locale = useLocale();
   const { t, timeAt } = locale;
   const { narrow } = useRoom();
-  const sunrise = event.sunriseAt === null ? null : timeAt(event.sunriseAt, zone);
-  const time = timeAt(event.closedAt, zone);
+  const time = timeAt(upAt, zone);
   const [before, after] = sentences(
     t('result.confirmedAt', { time }),
     backupsCancelled && t('result.backupsCancelled'),
   ).split(time);
-  const rise = locale.duration(event.timeToRiseSec ?? 0);
+  const rise = locale.duration(Math.floor((upAt - firstRingAt) / SECOND));
   const roomyRise = rise.length > LONG_RISE ? 'numeral' : 'display';
   return (
     <Passed
-      title={t(localTime(event.closedAt, zone).hour < 12 ? 'result.morning' : 'result.otherTime')}
+      title={t(localTime(upAt, zone).hour < 12 ? 'result.morning' : 'result.otherTime')}
       subtitle={
         <>
           {before}
@@ -70,7 +73,11 @@ export function ResultView({
       <Stats
         stats={[
           streakStat(locale, streak),
-          { icon: 'sunrise', name: t('sunrise.name'), value: sunrise },
+          {
+            icon: 'sunrise',
+            name: t('sunrise.name'),
+            value: typeof sunrise === 'number' ? timeAt(sunrise, zone) : null,
+          },
         ]}
       />
       <AppText center size="small" color="secondary">

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import type { AlarmSettings, Occurrence } from '@/domain/alarms/alarm';
 import { presetOf } from '@/domain/alarms/repeatPresets';
-import { ladder } from '@/domain/rings/ring';
+import { ladder } from '@/domain/rings/ladder';
 import type { Sunrise } from '@/domain/sun/sunrise';
 import type { Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
@@ -88,7 +88,7 @@ export function AlarmForm({
       </Section>
       <Card style={styles.ladder}>
         <Eyebrow>{t('editor.willBook')}</Eyebrow>
-        <RingLadder rungs={ladder(draft, next.firstRingAt)} zone={zone} />
+        <RingLadder steps={ladder(draft, next.firstRingAt)} zone={zone} />
       </Card>
     </>
   );

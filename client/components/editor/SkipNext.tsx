@@ -1,4 +1,5 @@
-import { type Alarm, nextOccurrence, repeats, skippedOccurrence } from '@/domain/alarms/alarm';
+import { type Alarm, nextOccurrence, repeats } from '@/domain/alarms/alarm';
+import { unspentPause } from '@/domain/alarms/pause';
 import type { Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { sentences } from '@/locales/phrases';
@@ -16,9 +17,9 @@ interface Props {
 /** Skips the saved alarm's next morning at once, with no need to save. */
 export function SkipNext({ alarm, moment, onSkip, onUndo }: Props) {
   const { t, day } = useLocale();
-  const skipped = skippedOccurrence(alarm, moment);
+  const skipped = unspentPause(alarm, moment);
   if (skipped) {
-    const text = sentences(t('editor.skipped', { day: day(skipped.date) }));
+    const text = sentences(t('editor.skipped', { day: day(skipped.from) }));
     return (
       <Notice accent="orange" text={text} action={{ label: t('editor.undo'), onPress: onUndo }} />
     );

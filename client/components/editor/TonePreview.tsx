@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { TONE_FILES } from '@/constants/toneFiles';
 import type { Intensity, ToneId } from '@/domain/alarms/alarm';
-import { soundName } from '@/domain/rings/ring';
+import { soundName } from '@/domain/rings/ladder';
 
 interface Props {
   toneId: ToneId;

@@ -29,8 +29,8 @@ interface Props {
   onDay(date: string): void;
 }
 
-const wasUpBeforeSunrise = ({ confirmedAt, sunriseAt }: WakeEvent) =>
-  confirmedAt !== null && sunriseAt !== null && confirmedAt < sunriseAt;
+const wasUpBefore = (sunrise: Sunrise, { confirmedAt }: WakeEvent) =>
+  confirmedAt !== null && typeof sunrise === 'number' && confirmedAt < sunrise;
 
 function Key({ name, children }: PropsWithChildren<{ name: string }>) {
   return (
@@ -118,7 +118,7 @@ export function MonthCalendar({
                 outcome={dayOutcome(day.own) ?? 'noAlarm'}
                 today={today}
                 sunrise={day.sunrise}
-                beforeSunrise={located && day.own.some(wasUpBeforeSunrise)}
+                beforeSunrise={located && day.own.some((event) => wasUpBefore(day.sunrise, event))}
                 marked={day.date === marked}
                 zone={zone}
                 onPress={onDay}

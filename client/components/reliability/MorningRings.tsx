@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space, tint } from '@/constants/theme';
 import type { ReportedMorning, ReportedRing } from '@/domain/rings/report';
 import { useLocale } from '@/locales/locale';
-import { spoken, toneName } from '@/locales/phrases';
+import { dotted, spoken, toneName } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -69,7 +69,7 @@ export function MorningRings({ morning, label, zone }: Props) {
         <Row gap={5}>
           <Icon name="music" size={13} />
           <AppText size="small" color="secondary">
-            {toneName(locale, morning.toneId)}
+            {dotted(...new Set(morning.rings.map(({ toneId }) => toneName(locale, toneId))))}
           </AppText>
         </Row>
       </Row>

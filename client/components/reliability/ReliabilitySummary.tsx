@@ -2,9 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import type { Tally } from '@/domain/rings/report';
-import { dateAt, MINUTE, type Moment } from '@/domain/time';
+import { MINUTE, type Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
-import { sentences } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -41,7 +40,7 @@ export function ReliabilitySummary(props: Props) {
     moment: { now, zone },
     permitted,
   } = props;
-  const { t, day, timeAt } = useLocale();
+  const { t, timeAt } = useLocale();
   const checked = (at: number) =>
     now - at < MINUTE
       ? t('reliability.checkedNow')
@@ -58,11 +57,7 @@ export function ReliabilitySummary(props: Props) {
           : t('reliability.none')}
       </AppText>
       <AppText size="small" color="secondary">
-        {sentences(
-          tally.backupsReach !== null &&
-            t('reliability.backupsReach', { day: day(dateAt(tally.backupsReach, zone)) }),
-          t(permitted ? 'reliability.permissionOn' : 'reliability.permissionOff'),
-        )}
+        {t(permitted ? 'reliability.permissionOn' : 'reliability.permissionOff')}
       </AppText>
       <Row wrap style={styles.actions}>
         <Button

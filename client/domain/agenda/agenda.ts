@@ -1,68 +1,87 @@
 import * as v from 'valibot';
 
-import type { Alarm } from '../alarms/alarm';
+import { type Alarm, alarmSchema } from '../alarms/alarm';
 import { instantField } from '../fields';
-import type { Morning, MorningKey } from '../waking/morning';
-import type { Moment } from '../time';
 import type { WakeEvent } from '../record/wakeEvent';
-import type { Booking } from './bookings';
+import { type MorningName, morningNameSchema, obstacleSchema } from '../waking/morning';
+import type { Waking } from '../waking/waking';
 
-export const momentSchema = v.object({ now: instantField, zone: v.string() });
-
-export const rewindSchema = v.object({
-  /** The latest instant the app saw before the clock went back. */
-  from: instantField,
-  /** The misses that then lay in the future. */
-  withdrawnIds: v.array(v.string()),
+/** How far the phone's own account of things has been taken in. */
+export const evidenceSchema = v.object({
+  /** Every morning due by this instant has been opened. Null before the first reading. */
+  until: v.nullable(instantField),
+  /** The highest that `until` has been. It is above it after the clock was set back. */
+  highest: instantField,
+  /** The newest journal entry that has been applied, or '' if there is none. */
+  lastEntryId: v.string(),
+  /** Alarms as they were before each edit made since, so that no edit rewrites the past. */
+  edits: v.array(v.object({ id: v.string(), at: instantField, before: v.nullable(alarmSchema) })),
+  /** A stretch that has passed a second time. Its stored misses are still to be removed. */
+  relived: v.nullable(v.object({ from: instantField, to: instantField })),
 });
 
 /** How many things were found wrong, and when last. */
-export const findingSchema = v.object({ count: v.number(), at: instantField });
+const findingSchema = v.object({ count: v.number(), at: instantField });
 
+/** What the user is told until they clear it. */
+export const noticesSchema = v.object({
+  /** Rings that the system dropped. The notice outlasts the repair. */
+  lostRings: v.nullable(findingSchema),
+  /** Stored records that could not be read. */
+  damage: v.nullable(findingSchema),
+  /** Alarms lost to damage, whose rings stay booked. Null until the system has been asked. */
+  orphans: v.nullable(v.array(v.string())),
+  /** The latest waking, if it ended with no success. `rangAt` is empty if it never rang. */
+  unconfirmed: v.nullable(
+    v.object({
+      ...morningNameSchema.entries,
+      label: v.string(),
+      rangAt: v.array(instantField),
+      obstacle: obstacleSchema,
+    }),
+  ),
+});
+
+export type Evidence = v.InferOutput<typeof evidenceSchema>;
 export type Finding = v.InferOutput<typeof findingSchema>;
+export type Notices = v.InferOutput<typeof noticesSchema>;
 
 /** Everything that decides what rings. It changes, and is stored, as one piece. */
 export interface Agenda {
   alarms: Alarm[];
   /** The live mornings. Upcoming ones follow from the alarms; closed ones are wake events. */
-  mornings: Morning[];
+  waking: Waking | null;
   /** Recent successes, so that nothing revives them. */
-  confirmed: MorningKey[];
+  confirmed: MorningName[];
   /** Events on their way to the record, kept here so that a kill cannot lose one. */
   unfiled: WakeEvent[];
-  /** The journal entries that have been applied, for as long as the system repeats them. */
-  replayedIds: string[];
-  /** The last reading of the clock. Every morning due by then has been opened. */
-  seen: Moment;
-  /** When the system was last read. Null once the clock or the zone has jumped since. */
-  observedAt: number | null;
-  rewind: v.InferOutput<typeof rewindSchema> | null;
-  bookings: Booking[];
-  /** Rings that the system dropped. The notice outlasts the repair. */
-  lostRings: Finding | null;
-  /** Stored records that could not be read. */
-  damage: Finding | null;
-  /** Alarms lost to damage, whose rings stay booked. Null until the system has been asked. */
-  orphans: string[] | null;
+  evidence: Evidence;
+  notices: Notices;
 }
 
 export const EMPTY_AGENDA: Agenda = {
-  seen: { now: 0, zone: 'UTC' },
   alarms: [],
-  mornings: [],
+  waking: null,
   confirmed: [],
   unfiled: [],
-  replayedIds: [],
-  observedAt: null,
-  rewind: null,
-  lostRings: null,
-  damage: null,
-  orphans: null,
-  bookings: [],
+  evidence: { until: null, highest: 0, lastEntryId: '', edits: [], relived: null },
+  notices: { lostRings: null, damage: null, orphans: null, unconfirmed: null },
 };
 
-export const addFinding = (finding: Finding | null, count: number, at: number) =>
-  count > 0 ? { count: count + (finding?.count ?? 0), at } : finding;
+export const withEvidence = (agenda: Agenda, fields: Partial<Evidence>): Agenda => ({
+  ...agenda,
+  evidence: { ...agenda.evidence, ...fields },
+});
+
+export const withNotices = (agenda: Agenda, fields: Partial<Notices>): Agenda => ({
+  ...agenda,
+  notices: { ...agenda.notices, ...fields },
+});
+
+export const withFinding = (agenda: Agenda, about: 'lostRings' | 'damage', found: Finding) =>
+  withNotices(agenda, {
+    [about]: { count: found.count + (agenda.notices[about]?.count ?? 0), at: found.at },
+  });
 
 export const findAlarm = (agenda: Agenda, id: string) =>
   agenda.alarms.find((alarm) => alarm.id === id);

@@ -1,109 +1,109 @@
 /** Ends mornings and writes their events. */
-import { type Alarm, occurrenceOn } from '../alarms/alarm';
-import {
-  endsAt,
-  isAmong,
-  isOver,
-  type Morning,
-  morningId,
-  nextMorning,
-  phaseOf,
-} from '../waking/morning';
-import type { SavedLocation } from '../sun/place';
-import { sunriseOn } from '../sun/sunrise';
-import { DAY, SECOND } from '../time';
+import { type Alarm, BACKUP_RANGE, occurrenceOn } from '../alarms/alarm';
+import { unspentPause } from '../alarms/pause';
 import type { Success, WakeEvent } from '../record/wakeEvent';
-import { type Agenda, revise } from './agenda';
+import { DAY, type Moment, SECOND } from '../time';
+import {
+  hasSounded,
+  isAmong,
+  lastStepAt,
+  mayHaveSounded,
+  type Morning,
+  MORNING_SPAN,
+  morningId,
+  type MorningKey,
+  nameOf,
+  nextMorning,
+} from '../waking/morning';
+import { startSecondCheck } from '../waking/transitions';
+import { earliestMorning, endsAt, openCheck, ringsOf, type Waking } from '../waking/waking';
+import { type Agenda, type Notices, revise, withNotices } from './agenda';
 
-function eventFor(
-  { seen }: Agenda,
-  morning: Morning,
-  outcome: WakeEvent['outcome'],
-  location: SavedLocation | null,
-): WakeEvent {
-  const confirmedAt = outcome === 'missed' ? null : seen.now;
-  const closedAt = confirmedAt ?? endsAt(morning);
-  const sunrise = sunriseOn(morning.date, seen.zone, location);
+function eventFor(morning: Morning, outcome: WakeEvent['outcome'], closedAt: number): WakeEvent {
+  const confirmedAt = outcome === 'missed' ? null : closedAt;
+  const backups = morning.steps.filter((step) => step.kind !== 'main' && mayHaveSounded(step));
   return {
     id: morningId(morning),
-    alarmId: morning.alarmId,
+    ...nameOf(morning),
     label: morning.settings.label,
-    date: morning.date,
-    zone: seen.zone,
-    firstRingAt: morning.firstRingAt,
     closedAt,
     confirmedAt,
-    timeToRiseSec: confirmedAt && Math.floor((confirmedAt - morning.firstRingAt) / SECOND),
+    timeToRiseSec:
+      confirmedAt && Math.max(0, Math.floor((confirmedAt - morning.firstRingAt) / SECOND)),
     outcome,
-    backupsUsed: morning.rungs.filter(({ kind, fireAt }) => kind !== 'main' && fireAt <= closedAt)
-      .length,
-    sunriseAt: typeof sunrise === 'number' ? sunrise : null,
+    backupsUsed: Math.min(backups.length, BACKUP_RANGE.max),
+    snoozes: morning.snoozes,
   };
 }
 
-/** A one-time alarm is done once it has no morning left, live or ahead. */
-function switchOffIfDone(agenda: Agenda, closed: Morning[], alarm: Alarm): Alarm {
-  if (!alarm.enabled || alarm.onceDate === null) return alarm;
-  const isOwn = ({ alarmId }: Morning) => alarmId === alarm.id;
-  if (agenda.mornings.some(isOwn) || nextMorning(alarm, agenda.confirmed, agenda.seen))
-    return alarm;
-  const succeeded = closed.some((morning) => isOwn(morning) && isAmong(morning, agenda.confirmed));
-  const { firstRingAt } = occurrenceOn(alarm, alarm.onceDate, agenda.seen.zone);
-  return { ...alarm, enabled: false, lapsedAt: succeeded ? null : firstRingAt };
+/** Closes the whole waking. A success that waits for its second check is the one that counts. */
+export function closeAsSuccess(agenda: Agenda, success: { outcome: Success; at: number }): Agenda {
+  if (!agenda.waking) return agenda;
+  const { mornings, secondCheck } = agenda.waking;
+  const { outcome, at } = secondCheck.state === 'pending' ? secondCheck : success;
+  const recent = agenda.confirmed.filter(({ firstRingAt }) => firstRingAt > at - DAY);
+  const heard = mornings.filter(({ steps }) => steps.some(mayHaveSounded));
+  return {
+    ...withNotices(agenda, { unconfirmed: null }),
+    waking: null,
+    confirmed: [...recent, ...mornings.map(nameOf)],
+    unfiled: [...agenda.unfiled, ...heard.map((morning) => eventFor(morning, outcome, at))],
+  };
 }
 
-function close(agenda: Agenda, closed: Morning[], events: WakeEvent[]): Agenda {
-  const rest =
-    closed.length === 0
-      ? agenda
-      : {
-          ...agenda,
-          mornings: agenda.mornings.filter((morning) => !closed.includes(morning)),
-          unfiled: [...agenda.unfiled, ...events],
-        };
-  return { ...rest, alarms: revise(rest.alarms, (alarm) => switchOffIfDone(rest, closed, alarm)) };
+/** Null where it is not known whether it rang. */
+function noticeOf(waking: Waking): Notices['unconfirmed'] {
+  const steps = ringsOf(waking).map(({ step }) => step);
+  const rangAt = steps.filter(hasSounded).map(({ fireAt }) => fireAt);
+  if (rangAt.length === 0 && steps.some(mayHaveSounded)) return null;
+  const first = earliestMorning(waking);
+  return { ...nameOf(first), label: first.settings.label, rangAt, obstacle: first.obstacle };
 }
 
-/** Closes the mornings that have run out of rings. Only one that rang is a miss. */
-export function closeLapsed(agenda: Agenda, location: SavedLocation | null): Agenda {
-  const lapsed = agenda.mornings.filter((morning) => isOver(morning, agenda.seen.now));
-  const misses = lapsed
-    .filter((morning) => morning.rang)
-    .map((morning) => eventFor(agenda, morning, 'missed', location));
-  return close(agenda, lapsed, misses);
+/** Closes the mornings that have run out of rings by `now`. Only one that rang is a miss. */
+export function closeEnded(agenda: Agenda, now: number, sounding: MorningKey[] = []): Agenda {
+  const { waking } = agenda;
+  if (!waking) return agenda;
+  const { mornings, secondCheck } = waking;
+  const end = sounding.some((ring) => isAmong(ring, mornings)) ? Infinity : endsAt(waking);
+  // With a second check still pending, nothing has rung since the success, so that stands.
+  if (secondCheck.state === 'pending') {
+    return now < end ? agenda : closeAsSuccess(agenda, secondCheck);
+  }
+
+  const closesAt = (morning: Morning) => Math.min(end, lastStepAt(morning) + MORNING_SPAN);
+  const live = mornings.filter((morning) => now < closesAt(morning));
+  if (live.length === mornings.length) return agenda;
+  const misses = mornings
+    .filter((morning) => !live.includes(morning) && morning.steps.some(hasSounded))
+    .map((morning) => eventFor(morning, 'missed', closesAt(morning)));
+  return {
+    ...(live.length > 0 ? agenda : withNotices(agenda, { unconfirmed: noticeOf(waking) })),
+    waking: live.length > 0 ? { ...waking, mornings: live } : null,
+    unfiled: [...agenda.unfiled, ...misses],
+  };
 }
 
-export function closeAsSuccess(
-  agenda: Agenda,
-  mornings: Morning[],
-  outcome: Success,
-  location: SavedLocation | null,
-): Agenda {
-  const confirmed = [
-    ...agenda.confirmed.filter(({ firstRingAt }) => firstRingAt > agenda.seen.now - 2 * DAY),
-    ...mornings.map(({ alarmId, firstRingAt }) => ({ alarmId, firstRingAt })),
-  ];
-  const events = mornings.map((morning) => eventFor(agenda, morning, outcome, location));
-  return close({ ...agenda, confirmed }, mornings, events);
+/** Ends spent pauses, and switches off each one-time alarm that has no morning, live or ahead. */
+export function retireAlarms(agenda: Agenda, moment: Moment): Agenda {
+  const { waking, confirmed } = agenda;
+  function retire(alarm: Alarm): Alarm {
+    if (alarm.pause && !unspentPause(alarm, moment)) return { ...alarm, pause: null };
+    if (!alarm.enabled || alarm.onceDate === null) return alarm;
+    const isLive = waking?.mornings.some(({ alarmId }) => alarmId === alarm.id);
+    if (isLive || nextMorning(alarm, confirmed, moment)) return alarm;
+    const { date, firstRingAt } = occurrenceOn(alarm, alarm.onceDate, moment.zone);
+    const succeeded = confirmed.some((one) => one.alarmId === alarm.id && one.date >= date);
+    return { ...alarm, enabled: false, unansweredAt: succeeded ? null : firstRingAt };
+  }
+  return { ...agenda, alarms: revise(agenda.alarms, retire) };
 }
 
-export const liveMornings = ({ mornings, seen }: Pick<Agenda, 'mornings' | 'seen'>) =>
-  mornings.filter((morning) => !isOver(morning, seen.now));
-
-/** The morning whose check this is, while the check can still be passed. */
-export const morningInCheck = ({ mornings, seen }: Agenda, checkId: string) =>
-  mornings.find(
-    (morning) => morning.check?.id === checkId && phaseOf(morning, seen.now) === 'check',
-  );
-
-/** One success closes every live morning, since a person wakes only once. */
-export function confirmAwake(
-  agenda: Agenda,
-  checkId: string,
-  outcome: Success,
-  location: SavedLocation | null,
-): Agenda {
-  return morningInCheck(agenda, checkId)
-    ? closeAsSuccess(agenda, liveMornings(agenda), outcome, location)
-    : agenda;
+/** Does nothing unless this check is open. */
+export function confirmAwake(agenda: Agenda, checkId: string, outcome: Success, moment: Moment) {
+  const { now } = moment;
+  if (!agenda.waking || openCheck(agenda.waking, now)?.id !== checkId) return agenda;
+  const waking = startSecondCheck(agenda.waking, outcome, now);
+  if (waking) return { ...agenda, waking };
+  return retireAlarms(closeAsSuccess(agenda, { outcome, at: now }), moment);
 }

@@ -1,58 +1,75 @@
-/** What the user does to alarms. Each takes an agenda that has been advanced to the present. */
-import {
-  type Alarm,
-  type AlarmSettings,
-  armAlarm,
-  repeats,
-  skippedOccurrence,
-} from '../alarms/alarm';
+/** What the user does to alarms. */
+import { type Alarm, type AlarmSettings, repeats } from '../alarms/alarm';
+import { armAlarm } from '../alarms/arm';
+import { pauseThrough, pauseUntil, unspentPause } from '../alarms/pause';
+import type { Moment } from '../time';
 import { nextMorning } from '../waking/morning';
-import type { SavedLocation } from '../sun/place';
-import { type Agenda, findAlarm } from './agenda';
-import { closeAsSuccess, liveMornings } from './close';
+import { type Agenda, findAlarm, withEvidence } from './agenda';
+import { closeAsSuccess, retireAlarms } from './close';
 
-const change = (agenda: Agenda, id: string, fields: Partial<Alarm>): Agenda => ({
-  ...agenda,
-  alarms: agenda.alarms.map((alarm) => (alarm.id === id ? { ...alarm, ...fields } : alarm)),
-});
+/** Adds, replaces or, with null, removes an alarm. */
+function put(agenda: Agenda, id: string, alarm: Alarm | null, { now }: Moment): Agenda {
+  const before = findAlarm(agenda, id) ?? null;
+  const alarms = before
+    ? agenda.alarms.map((one) => (one === before ? alarm : one))
+    : [...agenda.alarms, alarm];
+  return {
+    ...withEvidence(agenda, { edits: [...agenda.evidence.edits, { id, at: now, before }] }),
+    alarms: alarms.filter((one) => one !== null),
+  };
+}
+
+const liveMornings = ({ waking }: Agenda, id: string) =>
+  waking?.mornings.filter(({ alarmId }) => alarmId === id) ?? [];
 
 /** Creates or edits an alarm, and switches it on. */
-export function saveAlarm(agenda: Agenda, id: string, settings: AlarmSettings): Agenda {
+export function saveAlarm(agenda: Agenda, id: string, settings: AlarmSettings, moment: Moment) {
+  const { now } = moment;
   const old = findAlarm(agenda, id);
-  const base = old ?? { id, createdAt: agenda.seen.now, skipDate: null };
-  const alarm = armAlarm(base, settings, agenda.seen);
-  if (!old) return { ...agenda, alarms: [...agenda.alarms, alarm] };
-
-  const { now } = agenda.seen;
-  // Rings at the old time are no longer wanted, even if the app dies before cancelling them. The
-  // booking of a one-off ring that is due stays, as the only sign that its morning rang.
-  const moved = old.hour !== alarm.hour || old.minute !== alarm.minute;
-  const bookings = agenda.bookings.filter(
-    ({ alarmId, weekly, fireAt }) => !moved || alarmId !== id || (!weekly && fireAt <= now),
+  const pause = old ? unspentPause(old, moment) : null;
+  const armed = armAlarm({ id, createdAt: old?.createdAt ?? now, pause }, settings, moment);
+  // Saving a one-time alarm during its morning, with the same time, does not set it again.
+  const underWay = liveMornings(agenda, id).find(
+    ({ settings: live }) =>
+      !repeats(live) && live.hour === armed.hour && live.minute === armed.minute,
   );
+  const keepsDate = underWay && !repeats(armed) && armed.pickedDate === null;
+  const alarm = keepsDate ? { ...armed, onceDate: underWay.date } : armed;
   // An alarm that is saved rings, even at an instant confirmed before the clock was set back.
   const confirmed = agenda.confirmed.filter((one) => one.alarmId !== id || one.firstRingAt <= now);
-  return { ...change(agenda, id, alarm), bookings, confirmed };
+  return { ...put(agenda, id, alarm, moment), confirmed };
 }
 
-/** A live morning of the alarm ends as an honest exit. */
-export function switchOff(agenda: Agenda, id: string, location: SavedLocation | null): Agenda {
-  const live = liveMornings(agenda).filter(({ alarmId }) => alarmId === id);
-  const closed = closeAsSuccess(agenda, live, 'honestExit', location);
-  return change(closed, id, { enabled: false, skipDate: null, lapsedAt: null });
-}
-
-export function deleteAlarm(agenda: Agenda, id: string, location: SavedLocation | null): Agenda {
-  const off = switchOff(agenda, id, location);
-  return { ...off, alarms: off.alarms.filter((alarm) => alarm.id !== id) };
-}
-
-/** An alarm skips one morning at a time. */
-export function skipNext(agenda: Agenda, id: string): Agenda {
+/** During the alarm's morning this is an honest exit from the whole waking. */
+export function switchOff(agenda: Agenda, id: string, moment: Moment): Agenda {
   const alarm = findAlarm(agenda, id);
-  if (!alarm || !repeats(alarm) || skippedOccurrence(alarm, agenda.seen)) return agenda;
-  const next = nextMorning(alarm, agenda.confirmed, agenda.seen);
-  return change(agenda, id, { skipDate: next?.date ?? null });
+  if (!alarm) return agenda;
+  const off = put(
+    agenda,
+    id,
+    { ...alarm, enabled: false, pause: null, unansweredAt: null },
+    moment,
+  );
+  return liveMornings(agenda, id).length > 0
+    ? retireAlarms(closeAsSuccess(off, { outcome: 'honestExit', at: moment.now }), moment)
+    : off;
 }
 
-export const undoSkip = (agenda: Agenda, id: string) => change(agenda, id, { skipDate: null });
+export const deleteAlarm = (agenda: Agenda, id: string, moment: Moment) =>
+  put(switchOff(agenda, id, moment), id, null, moment);
+
+/** Leaves out the dates up to `until`, or with null the next morning alone. */
+export function pauseAlarm(agenda: Agenda, id: string, until: string | null, moment: Moment) {
+  const alarm = findAlarm(agenda, id);
+  const next = alarm && repeats(alarm) && nextMorning(alarm, agenda.confirmed, moment);
+  if (!next) return agenda;
+  const pause = until
+    ? pauseUntil(alarm, next.date, until, moment)
+    : pauseThrough(alarm, next.date, moment);
+  return put(agenda, id, { ...alarm, pause }, moment);
+}
+
+export function endPause(agenda: Agenda, id: string, moment: Moment): Agenda {
+  const alarm = findAlarm(agenda, id);
+  return alarm ? put(agenda, id, { ...alarm, pause: null }, moment) : agenda;
+}

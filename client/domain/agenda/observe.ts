@@ -1,110 +1,116 @@
-/** Brings the agenda in line with what the system reports. */
-import {
-  currentMorningOf,
-  isAmong,
-  isOver,
-  lastRingAt,
-  type Morning,
-  phaseOf,
-  RING_DURATION,
-  sameMorning,
-  setBack,
-  snooze,
-  stop,
-} from '../waking/morning';
-import type { SavedLocation } from '../sun/place';
-import type { JournalEntry, PendingRing } from '../rings/ring';
-import { adoptMornings } from './adopt';
-import { addFinding, type Agenda, findAlarm, revise } from './agenda';
-import { findLost, wasBooked } from './bookings';
-import { closeLapsed } from './close';
+/** Brings the agenda in line with what the phone reports. */
+import { type Firing, type JournalEntry, type PendingRing, RING_DURATION } from '../rings/ring';
+import { DAY, type Moment } from '../time';
+import { isAmong, mayHaveSounded, sameMorning } from '../waking/morning';
+import { ring, snooze, stop } from '../waking/transitions';
+import { unansweredRing } from '../waking/waking';
+import { type Agenda, findAlarm, revise, withEvidence, withFinding, withNotices } from './agenda';
+import { closeEnded, retireAlarms } from './close';
+import { openIfWanted } from './open';
+import { noteRelived, passTime, rewind } from './passTime';
 
 export interface Observation {
+  moment: Moment;
   journal: JournalEntry[];
-  held: PendingRing[];
-  /** The user has just come to the app, so a ring that fell silent unreported counts as stopped. */
-  userPresent: boolean;
-  /**
-   * When a ring was reported to have ended. Unless it had run its full length, someone stopped it.
-   */
-  fellSilentAt: number | null;
+  rings: PendingRing[];
+  sounding: Firing[];
+  /** What sounded at the app's previous look. */
+  wasSounding: Firing[];
+  /** The user has just come to the app. */
+  userArrived: boolean;
+}
+
+/** Entries are told apart by id, since their times mean nothing once the clock has been set. */
+export function newEntries(journal: JournalEntry[], lastEntryId: string) {
+  const entries = [...new Map(journal.map((entry) => [entry.id, entry])).values()];
+  return entries.slice(entries.findIndex(({ id }) => id === lastEntryId) + 1);
+}
+
+function applyRing(before: Agenda, { type, at }: JournalEntry, firing: Firing): Agenda {
+  const { kind, fireAt } = firing;
+  if (kind === 'test') return before;
+  const agenda = openIfWanted(closeEnded(before, at, [firing]), firing);
+  const morning = agenda.waking?.mornings.find((one) => sameMorning(one, firing));
+  if (!agenda.waking || !morning) return agenda;
+
+  const sounded = type === 'mayHaveRung' ? 'maybe' : 'yes';
+  const waking = ring(agenda.waking, morning, { kind, fireAt, sounded });
+  if (type === 'stop') return { ...agenda, waking: stop(waking, morning, at) };
+  return { ...agenda, waking: type === 'snooze' ? snooze(waking, morning, at) : waking };
+}
+
+function applyEntry(agenda: Agenda, entry: JournalEntry, horizon: number): Agenda {
+  const { at, zone } = entry;
+  const moment = { now: at, zone };
+  switch (entry.type) {
+    case 'damage':
+      return withFinding(agenda, 'damage', { count: 1, at });
+    case 'lost':
+      return passTime(withFinding(agenda, 'lostRings', { count: 1, at }), moment, horizon, 'lost');
+    case 'clock':
+    case 'restart':
+      return passTime(rewind(agenda, at), moment, horizon, entry.type);
+    default:
+      return applyRing(passTime(noteRelived(agenda, at), moment, horizon), entry, entry.firing);
+  }
 }
 
 /**
- * Entries are told apart by id, since their times mean nothing once the clock has been set back.
+ * A morning whose first ring a change of zone passed over, or whose record was damaged, shows only
+ * in its rings. Until one is answered, the phone's times for them stand.
  */
-const newEntries = (journal: JournalEntry[], replayedIds: string[]) =>
-  [...new Map(journal.map((entry) => [entry.id, entry])).values()].filter(
-    ({ id }) => !replayedIds.includes(id),
-  );
-
-function replay(morning: Morning, journal: JournalEntry[], now: number): Morning {
-  return journal
-    .filter((entry) => sameMorning(entry, morning))
-    .reduce((current, { action, at }) => {
-      const answered = { ...(action === 'stop' ? stop : snooze)(current, at), rang: true };
-      return at > now ? setBack(answered, now) : answered;
-    }, morning);
-}
-
-/**
- * A ring that another alarm took over ended with that alarm's stop, whose check stays on screen.
- */
-function unreportedStopAt(morning: Morning, others: Morning[], now: number): number {
-  const stops = others
-    .flatMap((other) =>
-      other.check && phaseOf(other, now) === 'check' ? other.check.startedAt : [],
+function followRings(before: Agenda, rings: PendingRing[], now: number): Agenda {
+  const begun = rings.flatMap(({ next }) => (next && next.firstRingAt <= now ? next : []));
+  const known = [...(before.waking?.mornings ?? []), ...before.confirmed];
+  const agenda = begun
+    .filter(
+      (one) => !known.some(({ alarmId, date }) => alarmId === one.alarmId && date === one.date),
     )
-    .filter((at) => at >= lastRingAt(morning, now));
-  return Math.min(now, ...stops);
+    .reduce((current, name) => openIfWanted(current, name), before);
+  const { waking } = agenda;
+  if (!waking || waking.answeredAt !== null) return agenda;
+
+  const mornings = revise(waking.mornings, (morning) => {
+    const steps = revise(morning.steps, (step) => {
+      const own = begun.find((one) => one.kind === step.kind && sameMorning(one, morning));
+      const isElsewhere = own && own.fireAt !== step.fireAt && !mayHaveSounded(step);
+      return isElsewhere ? { ...step, fireAt: own.fireAt } : step;
+    });
+    return steps === morning.steps ? morning : { ...morning, steps };
+  });
+  return mornings === waking.mornings ? agenda : { ...agenda, waking: { ...waking, mornings } };
 }
 
-function findOrphans(agenda: Agenda, held: PendingRing[]): string[] {
-  const ids = held.filter((ring) => ring.kind !== 'test').map((ring) => ring.alarmId);
-  return [...new Set(ids)].filter((id) => !findAlarm(agenda, id));
-}
-
-export function observe(
-  agenda: Agenda,
-  { journal: entries, held, userPresent, fellSilentAt }: Observation,
-  location: SavedLocation | null,
-): Agenda {
-  const { bookings, seen } = agenda;
-  const { now } = seen;
-  const journal = newEntries(entries, agenda.replayedIds);
-  const replayed = revise(adoptMornings(agenda, journal, held), (one) => replay(one, journal, now));
-  const lost = findLost(bookings, {
-    held,
-    answered: replayed.filter((morning) => isAmong(morning, journal)),
-    now,
-    jumped: agenda.observedAt === null,
-  });
-  const soundingFor = held.filter((ring) => ring.soundingSince !== null).map(currentMorningOf);
-
-  const mornings = revise(replayed, (before) => {
-    const sounding = isAmong(before, soundingFor);
-    const rang = sounding || (before.rang ?? wasBooked(before, { bookings, lost, held }));
-    const unchanged = sounding === before.sounding && rang === before.rang;
-    const morning = unchanged ? before : { ...before, sounding, rang };
-    const soundedFor = (fellSilentAt ?? Infinity) - lastRingAt(morning, now);
-    const cutShort = rang && soundedFor >= 0 && soundedFor < RING_DURATION;
-    const stoppedUnreported =
-      (userPresent || cutShort) &&
-      !sounding &&
-      !isOver(morning, now) &&
-      phaseOf(morning, now) === 'ringing';
-    return stoppedUnreported ? stop(morning, unreportedStopAt(morning, replayed, now)) : morning;
-  });
-
-  return closeLapsed(
-    {
-      ...agenda,
-      mornings,
-      replayedIds: entries.map(({ id }) => id),
-      observedAt: now,
-      lostRings: addFinding(agenda.lostRings, lost.length, now),
-      orphans: agenda.orphans ?? findOrphans(agenda, held),
-    },
-    location,
+/** A ring that is silent when the user arrives, or that was cut short, was stopped unreported. */
+function inferStop(agenda: Agenda, observation: Observation): Agenda {
+  const { moment, sounding, wasSounding, userArrived } = observation;
+  const { waking } = agenda;
+  const latest = waking && unansweredRing(waking);
+  if (!latest || sounding.some((one) => isAmong(one, waking.mornings))) return agenda;
+  const wasCutShort = wasSounding.some(
+    ({ fireAt }) => fireAt === latest.step.fireAt && moment.now < fireAt + RING_DURATION,
   );
+  return userArrived || wasCutShort
+    ? { ...agenda, waking: stop(waking, latest.morning, moment.now) }
+    : agenda;
+}
+
+function findOrphans(agenda: Agenda, rings: PendingRing[]): Agenda {
+  if (agenda.notices.orphans) return agenda;
+  const ids = new Set(rings.flatMap(({ kind, alarmId }) => (kind === 'test' ? [] : alarmId)));
+  return withNotices(agenda, { orphans: [...ids].filter((id) => !findAlarm(agenda, id)) });
+}
+
+export function observe(before: Agenda, observation: Observation): Agenda {
+  const { moment, journal, rings, sounding } = observation;
+  const { now } = moment;
+  const horizon = now - DAY;
+  const entries = newEntries(journal, before.evidence.lastEntryId);
+
+  let agenda = entries.reduce((current, entry) => applyEntry(current, entry, horizon), before);
+  agenda = passTime(noteRelived(rewind(agenda, now), now), moment, horizon);
+  agenda = followRings(closeEnded(agenda, now, sounding), rings, now);
+  agenda = findOrphans(retireAlarms(inferStop(agenda, observation), moment), rings);
+  const lastEntryId = entries.at(-1)?.id ?? before.evidence.lastEntryId;
+  return withEvidence(agenda, { lastEntryId, edits: [] });
 }

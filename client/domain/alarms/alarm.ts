@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import { dateField, instantField, weekdayField, wholeNumber } from '../fields';
-import { addDays, dateAt, instantAt, type Moment, weekdayOf } from '../time';
+import { dateField, instantField, weekdayField, wholeNumber, zoneField } from '../fields';
+import { sameValue } from '../sameValue';
+import { addDays, dateAt, instantAt, type Moment, type TimeOfDay, weekdayOf } from '../time';
 
 export const INTENSITIES = ['soft', 'normal', 'strong'] as const;
 export const CHECK_METHODS = ['tap', 'math', 'type', 'shake'] as const;
@@ -29,6 +30,11 @@ export const MAX_LABEL_LENGTH = 40;
 export const SNOOZE_RANGE = { min: 1, max: 30 };
 export const WINDOW_RANGE = { min: 1, max: 15 };
 export const BACKUP_RANGE = { min: 0, max: 2 };
+export const SNOOZE_LIMIT_RANGE = { min: 0, max: 5 };
+export const ROUND_RANGE = { min: 1, max: 3 };
+export const SECOND_CHECK_MINUTES = [5, 10, 15] as const;
+/** How far ahead a one-time alarm's date, or the end of a pause, may lie. */
+export const MAX_DAYS_AHEAD = 366;
 
 /** What the editor sets. */
 export const alarmSettingsSchema = v.object({
@@ -37,13 +43,23 @@ export const alarmSettingsSchema = v.object({
   label: v.string(),
   /** None means one-time. */
   repeatDays: v.array(weekdayField),
+  /** The date that the user picked for a one-time alarm. Null is the next with its time. */
+  pickedDate: v.nullable(dateField),
   toneId: v.picklist(TONE_IDS),
   intensity: v.picklist(INTENSITIES),
   snoozeMin: wholeNumber(SNOOZE_RANGE),
+  /** Null is unlimited. */
+  snoozeLimit: v.nullable(wholeNumber(SNOOZE_LIMIT_RANGE)),
   checkMethod: v.picklist(CHECK_METHODS),
+  rounds: wholeNumber(ROUND_RANGE),
   windowMin: wholeNumber(WINDOW_RANGE),
   backupCount: wholeNumber(BACKUP_RANGE),
+  /** Null is off. */
+  secondCheckMin: v.nullable(v.picklist(SECOND_CHECK_MINUTES)),
 });
+
+/** Leaves out the dates from `from` up to the day before `until`. `zone` is where it was set. */
+const pauseSchema = v.object({ from: dateField, until: dateField, zone: zoneField });
 
 export const alarmSchema = v.pipe(
   v.object({
@@ -53,15 +69,15 @@ export const alarmSchema = v.pipe(
     createdAt: instantField,
     /** The date of a one-time alarm. */
     onceDate: v.nullable(dateField),
-    /** The upcoming morning that a repeating alarm leaves out. */
-    skipDate: v.nullable(dateField),
+    pause: v.nullable(pauseSchema),
     /** The unanswered ring that switched a one-time alarm off, in case the clock was wrong. */
-    lapsedAt: v.nullable(instantField),
+    unansweredAt: v.nullable(instantField),
   }),
   v.check(({ repeatDays, onceDate }) => repeatDays.length > 0 === (onceDate === null)),
 );
 
 export type AlarmSettings = v.InferOutput<typeof alarmSettingsSchema>;
+export type Pause = v.InferOutput<typeof pauseSchema>;
 export type Alarm = v.InferOutput<typeof alarmSchema>;
 
 export const DEFAULT_SETTINGS: AlarmSettings = {
@@ -69,19 +85,23 @@ export const DEFAULT_SETTINGS: AlarmSettings = {
   minute: 0,
   label: '',
   repeatDays: [],
+  pickedDate: null,
   toneId: 1,
   intensity: 'soft',
   snoozeMin: 9,
+  snoozeLimit: 3,
   checkMethod: 'tap',
+  rounds: 1,
   windowMin: 5,
   backupCount: 2,
+  secondCheckMin: null,
 };
 
 export const settingsOf = (alarm: AlarmSettings): AlarmSettings =>
   v.parse(alarmSettingsSchema, alarm);
 
 export const sameSettings = (a: AlarmSettings, b: AlarmSettings) =>
-  JSON.stringify(settingsOf(a)) === JSON.stringify(settingsOf(b));
+  sameValue(settingsOf(a), settingsOf(b));
 
 export const repeats = (alarm: AlarmSettings) => alarm.repeatDays.length > 0;
 
@@ -91,14 +111,17 @@ export interface Occurrence {
   firstRingAt: number;
 }
 
-export const occurrenceOn = (alarm: AlarmSettings, date: string, zone: string): Occurrence => ({
+export const occurrenceOn = (alarm: TimeOfDay, date: string, zone: string): Occurrence => ({
   date,
   firstRingAt: instantAt(date, alarm.hour, alarm.minute, zone),
 });
 
-export const ringsOn = (alarm: Alarm, date: string) =>
+export const isPaused = (pause: Pause | null | undefined, date: string) =>
+  Boolean(pause && date >= pause.from && date < pause.until);
+
+const ringsOn = (alarm: Alarm, date: string) =>
   repeats(alarm)
-    ? date !== alarm.skipDate && alarm.repeatDays.includes(weekdayOf(date))
+    ? !isPaused(alarm.pause, date) && alarm.repeatDays.includes(weekdayOf(date))
     : date === alarm.onceDate;
 
 /** The alarm's first morning after `now`, or null if it is off or has none left. */
@@ -110,33 +133,4 @@ export function nextOccurrence(alarm: Alarm, { now, zone }: Moment): Occurrence 
     if (occurrence && occurrence.firstRingAt > now) return occurrence;
     if (!repeats(alarm)) return null;
   }
-}
-
-/** The morning that the alarm skips, while that is still ahead. */
-export function skippedOccurrence(alarm: Alarm, { now, zone }: Moment): Occurrence | null {
-  const skipped = alarm.skipDate === null ? null : occurrenceOn(alarm, alarm.skipDate, zone);
-  return skipped && skipped.firstRingAt > now ? skipped : null;
-}
-
-/** The alarm that saving these settings gives: on, with its date or a skip that still applies. */
-export function armAlarm(
-  base: Pick<Alarm, 'id' | 'createdAt' | 'skipDate'>,
-  settings: AlarmSettings,
-  { now, zone }: Moment,
-): Alarm {
-  const isAhead = (date: string) => occurrenceOn(settings, date, zone).firstRingAt > now;
-  const today = dateAt(now, zone);
-  const { skipDate } = base;
-  const stillSkipped =
-    skipDate !== null && settings.repeatDays.includes(weekdayOf(skipDate)) && isAhead(skipDate);
-  return {
-    id: base.id,
-    ...settingsOf(settings),
-    repeatDays: [...new Set(settings.repeatDays)].sort(),
-    enabled: true,
-    createdAt: base.createdAt,
-    onceDate: repeats(settings) ? null : addDays(today, isAhead(today) ? 0 : 1),
-    skipDate: stillSkipped ? skipDate : null,
-    lapsedAt: null,
-  };
 }

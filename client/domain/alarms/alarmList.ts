@@ -1,43 +1,51 @@
 /**
  * An alarm as the list shows it: its next morning, and how much of that the system really holds.
  */
-import { type Alarm, type Occurrence, repeats, skippedOccurrence } from './alarm';
-import { type MorningKey, nextMorning } from '../waking/morning';
-import { ladder, type PendingRing, type Rung } from '../rings/ring';
+import { ladder, type LadderStep } from '../rings/ladder';
+import { isHeld, type PendingRing } from '../rings/ring';
 import type { Moment } from '../time';
+import { type MorningKey, nextMorning } from '../waking/morning';
+import { type Alarm, type Occurrence, type Pause, repeats } from './alarm';
+import { unspentPause } from './pause';
 
-export interface HeldRung extends Rung {
+export interface ListedStep extends LadderStep {
   booked: boolean;
 }
 
 export interface NextMorning extends Occurrence {
-  rungs: HeldRung[];
+  steps: ListedStep[];
 }
 
 export interface ListedAlarm {
   alarm: Alarm;
   next: NextMorning | null;
-  skippedDate: string | null;
+  pause: Pause | null;
 }
 
-/** Marks the rungs that the system holds, at the intensity it holds them. */
-export function asHeld(rungs: Rung[], alarmId: string, held: PendingRing[]): HeldRung[] {
-  const own = held.filter((one) => one.alarmId === alarmId);
-  return rungs.map((rung) => {
-    const ring = own.find((one) => one.fireAt === rung.fireAt && one.kind === rung.kind);
-    return { ...rung, intensity: ring?.intensity ?? rung.intensity, booked: ring !== undefined };
-  });
+/** Marks a step that the system holds, at the intensity it holds it. */
+export function listStep(step: LadderStep, alarmId: string, rings: PendingRing[]): ListedStep {
+  const ring = rings.find(
+    (one) =>
+      one.next?.fireAt === step.fireAt &&
+      one.alarmId === alarmId &&
+      one.kind === step.kind &&
+      isHeld(one),
+  );
+  return { ...step, intensity: ring?.intensity ?? step.intensity, booked: ring !== undefined };
 }
 
 export function listAlarm(
   alarm: Alarm,
-  { confirmed, held, moment }: { confirmed: MorningKey[]; held: PendingRing[]; moment: Moment },
+  { confirmed, rings, moment }: { confirmed: MorningKey[]; rings: PendingRing[]; moment: Moment },
 ): ListedAlarm {
   const next = nextMorning(alarm, confirmed, moment);
   return {
     alarm,
-    next: next && { ...next, rungs: asHeld(ladder(alarm, next.firstRingAt), alarm.id, held) },
-    skippedDate: skippedOccurrence(alarm, moment)?.date ?? null,
+    next: next && {
+      ...next,
+      steps: ladder(alarm, next.firstRingAt).map((step) => listStep(step, alarm.id, rings)),
+    },
+    pause: unspentPause(alarm, moment),
   };
 }
 

@@ -1,34 +1,57 @@
 /** What the Record shows, all derived from wake events. */
 import { addDays } from '../time';
-import type { WakeEvent } from './wakeEvent';
+import { MORNING_SPAN } from '../waking/morning';
+import { isSuccess, type WakeEvent } from './wakeEvent';
 
 const MEDIAN_DAYS = 30;
 
-export const isSuccess = (event: WakeEvent) => event.outcome !== 'missed';
+/** Newest first, one event a morning. If a morning was lived again, the later listed stands. */
+export const mergeEvents = (events: WakeEvent[]) =>
+  [...new Map(events.map((event) => [event.id, event])).values()].sort(
+    (a, b) => b.firstRingAt - a.firstRingAt,
+  );
 
-/**
- * Newest first, one event a morning. The first one stands, unless it is a miss and a success
- * follows.
- */
-export function mergeEvents(events: WakeEvent[]): WakeEvent[] {
-  const byId = new Map<string, WakeEvent>();
+/** Made by a clock that has since been set back. Such a miss is not shown, and neither counts. */
+export const isAfterClock = (event: WakeEvent, now: number) =>
+  isSuccess(event) ? event.firstRingAt > now + MORNING_SPAN : event.closedAt > now;
+
+function groupBy<Key>(events: WakeEvent[], keyOf: (event: WakeEvent) => Key) {
+  const groups = new Map<Key, WakeEvent[]>();
   for (const event of events) {
-    const known = byId.get(event.id);
-    if (!known || (!isSuccess(known) && isSuccess(event))) byId.set(event.id, event);
+    const key = keyOf(event);
+    groups.set(key, [...(groups.get(key) ?? []), event]);
   }
-  return [...byId.values()].sort((a, b) => b.firstRingAt - a.firstRingAt);
+  return groups;
 }
 
-export function eventsByDate(events: WakeEvent[]): Map<string, WakeEvent[]> {
-  const days = new Map<string, WakeEvent[]>();
-  for (const event of events) days.set(event.date, [...(days.get(event.date) ?? []), event]);
-  return days;
+export const eventsByDate = (events: WakeEvent[]) => groupBy(events, ({ date }) => date);
+
+const earliest = (events: WakeEvent[]) =>
+  events.reduce((a, b) => (b.firstRingAt < a.firstRingAt ? b : a));
+
+/** A waking as it is shown: its earliest event, with the snoozes and backups of them all. */
+export interface RecordedWaking extends WakeEvent {
+  otherAlarms: number;
 }
 
-/** A day with any success is a success. Null is a day with no alarm. */
-export function dayOutcome(events: WakeEvent[]): 'confirmed' | 'missed' | null {
-  if (events.length === 0) return null;
-  return events.some(isSuccess) ? 'confirmed' : 'missed';
+export const wakingsIn = (events: WakeEvent[]): RecordedWaking[] =>
+  [...groupBy(events, ({ outcome, closedAt }) => outcome + closedAt).values()].map((group) => ({
+    ...earliest(group),
+    otherAlarms: group.length - 1,
+    snoozes: group.reduce((sum, { snoozes }) => sum + snoozes, 0),
+    backupsUsed: group.reduce((sum, { backupsUsed }) => sum + backupsUsed, 0),
+  }));
+
+/** The events that decide a day. An afternoon nap does not change the morning's result. */
+export function decidingEvents(day: WakeEvent[]) {
+  const start = Math.min(...day.map(({ firstRingAt }) => firstRingAt));
+  return day.filter(({ firstRingAt }) => firstRingAt <= start + MORNING_SPAN);
+}
+
+/** Null is a day with no alarm. */
+export function dayOutcome(day: WakeEvent[]): 'confirmed' | 'missed' | null {
+  if (day.length === 0) return null;
+  return decidingEvents(day).some(isSuccess) ? 'confirmed' : 'missed';
 }
 
 /** Successful days since the last missed one. Until one is found, older events could add to it. */
@@ -38,9 +61,11 @@ export function streakIn(events: WakeEvent[]): { days: number; reachedMiss: bool
   return { days: miss < 0 ? newestFirst.length : miss, reachedMiss: miss >= 0 };
 }
 
-/** In seconds, or null with no success among the events. */
+/** In seconds, each waking counted once, or null with no success among the events. */
 export function medianTimeToRise(events: WakeEvent[]): number | null {
-  const times = events.flatMap((event) => event.timeToRiseSec ?? []).sort((a, b) => a - b);
+  const times = wakingsIn(events)
+    .flatMap(({ timeToRiseSec }) => timeToRiseSec ?? [])
+    .sort((a, b) => a - b);
   const low = times[Math.ceil(times.length / 2) - 1];
   const high = times[Math.floor(times.length / 2)];
   return low === undefined || high === undefined ? null : Math.round((low + high) / 2);

@@ -1,8 +1,8 @@
 /** A week's mornings on an axis of minutes since midnight. */
-import { isSuccess } from './record';
+import { wakingsIn } from './record';
 import type { Sunrise } from '../sun/sunrise';
 import { localTime, MINUTE } from '../time';
-import type { WakeEvent } from './wakeEvent';
+import { isSuccess, type WakeEvent } from './wakeEvent';
 
 /** In pixels. */
 export const WEEK_IMAGE = { width: 1080, height: 1350 };
@@ -34,7 +34,7 @@ export function chartWeek(
   zone: string,
 ) {
   const days = dates.map((date): ChartDay => {
-    const own = events
+    const own = wakingsIn(events)
       .filter((event) => event.date === date)
       .sort((a, b) => a.closedAt - b.closedAt || a.firstRingAt - b.firstRingAt);
     const sunrise = sunriseOf(date);

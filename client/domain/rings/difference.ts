@@ -1,98 +1,96 @@
-/** The plan set against what the system holds. Rebooking acts on it, and Reliability shows it. */
-import {
-  currentMorningOf,
-  isAmong,
-  type MorningKey,
-  morningOf,
-  RING_DURATION,
-} from '../waking/morning';
-import type { PendingRing } from './ring';
+/** The plan set against the pending rings. Rebooking acts on it, and Reliability shows it. */
+import { sameValue } from '../sameValue';
+import { isAmong, type MorningKey } from '../waking/morning';
+import { expectsRing, type Waking } from '../waking/waking';
 import type { PlannedRing } from './plan';
-import { dateAt, type Moment } from '../time';
+import type { Firing, PendingRing, RingSpec } from './ring';
 
 export interface Slot {
   wanted: PlannedRing;
-  /** The ring that the system holds in its place. Unless `booked`, it is to be replaced. */
-  held: PendingRing | null;
-  booked: boolean;
+  /** The ring that was handed over in its place. Unless it `matches`, it is to be replaced. */
+  pending: PendingRing | null;
+  matches: boolean;
 }
 
 export interface RingDifference {
-  /** One for each wanted ring, in the plan's order. */
+  /** One for each wanted ring. */
   slots: Slot[];
-  /** Held, and to be cancelled. */
+  /** Pending, and to be cancelled. */
   surplus: PendingRing[];
-  /** Held outside the plan and left alone. */
+  /** Pending outside the plan, and left alone. */
   spared: PendingRing[];
 }
 
 export interface DifferenceContext {
-  moment: Moment;
-  live: MorningKey[];
+  waking: Waking | null;
   confirmed: MorningKey[];
+  /** Alarms lost to damage. */
   orphans: string[];
 }
 
-type AnyRing = PlannedRing | PendingRing;
+export function specOf(pending: PendingRing): RingSpec {
+  const { systemId: _id, status: _status, next: _next, overdue: _overdue, ...ring } = pending;
+  return ring;
+}
 
-/** Native code hands the fields back in any order. */
-const fingerprint = ({ wallClock, texts, ...ring }: AnyRing) =>
-  [
-    [ring.alarmId, ring.kind, ring.fireAt, ring.afterFirstMs, ring.sound],
-    [ring.snoozeMin, ring.windowMin, wallClock?.weekday, wallClock?.hour, wallClock?.minute],
-    Object.values(texts).sort(),
-  ].join();
+const leftOutOf = ({ timing }: RingSpec) => (timing.type === 'weekly' ? timing.leftOut : []);
 
-const sameMorningKey = (ring: AnyRing) =>
-  [ring.alarmId, ring.kind, morningOf(ring).firstRingAt].join();
+const withoutLeftOut = (ring: RingSpec) => ({ ...ring, timing: { ...ring.timing, leftOut: null } });
 
-/** Fills each empty slot with a ring that has its key, and returns the rings left over. */
-function fill(slots: Slot[], rings: PendingRing[], keyOf: (ring: AnyRing) => string) {
-  if (rings.length === 0) return rings;
-  const empty = new Map(slots.filter(({ held }) => !held).map((one) => [keyOf(one.wanted), one]));
-  return rings.filter((ring) => {
-    const slot = empty.get(keyOf(ring));
-    if (!slot || slot.held) return true;
-    slot.held = ring;
-    slot.booked = keyOf === fingerprint;
-    return false;
-  });
+/** Every field counts, except that a ring may also leave out mornings that are over. */
+function isAsWanted(pending: PendingRing, { ring, next }: PlannedRing) {
+  const leftOut = leftOutOf(pending);
+  return (
+    sameValue(withoutLeftOut(specOf(pending)), withoutLeftOut(ring)) &&
+    leftOutOf(ring).every((instant) => leftOut.includes(instant)) &&
+    !leftOut.includes(next.firstRingAt)
+  );
+}
+
+function timingKey({ alarmId, kind, timing }: RingSpec) {
+  return [alarmId, kind, timing.type === 'weekly' ? timing.weekday : timing.date].join();
+}
+
+const dateKey = ({ alarmId, kind, date }: Firing) => [alarmId, kind, date].join();
+
+/** The firing of a live morning that a ring may yet begin, late. */
+export const awaitedFiring = ({ overdue }: PendingRing, waking: Waking | null) =>
+  overdue && waking && expectsRing(waking, overdue) ? overdue : null;
+
+/** Whether a ring outside the plan has to stay. */
+function isSpared(ring: PendingRing, { waking, confirmed, orphans }: DifferenceContext) {
+  const firing = ring.next ?? ring.overdue;
+  return (
+    ring.kind === 'test' ||
+    (orphans.includes(ring.alarmId) && !(firing && isAmong(firing, confirmed))) ||
+    (!ring.next && awaitedFiring(ring, waking) !== null)
+  );
 }
 
 export function compareRings(
-  wanted: PlannedRing[],
-  held: PendingRing[],
-  { moment, live, confirmed, orphans }: DifferenceContext,
+  plan: PlannedRing[],
+  rings: PendingRing[],
+  context: DifferenceContext,
 ): RingDifference {
-  const slots = wanted.map((ring): Slot => ({ wanted: ring, held: null, booked: false }));
-  // Of two equal rings the sounding one is kept, since cancelling it would end the sound.
-  const soundingFirst = [...held].sort((a, b) => (b.soundingSince ?? 0) - (a.soundingSince ?? 0));
-  const unmatched = fill(slots, soundingFirst, fingerprint);
+  const unmatched = new Set(rings);
+  const byTiming = new Map<string, PendingRing[]>();
+  for (const ring of rings) {
+    const key = timingKey(ring);
+    byTiming.set(key, [...(byTiming.get(key) ?? []), ring]);
+  }
+  const slots = plan.map((wanted): Slot => {
+    const candidates = byTiming.get(timingKey(wanted.ring));
+    const pending = candidates?.find((ring) => unmatched.has(ring) && isAsWanted(ring, wanted));
+    if (pending) unmatched.delete(pending);
+    return { wanted, pending: pending ?? null, matches: pending !== undefined };
+  });
 
-  // A phone can ring minutes late, so a live morning's ring that is due stays, sounding or not.
-  const isDue = (ring: PendingRing) => ring.soundingSince !== null || ring.fireAt <= moment.now;
-  const isSpared = (ring: PendingRing) =>
-    (ring.kind === 'test' && ring.fireAt > moment.now - RING_DURATION) ||
-    (orphans.includes(ring.alarmId) && !isAmong(morningOf(ring), confirmed)) ||
-    (isDue(ring) && isAmong(currentMorningOf(ring), live));
-
-  const sameDayKey = (ring: AnyRing) =>
-    [ring.alarmId, ring.kind, dateAt(morningOf(ring).firstRingAt, moment.zone)].join();
-  const stale = unmatched.filter((ring) => !isSpared(ring));
-  const surplus = fill(slots, fill(slots, stale, sameMorningKey), sameDayKey);
-  return { slots, surplus, spared: unmatched.filter(isSpared) };
-}
-
-export const isSettled = ({ slots, surplus }: RingDifference) =>
-  surplus.length === 0 && slots.every(({ booked }) => booked);
-
-export type SlotStatus = 'booked' | 'missing' | 'wrongTime' | 'wrongSound';
-
-/**
- * How a slot looks to the sleeper. A ring that differs only in form or wording will be heard alike.
- */
-export function statusOf({ wanted, held }: Slot): SlotStatus {
-  if (!held) return 'missing';
-  if (held.fireAt !== wanted.fireAt) return 'wrongTime';
-  return held.sound === wanted.sound ? 'booked' : 'wrongSound';
+  const spared = [...unmatched].filter((ring) => isSpared(ring, context));
+  spared.forEach((ring) => unmatched.delete(ring));
+  const byDate = new Map([...unmatched].map((ring) => [ring.next && dateKey(ring.next), ring]));
+  for (const slot of slots) {
+    const outdated = slot.pending ? undefined : byDate.get(dateKey(slot.wanted.next));
+    if (outdated && unmatched.delete(outdated)) slot.pending = outdated;
+  }
+  return { slots, surplus: [...unmatched], spared };
 }

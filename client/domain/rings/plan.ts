@@ -1,162 +1,96 @@
 /** The rings that the system should hold. */
-import {
-  type Alarm,
-  type AlarmSettings,
-  type Occurrence,
-  occurrenceOn,
-  repeats,
-  ringsOn,
-  sameSettings,
-} from '../alarms/alarm';
-import { isAmong, type Morning, type MorningKey, morningOf, rungsToCome } from '../waking/morning';
-import {
-  backupGap,
-  byFireTime,
-  ladder,
-  type Ring,
-  RING_KINDS,
-  type RingKind,
-  type RingTexts,
-  type Rung,
-  soundName,
-} from './ring';
-import {
-  addDays,
-  dateAt,
-  DAY,
-  localTime,
-  MINUTE,
-  type Moment,
-  nextShowing,
-  type WallClock,
-  weekdayOf,
-} from '../time';
+import { type Alarm, type AlarmSettings, sameSettings } from '../alarms/alarm';
+import { dateBack } from '../alarms/pause';
+import { MINUTE, type Moment, onWeekdayFrom, weekdayOf } from '../time';
+import { isAmong, type MorningName, sameMorning, snoozesLeft } from '../waking/morning';
+import { queueOf, type QueuedRing, type Waking } from '../waking/waking';
+import { nextFiring } from './firing';
+import { ladder, soundName, soundOf } from './ladder';
+import type { Firing, RingKind, RingSpec, RingTexts, Timing } from './ring';
 
-/** A weekday that has no weekly ring is booked this many more weeks ahead, so as not to run out. */
-const SPARE_WEEKS = 3;
-
-export type PlannedRing = Omit<Ring, 'systemId' | 'kind'> & { kind: RingKind };
-
-export interface RingPlan {
-  /** Most urgent first. */
-  rings: PlannedRing[];
-  /** What the budget left out. */
-  unfitted: PlannedRing[];
+export interface PlannedRing {
+  ring: RingSpec;
+  next: Firing;
 }
 
 export interface PlanInput {
   alarms: Alarm[];
-  mornings: Morning[];
-  confirmed: MorningKey[];
+  waking: Waking | null;
+  confirmed: MorningName[];
   moment: Moment;
-  budget: number;
   textsFor(label: string, kind: RingKind): RingTexts;
 }
 
-/**
- * The rung's usual time on the clock face, if the next time the clock shows that is when it fires.
- */
-function wallClockFor(settings: AlarmSettings, date: string, rung: Rung, moment: Moment) {
-  const delay = (RING_KINDS.indexOf(rung.kind) * backupGap(settings.windowMin)) / MINUTE;
-  const minutes = settings.hour * 60 + settings.minute + delay;
-  const wall: WallClock = {
-    hour: Math.floor(minutes / 60) % 24,
-    minute: minutes % 60,
-    weekday: repeats(settings) ? (weekdayOf(date) + Math.floor(minutes / 1440)) % 7 : null,
-  };
-  const shown = localTime(rung.fireAt, moment.zone);
-  const isShown = shown.hour === wall.hour && shown.minute === wall.minute;
-  return isShown && nextShowing(wall, moment) === rung.fireAt ? wall : null;
-}
-
-function ringFor(
-  {
-    alarmId,
-    date,
-    firstRingAt,
-    settings,
-  }: Pick<Morning, keyof Occurrence | 'alarmId' | 'settings'>,
-  rung: Rung,
-  input: PlanInput,
-): PlannedRing {
+function contentOf(alarmId: string, settings: AlarmSettings, kind: RingKind, input: PlanInput) {
+  const { toneId, intensity } = soundOf(settings, kind);
   return {
     alarmId,
-    ...rung,
-    afterFirstMs: rung.fireAt - firstRingAt,
-    wallClock: wallClockFor(settings, date, rung, input.moment),
-    toneId: settings.toneId,
-    sound: soundName(settings.toneId, rung.intensity),
+    kind,
+    toneId,
+    intensity,
+    sound: soundName(toneId, intensity),
     snoozeMin: settings.snoozeMin,
+    snoozesLeft: kind === 'main' ? (settings.snoozeLimit ?? undefined) : 0,
     windowMin: settings.windowMin,
-    texts: input.textsFor(settings.label, rung.kind),
+    texts: input.textsFor(settings.label, kind),
   };
 }
 
-/** Left on the wall clock, a ring comes back next week, whatever the alarm says by then. */
-const mayRecur = (alarm: Alarm, date: string) =>
-  !repeats(alarm) || ringsOn(alarm, addDays(date, 7));
+function timingsOf(alarm: Alarm, offsetMin: number, confirmed: MorningName[]): Timing[] {
+  const time = { hour: alarm.hour, minute: alarm.minute, offsetMin };
+  if (alarm.onceDate !== null) return [{ type: 'once', ...time, date: alarm.onceDate }];
 
-const fixed = (ring: PlannedRing): PlannedRing => ({ ...ring, wallClock: null });
-
-function liveRings(morning: Morning, input: PlanInput): PlannedRing[] {
-  const alarm = input.alarms.find(({ id }) => id === morning.alarmId);
-  const rings = rungsToCome(morning, input.moment.now).map((rung) => ringFor(morning, rung, input));
-  const unchanged = alarm?.enabled && sameSettings(alarm, morning.settings);
-  return unchanged && mayRecur(alarm, morning.date) ? rings : rings.map(fixed);
+  const pause = alarm.pause && { ...alarm.pause, until: dateBack(alarm, alarm.pause) };
+  return alarm.repeatDays.map((weekday) => ({
+    type: 'weekly',
+    ...time,
+    weekday,
+    pause: pause && onWeekdayFrom(pause.from, weekday) < pause.until ? pause : undefined,
+    leftOut: confirmed.flatMap((one) => (weekdayOf(one.date) === weekday ? one.firstRingAt : [])),
+  }));
 }
 
-function upcomingRings(alarm: Alarm, input: PlanInput): PlannedRing[] {
-  const { now, zone } = input.moment;
-  const isOpen = ({ date, firstRingAt }: Occurrence) =>
-    firstRingAt > now &&
-    ringsOn(alarm, date) &&
-    !isAmong({ alarmId: alarm.id, firstRingAt }, input.confirmed);
-  const ringsOf = (occurrence: Occurrence) => {
-    const rings = ladder(alarm, occurrence.firstRingAt).map((rung) =>
-      ringFor({ ...occurrence, alarmId: alarm.id, settings: alarm }, rung, input),
-    );
-    return mayRecur(alarm, occurrence.date) ? rings : rings.map(fixed);
-  };
+/** An alarm's own rings. They ring for a morning that has begun only where its queue says so. */
+function alarmRings(alarm: Alarm, queue: QueuedRing[], input: PlanInput): PlannedRing[] {
+  const confirmed = input.confirmed.filter(({ alarmId }) => alarmId === alarm.id);
+  const isWanted = (firing: Firing) =>
+    firing.firstRingAt > input.moment.now
+      ? !isAmong(firing, confirmed)
+      : queue.some((one) => isFiringOf(one, firing) && sameSettings(one.morning.settings, alarm));
 
-  if (alarm.onceDate !== null) {
-    return [occurrenceOn(alarm, alarm.onceDate, zone)].filter(isOpen).flatMap(ringsOf);
+  function plan(ring: RingSpec): PlannedRing[] {
+    const next = nextFiring(ring, input.moment);
+    if (!next || isWanted(next)) return next ? [{ ring, next }] : [];
+    if (ring.timing.type !== 'weekly') return [];
+    const leftOut = [...ring.timing.leftOut, next.firstRingAt];
+    return plan({ ...ring, timing: { ...ring.timing, leftOut } });
   }
 
-  const openFrom = (date: string): Occurrence => {
-    const occurrence = occurrenceOn(alarm, date, zone);
-    return isOpen(occurrence) ? occurrence : openFrom(addDays(date, 7));
-  };
-  const yesterday = addDays(dateAt(now, zone), -1);
-  return alarm.repeatDays.flatMap((weekday) => {
-    let occurrence = openFrom(addDays(yesterday, (weekday - weekdayOf(yesterday) + 7) % 7));
-    const rings = ringsOf(occurrence);
-    for (let week = 0; !rings[0]?.wallClock && week < SPARE_WEEKS; week++) {
-      occurrence = openFrom(addDays(occurrence.date, 7));
-      rings.push(...ringsOf(occurrence).slice(0, 1));
-    }
-    return rings;
+  return ladder(alarm, 0).flatMap(({ kind, fireAt: offset }) => {
+    const content = contentOf(alarm.id, alarm, kind, input);
+    const timings = timingsOf(alarm, offset / MINUTE, confirmed);
+    return timings.flatMap((timing) => plan({ ...content, timing }));
   });
 }
 
-/** A live morning's weekly backup comes back by itself, so next week needs no second one. */
-const comesBackAs = (live: PlannedRing, ring: PlannedRing) =>
-  live.wallClock?.weekday != null &&
-  live.alarmId === ring.alarmId &&
-  live.kind === ring.kind &&
-  Math.round((ring.fireAt - live.fireAt) / DAY) === 7;
+const isFiringOf = ({ morning, step }: QueuedRing, firing: Firing) =>
+  step.fireAt === firing.fireAt && step.kind === firing.kind && sameMorning(morning, firing);
 
-export function planRings(input: PlanInput): RingPlan {
-  const live = input.mornings.flatMap((morning) => liveRings(morning, input));
-  const upcoming = input.alarms
-    .filter((alarm) => alarm.enabled)
-    .flatMap((alarm) => upcomingRings(alarm, input))
-    .filter((ring) => !live.some((liveRing) => comesBackAs(liveRing, ring)));
-
-  // The next 24 hours whole, then main rings, then backups.
-  const rank = (ring: PlannedRing) => {
-    if (morningOf(ring).firstRingAt <= input.moment.now + DAY) return 0;
-    return ring.kind === 'main' ? 1 : 2;
+function fixedCopy({ morning, step }: QueuedRing, input: PlanInput): PlannedRing {
+  const { alarmId, firstRingAt, date, zone } = morning;
+  const settings = { ...morning.settings, snoozeLimit: snoozesLeft(morning) };
+  const when = { fireAt: step.fireAt, firstRingAt, date, zone };
+  return {
+    ring: { ...contentOf(alarmId, settings, step.kind, input), timing: { type: 'fixed', ...when } },
+    next: { alarmId, kind: step.kind, ...when },
   };
-  const all = [...live, ...upcoming].sort((a, b) => rank(a) - rank(b) || byFireTime(a, b));
-  return { rings: all.slice(0, input.budget), unfitted: all.slice(input.budget) };
+}
+
+export function planRings(input: PlanInput): PlannedRing[] {
+  const queue = input.waking ? queueOf(input.waking, input.moment.now) : [];
+  const own = input.alarms.flatMap((alarm) =>
+    alarm.enabled ? alarmRings(alarm, queue, input) : [],
+  );
+  const moved = queue.filter((one) => !own.some(({ next }) => isFiringOf(one, next)));
+  return [...moved.map((one) => fixedCopy(one, input)), ...own];
 }

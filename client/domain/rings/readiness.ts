@@ -16,7 +16,5 @@ export type SystemSetting = ReadinessWarning | 'permission';
 
 export interface Readiness {
   permission: Permission;
-  /** How many rings the app may plan. The system's own limit leaves room above it for a snooze. */
-  budget: number;
   warnings: ReadinessWarning[];
 }

@@ -1,14 +1,20 @@
 /** The system's rings as the sleeper reads them: by morning, each with what is wrong with it. */
-import type { ToneId } from '../alarms/alarm';
-import { morningId, morningOf } from '../waking/morning';
-import { byFireTime, type PendingRing, type Ring } from './ring';
-import { type RingDifference, type SlotStatus, statusOf } from './difference';
-import type { PlannedRing } from './plan';
+import { morningId } from '../waking/morning';
+import type { RingDifference, Slot } from './difference';
+import { byFireTime, type Firing, isHeld, type PendingRing, type RingSpec } from './ring';
 
-export type RingStatus = SlotStatus | 'unknown';
+export type RingStatus = 'booked' | 'missing' | 'noRoom' | 'wrongTime' | 'wrongSound' | 'unknown';
 
-export interface ReportedRing extends Pick<Ring, 'kind' | 'fireAt' | 'intensity'> {
+/** A ring that differs only in form or wording will be heard alike, so it counts as booked. */
+export function statusOf({ wanted, pending }: Slot): RingStatus {
+  if (!pending || !isHeld(pending)) return pending?.status === 'noRoom' ? 'noRoom' : 'missing';
+  if (pending.next?.fireAt !== wanted.next.fireAt) return 'wrongTime';
+  return pending.sound === wanted.ring.sound ? 'booked' : 'wrongSound';
+}
+
+export interface ReportedRing extends Pick<RingSpec, 'kind' | 'toneId' | 'intensity'> {
   status: RingStatus;
+  fireAt: number;
   /** When it should fire. It differs from `fireAt` for a ring at the wrong time. */
   wantedAt: number;
 }
@@ -17,39 +23,36 @@ export interface ReportedMorning {
   id: string;
   alarmId: string;
   firstRingAt: number;
-  toneId: ToneId;
   /** What the system shows for it, which is all there is to go by once its alarm is gone. */
   title: string;
   rings: ReportedRing[];
 }
 
 /** Soonest first. */
-export function reportMornings({ slots, surplus, spared }: RingDifference, now: number) {
-  const line = (ring: PlannedRing | PendingRing, status: RingStatus, shown = ring) => ({
+export function reportMornings({ slots, surplus, spared }: RingDifference) {
+  const line = (wanted: Firing, ring: RingSpec & { next?: Firing }, status: RingStatus) => ({
+    wanted,
     ring,
     status,
-    fireAt: shown.fireAt,
-    intensity: shown.intensity,
+    fireAt: (ring.next ?? wanted).fireAt,
   });
-  const isAhead = (ring: PendingRing) => ring.fireAt > now;
+  const unplanned = (rings: PendingRing[], status: RingStatus) =>
+    rings.flatMap((ring) => (ring.next && isHeld(ring) ? line(ring.next, ring, status) : []));
   const lines = [
-    ...slots.map((slot) => line(slot.wanted, statusOf(slot), slot.held ?? slot.wanted)),
-    ...surplus.filter(isAhead).map((ring) => line(ring, 'unknown')),
-    ...spared.filter(isAhead).map((ring) => line(ring, 'booked')),
+    ...slots.map((slot) =>
+      line(slot.wanted.next, slot.pending ?? slot.wanted.ring, statusOf(slot)),
+    ),
+    ...unplanned(surplus, 'unknown'),
+    ...unplanned(spared, 'booked'),
   ].sort(byFireTime);
 
   const mornings = new Map<string, ReportedMorning>();
-  for (const { ring, ...shown } of lines) {
-    const key = morningOf(ring);
-    const id = morningId(key);
-    const morning = mornings.get(id) ?? {
-      id,
-      ...key,
-      toneId: ring.toneId,
-      title: ring.texts.title,
-      rings: [],
-    };
-    morning.rings.push({ ...shown, kind: ring.kind, wantedAt: ring.fireAt });
+  for (const { wanted, ring, status, fireAt } of lines) {
+    const { alarmId, firstRingAt, kind } = wanted;
+    const { toneId, intensity, texts } = ring;
+    const id = morningId(wanted);
+    const morning = mornings.get(id) ?? { id, alarmId, firstRingAt, title: texts.title, rings: [] };
+    morning.rings.push({ kind, toneId, intensity, status, fireAt, wantedAt: wanted.fireAt });
     mornings.set(id, morning);
   }
   return [...mornings.values()];
@@ -59,27 +62,29 @@ export interface Tally {
   wanted: number;
   booked: number;
   missing: number;
-  /** Missing, unknown, or held with the wrong time or sound. */
+  /** Missing, unknown, without room, or held with the wrong time or sound. */
   wrong: number;
   /** Dropped by the system and since booked again. */
   repaired: number;
-  /** The last backup that the system holds. */
-  backupsReach: number | null;
+  /** When the rings that did not fit are due, soonest first. */
+  noRoomAt: number[];
 }
 
-export function tally({ slots, surplus }: RingDifference, lost: number, now: number): Tally {
-  const booked = slots.filter((slot) => statusOf(slot) === 'booked').map(({ wanted }) => wanted);
-  const missing = slots.filter(({ held }) => !held).length;
-  const backups = booked.filter(({ kind }) => kind !== 'main').map(({ fireAt }) => fireAt);
+export function tally({ slots, surplus }: RingDifference, lost: number): Tally {
+  const having = (status: RingStatus) => slots.filter((slot) => statusOf(slot) === status);
+  const booked = having('booked').length;
+  const missing = having('missing').length;
   return {
     wanted: slots.length,
-    booked: booked.length,
+    booked,
     missing,
-    wrong: slots.length - booked.length + surplus.filter(({ fireAt }) => fireAt > now).length,
+    wrong: slots.length - booked + surplus.filter((ring) => ring.next && isHeld(ring)).length,
     repaired: Math.max(0, lost - missing),
-    backupsReach: backups.length > 0 ? Math.max(...backups) : null,
+    noRoomAt: having('noRoom')
+      .map(({ wanted }) => wanted.next.fireAt)
+      .sort((a, b) => a - b),
   };
 }
 
-/** Why the last rebooking left the system short of the plan. */
-export type RebookFailure = 'booking' | 'limit' | 'cancel' | 'system';
+/** Why the last rebooking left the system short of the plan. `app` is an error of our own. */
+export type RebookFailure = 'booking' | 'cancel' | 'system' | 'app';

@@ -7,13 +7,13 @@ export const selectAlarmList = createSelector(
   [
     (state) => state.agenda.alarms,
     (state) => state.agenda.confirmed,
-    (state) => wholeMinute(state.agenda.seen.now),
-    (state) => state.agenda.seen.zone,
-    (state) => state.system.held,
+    (state) => wholeMinute(state.clock.now),
+    (state) => state.clock.zone,
+    (state) => state.system.rings,
   ],
-  (alarms, confirmed, now, zone, held) =>
+  (alarms, confirmed, now, zone, rings) =>
     inListOrder(alarms).map((alarm) =>
-      listAlarm(alarm, { confirmed, held, moment: { now, zone } }),
+      listAlarm(alarm, { confirmed, rings, moment: { now, zone } }),
     ),
 );
 

@@ -1,80 +1,84 @@
 import { createSlice, type Draft, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import { advance } from '@/domain/agenda/advance';
-import { addFinding, type Agenda, EMPTY_AGENDA, revise } from '@/domain/agenda/agenda';
-import type { Booking } from '@/domain/agenda/bookings';
+import {
+  type Agenda,
+  EMPTY_AGENDA,
+  type Finding,
+  withFinding,
+  withNotices,
+} from '@/domain/agenda/agenda';
 import { confirmAwake } from '@/domain/agenda/close';
-import { deleteAlarm, saveAlarm, skipNext, switchOff, undoSkip } from '@/domain/agenda/edits';
+import { deleteAlarm, endPause, pauseAlarm, saveAlarm, switchOff } from '@/domain/agenda/edits';
 import { observe } from '@/domain/agenda/observe';
 import type { AlarmSettings } from '@/domain/alarms/alarm';
-import { checkEarly, type MorningKey, sameMorning } from '@/domain/waking/morning';
+import type { Moment } from '@/domain/time';
+import { checkEarly } from '@/domain/waking/transitions';
 
-import { clockRead, monthFiled, type Stamp, systemObserved, wakeConfirmed } from '../actions';
+import { monthFiled, systemObserved, wakeConfirmed } from '../actions';
 
-type OnAlarm = Stamp & { id: string };
+interface OnAlarm {
+  id: string;
+  moment: Moment;
+}
 
-/** Applies a rule after opening the mornings due by then, so that no change rewrites the past. */
-const timed =
-  <P extends Stamp>(rule: (agenda: Agenda, payload: P) => Agenda) =>
+/** A reducer that applies a domain rule to the plain agenda. */
+const rule =
+  <P>(apply: (agenda: Agenda, payload: P) => Agenda) =>
   (state: Draft<Agenda>, { payload }: PayloadAction<P>) =>
-    rule(advance(original(state) ?? state, payload.moment), payload);
+    apply(original(state) ?? state, payload);
 
 const slice = createSlice({
   name: 'agenda',
   initialState: EMPTY_AGENDA,
   reducers: {
     agendaLoaded: (_, { payload }: PayloadAction<{ agenda: Agenda; damaged: boolean }>) =>
-      // What damage took is recovered, as far as it can be, from the rings that the system holds.
-      payload.damaged ? { ...payload.agenda, observedAt: null, orphans: null } : payload.agenda,
-    alarmSaved: timed<OnAlarm & { settings: AlarmSettings }>((agenda, { id, settings }) =>
-      saveAlarm(agenda, id, settings),
+      payload.damaged ? withNotices(payload.agenda, { orphans: null }) : payload.agenda,
+    alarmSaved: rule<OnAlarm & { settings: AlarmSettings }>((agenda, { id, settings, moment }) =>
+      saveAlarm(agenda, id, settings, moment),
     ),
-    alarmSwitchedOff: timed<OnAlarm>((agenda, { id, location }) => switchOff(agenda, id, location)),
-    alarmDeleted: timed<OnAlarm>((agenda, { id, location }) => deleteAlarm(agenda, id, location)),
-    nextSkipped: timed<OnAlarm>((agenda, { id }) => skipNext(agenda, id)),
-    skipUndone: timed<OnAlarm>((agenda, { id }) => undoSkip(agenda, id)),
-    checkTakenEarly: timed<Stamp & { key: MorningKey }>((agenda, { key, moment }) => ({
+    alarmSwitchedOff: rule<OnAlarm>((agenda, { id, moment }) => switchOff(agenda, id, moment)),
+    alarmDeleted: rule<OnAlarm>((agenda, { id, moment }) => deleteAlarm(agenda, id, moment)),
+    alarmPaused: rule<OnAlarm & { until: string | null }>((agenda, { id, until, moment }) =>
+      pauseAlarm(agenda, id, until, moment),
+    ),
+    pauseEnded: rule<OnAlarm>((agenda, { id, moment }) => endPause(agenda, id, moment)),
+    checkTakenEarly: rule<Moment>((agenda, { now }) => ({
       ...agenda,
-      mornings: revise(agenda.mornings, (morning) =>
-        sameMorning(morning, key) ? checkEarly(morning, moment.now) : morning,
-      ),
+      waking: agenda.waking && checkEarly(agenda.waking, now),
     })),
-    bookingsNoted(state, { payload }: PayloadAction<Booking[]>) {
-      state.bookings = payload;
+    relivedMissesRemoved({ evidence }, { payload: upTo }: PayloadAction<number>) {
+      if (evidence.relived?.to === upTo) evidence.relived = null;
     },
-    lostRingsCleared(state) {
-      state.lostRings = null;
+    lostRingsCleared({ notices }) {
+      notices.lostRings = null;
     },
-    damageFound(state, { payload }: PayloadAction<{ count: number; at: number }>) {
-      state.damage = addFinding(state.damage, payload.count, payload.at);
+    unconfirmedCleared({ notices }) {
+      notices.unconfirmed = null;
     },
-    damageAccepted(state) {
+    damageFound: rule<Finding>((agenda, finding) => withFinding(agenda, 'damage', finding)),
+    damageAccepted({ notices }) {
       // Rings that the user has not been told of yet need the notice, which alone can cancel them.
-      if (state.orphans === null) return;
-      state.damage = null;
-      state.orphans = [];
+      if (notices.orphans === null) return;
+      notices.damage = null;
+      notices.orphans = [];
     },
   },
   extraReducers: (builder) =>
     builder
-      .addCase(
-        clockRead,
-        timed((agenda) => agenda),
-      )
-      .addCase(
-        systemObserved,
-        timed((agenda, payload) => observe(agenda, payload, payload.location)),
-      )
+      .addCase(systemObserved, rule(observe))
       .addCase(
         wakeConfirmed,
-        timed((agenda, { checkId, outcome, location }) =>
-          confirmAwake(agenda, checkId, outcome, location),
+        rule((agenda, { checkId, outcome, moment }) =>
+          confirmAwake(agenda, checkId, outcome, moment),
         ),
       )
-      .addCase(monthFiled, (state, { payload: { filed, withdrawnIds } }) => {
-        state.unfiled = (original(state) ?? state).unfiled.filter((one) => !filed.includes(one));
-        state.rewind?.withdrawnIds.push(...withdrawnIds);
-      }),
+      .addCase(
+        monthFiled,
+        rule((agenda, payload) => {
+          const filed = new Set(payload.filed);
+          return { ...agenda, unfiled: agenda.unfiled.filter((event) => !filed.has(event)) };
+        }),
+      ),
 });
 
 export const agendaReducer = slice.reducer;
@@ -83,11 +87,12 @@ export const {
   alarmSaved,
   alarmSwitchedOff,
   alarmDeleted,
-  nextSkipped,
-  skipUndone,
+  alarmPaused,
+  pauseEnded,
   checkTakenEarly,
-  bookingsNoted,
+  relivedMissesRemoved,
   lostRingsCleared,
+  unconfirmedCleared,
   damageFound,
   damageAccepted,
 } = slice.actions;

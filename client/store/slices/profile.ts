@@ -36,7 +36,7 @@ const slice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(clockRead, (state, { payload }) => {
-        state.highestClock = Math.max(state.highestClock, payload.moment.now);
+        state.highestClock = Math.max(state.highestClock, payload.now);
       })
       .addCase(ownershipLearned, (state, { payload }) => {
         state.unlocked = payload.ownership === 'owned';

@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Morning } from '@/domain/waking/morning';
 import type { Preferences } from '@/domain/preferences';
 
-import { ownershipLearned, wakeConfirmed } from '../actions';
+import { ownershipLearned, type Result, wakeConfirmed } from '../actions';
 import type { ReadProblem } from '../storage/documentStore';
 
 /** What holds for this run of the app only. */
@@ -16,10 +15,8 @@ interface Session {
   /** The last attempt to store failed. */
   unsaved: boolean;
   purchasePending: boolean;
-  /** The morning whose check the user is on, or has just seen run out. */
-  watched: Morning | null;
-  /** The event that the result screen shows. */
-  resultId: string | null;
+  /** What the wake-up screen is about. It stays up after its waking has ended. */
+  wakeUp: { view: 'waking'; label: string } | ({ view: 'result'; shownAt: number } & Result) | null;
 }
 
 const initialState: Session = {
@@ -28,8 +25,7 @@ const initialState: Session = {
   readProblem: null,
   unsaved: false,
   purchasePending: false,
-  watched: null,
-  resultId: null,
+  wakeUp: null,
 };
 
 const slice = createSlice({
@@ -50,20 +46,17 @@ const slice = createSlice({
     storingEnded(state, { payload }: PayloadAction<{ stored: boolean }>) {
       state.unsaved = !payload.stored;
     },
-    morningWatched(state, { payload }: PayloadAction<Morning>) {
-      state.watched = payload;
-      state.resultId = null;
+    wakingShown(state, { payload: label }: PayloadAction<string>) {
+      state.wakeUp = { view: 'waking', label };
     },
     wakeUpLeft(state) {
-      state.watched = null;
-      state.resultId = null;
+      state.wakeUp = null;
     },
   },
   extraReducers: (builder) =>
     builder
       .addCase(wakeConfirmed, (state, { payload }) => {
-        state.watched = null;
-        state.resultId = payload.morningId;
+        state.wakeUp = { view: 'result', shownAt: payload.moment.now, ...payload.result };
       })
       .addCase(ownershipLearned, (state, { payload }) => {
         state.purchasePending = payload.ownership === 'pending';
@@ -71,11 +64,5 @@ const slice = createSlice({
 });
 
 export const sessionReducer = slice.reducer;
-export const {
-  statusChanged,
-  preferencesRead,
-  readFailed,
-  storingEnded,
-  morningWatched,
-  wakeUpLeft,
-} = slice.actions;
+export const { statusChanged, preferencesRead, readFailed, storingEnded, wakingShown, wakeUpLeft } =
+  slice.actions;

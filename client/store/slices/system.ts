@@ -1,74 +1,63 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Readiness } from '@/domain/rings/readiness';
 import type { RebookFailure } from '@/domain/rings/report';
-import type { PendingRing } from '@/domain/rings/ring';
+import type { Firing, PendingRing } from '@/domain/rings/ring';
+import { sameValue } from '@/domain/sameValue';
+import type { Moment } from '@/domain/time';
 
 import { systemObserved } from '../actions';
 
 /** What the phone's scheduler last said. None of it is stored. */
 interface SystemState {
   readiness: Readiness | null;
-  held: PendingRing[];
-  checkedAt: number | null;
-  /** How many callers wait for a rebooking pass. Meanwhile a difference is no fault. */
-  waiting: number;
-  /** How many passes have been asked for. */
-  requests: number;
+  rings: PendingRing[];
+  sounding: Firing[];
+  /** When it said so. The plan is made for this moment. */
+  checked: Moment | null;
+  /** A rebooking pass is under way, so a difference is no fault yet. */
+  rebooking: boolean;
   failure: RebookFailure | null;
-  userPresent: boolean;
-  fellSilentAt: number | null;
-  /** The check whose countdown the app last put on the Lock Screen. */
-  countdownFor: string | null;
 }
 
 const initialState: SystemState = {
   readiness: null,
-  held: [],
-  checkedAt: null,
-  waiting: 0,
-  requests: 0,
+  rings: [],
+  sounding: [],
+  checked: null,
+  rebooking: false,
   failure: null,
-  userPresent: false,
-  fellSilentAt: null,
-  countdownFor: null,
 };
+
+/** An equal value keeps its identity, so that nothing renders again. */
+const keepIfSame = <T>(old: T, fresh: T) => (sameValue(old, fresh) ? old : fresh);
 
 const slice = createSlice({
   name: 'system',
   initialState,
   reducers: {
-    userArrived(state) {
-      state.userPresent = true;
-    },
-    ringFellSilent(state, { payload }: PayloadAction<number>) {
-      state.fellSilentAt = payload;
-    },
     passRequested(state) {
-      state.waiting++;
-      state.requests++;
+      state.rebooking = true;
     },
-    passEnded(state, { payload }: PayloadAction<RebookFailure | null>) {
-      state.waiting--;
-      state.failure = payload;
+    passEnded(state, { payload }: PayloadAction<Pick<SystemState, 'failure' | 'rebooking'>>) {
+      Object.assign(state, payload);
     },
     stopFailed(state) {
       state.failure = 'system';
     },
-    countdownShown(state, { payload }: PayloadAction<string | null>) {
-      state.countdownFor = payload;
-    },
   },
   extraReducers: (builder) =>
-    builder.addCase(systemObserved, (state, { payload }) => {
-      state.readiness = payload.readiness;
-      state.held = payload.held;
-      state.checkedAt = payload.moment.now;
-      if (payload.userPresent) state.userPresent = false;
-      if (payload.fellSilentAt === state.fellSilentAt) state.fellSilentAt = null;
+    builder.addCase(systemObserved, (draft, { payload }) => {
+      const state = original(draft) ?? draft;
+      return {
+        ...state,
+        readiness: keepIfSame(state.readiness, payload.readiness),
+        rings: keepIfSame(state.rings, payload.rings),
+        sounding: keepIfSame(state.sounding, payload.sounding),
+        checked: payload.moment,
+      };
     }),
 });
 
 export const systemReducer = slice.reducer;
-export const { userArrived, ringFellSilent, passRequested, passEnded, stopFailed, countdownShown } =
-  slice.actions;
+export const { passRequested, passEnded, stopFailed } = slice.actions;

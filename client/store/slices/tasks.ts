@@ -4,37 +4,30 @@ import type { CheckTask } from '@/domain/checks/task';
 
 interface DealtTask {
   checkId: string;
+  /** From 0. */
+  round: number;
   task: CheckTask;
 }
 
-/**
- * The task of each check with its progress, stored apart from the agenda since it changes by the
- * key press.
- */
+/** The check's task with its progress, stored apart from the agenda since each key changes it. */
 export interface Tasks {
-  dealt: DealtTask[];
+  dealt: DealtTask | null;
   lastSentence: string | null;
 }
 
-export const NO_TASKS: Tasks = { dealt: [], lastSentence: null };
+export const NO_TASKS: Tasks = { dealt: null, lastSentence: null };
 
 const slice = createSlice({
   name: 'tasks',
   initialState: NO_TASKS,
   reducers: {
     tasksLoaded: (_, { payload }: PayloadAction<Tasks>) => payload,
-    taskDealt(state, { payload }: PayloadAction<DealtTask & { openCheckIds: string[] }>) {
-      const { checkId, task, openCheckIds } = payload;
-      state.dealt = state.dealt.filter((one) => openCheckIds.includes(one.checkId));
-      state.dealt.push({ checkId, task });
-      if (task.method === 'type') state.lastSentence = task.sentence;
-    },
     taskChanged(state, { payload }: PayloadAction<DealtTask>) {
-      const dealt = state.dealt.find(({ checkId }) => checkId === payload.checkId);
-      if (dealt) dealt.task = payload.task;
+      state.dealt = payload;
+      if (payload.task.method === 'type') state.lastSentence = payload.task.sentence;
     },
   },
 });
 
 export const tasksReducer = slice.reducer;
-export const { tasksLoaded, taskDealt, taskChanged } = slice.actions;
+export const { tasksLoaded, taskChanged } = slice.actions;

@@ -1,7 +1,7 @@
 import type { Ports } from '@/ports';
 
-import { asideKey, type Document } from './documents';
-import { decode, encode } from './format';
+import { asideKey, type Document, partKey } from './documents';
+import { decode, encode, partsOf } from './format';
 
 export type ReadProblem = 'unreadable' | 'newer';
 
@@ -13,36 +13,74 @@ export interface Reading<T> {
 }
 
 /** Reads and writes documents, and never overwrites bytes that it has not understood or copied. */
-export function createDocumentStore({ storage, clock }: Pick<Ports, 'storage' | 'clock'>) {
-  /** What each readable key holds. */
-  const stored = new Map<string, { value: object; text: string | null; damaged: boolean }>();
+export function createDocumentStore({
+  storage,
+  clock,
+  log,
+}: Pick<Ports, 'storage' | 'clock' | 'log'>) {
+  /** What each readable document holds. */
+  const stored = new Map<string, { value: object; parts: string[]; damaged: boolean }>();
+  const listed = new Set<string>();
+  const failed = new Set<string>();
+
+  /** Every key that storage has shown in this run, or null if it cannot be asked. */
+  async function keys() {
+    try {
+      for (const key of await storage.keys()) listed.add(key);
+      return [...listed];
+    } catch (error) {
+      log.error('read', error);
+      return null;
+    }
+  }
+
+  /** Null if it is unreadable. */
+  async function readParts(key: string) {
+    try {
+      const first = await storage.read(key);
+      // On iOS, AsyncStorage drops a key that it has failed to read, which then looks empty.
+      if (first === null) return failed.has(key) && listed.has(key) ? null : [];
+      const rest = Array.from({ length: partsOf(first) - 1 }, (_, index) =>
+        partKey(key, index + 1),
+      );
+      const parts = [first, ...(await Promise.all(rest.map((one) => storage.read(one))))];
+      return failed.has(key) && parts.includes(null) ? null : parts.map((part) => part ?? '');
+    } catch (error) {
+      log.error('read', error);
+      failed.add(key);
+      return null;
+    }
+  }
 
   async function read<T extends object>(document: Document<T>): Promise<Reading<T>> {
     const { key, empty } = document;
-    let text;
-    try {
-      text = await storage.read(key);
-    } catch {
-      return { value: empty, damaged: 0, problem: 'unreadable' };
-    }
-    const decoded = text === null ? { value: empty, damaged: 0 } : decode(text, document);
+    const parts = await readParts(key);
+    if (!parts) return { value: empty, damaged: 0, problem: 'unreadable' };
+    const decoded =
+      parts.length === 0 ? { value: empty, damaged: 0 } : decode(parts.join('\n'), document);
     if (decoded === 'newer') return { value: empty, damaged: 0, problem: 'newer' };
-    stored.set(key, { value: decoded.value, text, damaged: decoded.damaged > 0 });
+    stored.set(key, { value: decoded.value, parts, damaged: decoded.damaged > 0 });
     return { ...decoded, problem: null };
   }
 
-  /** Does nothing for a key that was not read, or that holds this value already. */
+  /** Does nothing for a document that was not read, or that holds this value already. */
   async function write<T extends object>(document: Document<T>, value: T) {
     const { key } = document;
     const old = stored.get(key);
     if (!old || (old.value === value && !old.damaged)) return;
-    const text = encode(value, document);
-    if (old.damaged) await storage.write(asideKey(key, clock.now()), old.text ?? '');
-    if (text !== old.text) await storage.write(key, text);
-    stored.set(key, { value, text, damaged: false });
+    const parts = encode(value, document);
+    const aside = asideKey(key, clock.now());
+    for (const [index, part] of old.damaged ? old.parts.entries() : []) {
+      await storage.write(partKey(aside, index), part);
+    }
+    // The first part counts the others, so it goes last.
+    for (const [index, part] of [...parts.entries()].reverse()) {
+      if (part !== old.parts[index]) await storage.write(partKey(key, index), part);
+    }
+    stored.set(key, { value, parts, damaged: false });
   }
 
-  return { read, write };
+  return { keys, read, write };
 }
 
 export type DocumentStore = ReturnType<typeof createDocumentStore>;

@@ -1,18 +1,12 @@
 /** What is stored under which key. A change here is a change of the stored format. */
 import * as v from 'valibot';
 
-import {
-  type Agenda,
-  EMPTY_AGENDA,
-  findingSchema,
-  momentSchema,
-  rewindSchema,
-} from '@/domain/agenda/agenda';
-import { bookingSchema } from '@/domain/agenda/bookings';
+import { type Agenda, EMPTY_AGENDA, evidenceSchema, noticesSchema } from '@/domain/agenda/agenda';
 import { alarmSchema } from '@/domain/alarms/alarm';
 import { checkTaskSchema } from '@/domain/checks/task';
 import { instantField } from '@/domain/fields';
-import { morningKeySchema, morningSchema } from '@/domain/waking/morning';
+import { morningNameSchema } from '@/domain/waking/morning';
+import { wakingSchema } from '@/domain/waking/waking';
 import { savedLocationSchema } from '@/domain/sun/place';
 import { type WakeEvent, wakeEventSchema } from '@/domain/record/wakeEvent';
 
@@ -29,18 +23,12 @@ export const agendaDocument: Document<Agenda> = {
   key: 'surerise/agenda',
   empty: EMPTY_AGENDA,
   fields: {
-    seen: momentSchema,
     alarms: alarmSchema,
-    mornings: morningSchema,
-    confirmed: morningKeySchema,
+    waking: v.nullable(wakingSchema),
+    confirmed: morningNameSchema,
     unfiled: wakeEventSchema,
-    replayedIds: v.string(),
-    observedAt: v.nullable(instantField),
-    rewind: v.nullable(rewindSchema),
-    lostRings: v.nullable(findingSchema),
-    damage: v.nullable(findingSchema),
-    orphans: v.nullable(v.array(v.string())),
-    bookings: bookingSchema,
+    evidence: evidenceSchema,
+    notices: noticesSchema,
   },
 };
 
@@ -48,7 +36,7 @@ export const tasksDocument: Document<Tasks> = {
   key: 'surerise/tasks',
   empty: NO_TASKS,
   fields: {
-    dealt: v.object({ checkId: v.string(), task: checkTaskSchema }),
+    dealt: v.nullable(v.object({ checkId: v.string(), round: v.number(), task: checkTaskSchema })),
     lastSentence: v.nullable(v.string()),
   },
 };
@@ -81,8 +69,12 @@ export const monthDocument = (month: string): Document<{ events: WakeEvent[] }> 
   fields: { events: wakeEventSchema },
 });
 
+export const partKey = (key: string, index: number) => (index === 0 ? key : `${key}#${index + 1}`);
+
 export const monthsAmong = (keys: readonly string[]) =>
-  keys.filter((key) => key.startsWith(EVENTS_PREFIX)).map((key) => key.slice(EVENTS_PREFIX.length));
+  keys
+    .filter((key) => key.startsWith(EVENTS_PREFIX) && !key.includes('#'))
+    .map((key) => key.slice(EVENTS_PREFIX.length));
 
 export const asideKey = (key: string, at: number) => `damaged/${key}/${at}`;
 

@@ -1,6 +1,10 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
 import { findAlarm } from '@/domain/agenda/agenda';
 import { type AlarmSettings, MAX_ALARMS } from '@/domain/alarms/alarm';
+import { lastPickableDate } from '@/domain/alarms/arm';
 import { labelFits, tidyLabel } from '@/domain/alarms/label';
+import type { Moment } from '@/domain/time';
 
 import { selectIsLockedOut } from '../selectors/profile';
 import { selectAlarmsAmiss, selectPermission } from '../selectors/rings';
@@ -9,8 +13,8 @@ import {
   alarmDeleted,
   alarmSaved,
   alarmSwitchedOff,
-  nextSkipped,
-  skipUndone,
+  alarmPaused,
+  pauseEnded,
 } from '../slices/agenda';
 import type { AsyncThunk } from '../state';
 import { commit } from './commit';
@@ -21,23 +25,31 @@ import { syncClock } from './syncClock';
  * it.
  */
 export type SaveResult =
-  'saved' | 'notBooked' | 'notStored' | 'noPermission' | 'lockedOut' | 'tooMany' | 'labelTooLong';
+  | 'saved'
+  | 'notBooked'
+  | 'notStored'
+  | 'noPermission'
+  | 'lockedOut'
+  | 'tooMany'
+  | 'labelTooLong'
+  | 'dateTooFar';
 
 /** Creates or edits an alarm and switches it on. Saving under one id twice makes one alarm. */
 export const saveAlarm =
   (id: string, settings: AlarmSettings): AsyncThunk<SaveResult> =>
   async (dispatch, getState) => {
     if (!selectIsLoaded(getState())) return 'notStored';
-    const now = dispatch(syncClock());
+    const moment = dispatch(syncClock());
     const state = getState();
     const old = findAlarm(state.agenda, id);
     if (selectPermission(state) !== 'granted') return 'noPermission';
     if (!old?.enabled && selectIsLockedOut(state)) return 'lockedOut';
     if (!old && state.agenda.alarms.length >= MAX_ALARMS) return 'tooMany';
     if (!labelFits(settings.label)) return 'labelTooLong';
+    if ((settings.pickedDate ?? '') > lastPickableDate(moment)) return 'dateTooFar';
 
     const tidy = { ...settings, label: tidyLabel(settings.label) };
-    const failure = await dispatch(commit(alarmSaved({ ...now, id, settings: tidy })));
+    const failure = await dispatch(commit(alarmSaved({ id, settings: tidy, moment })));
     if (getState().session.unsaved) return 'notStored';
     return failure && selectAlarmsAmiss(getState()).has(id) ? 'notBooked' : 'saved';
   };
@@ -49,17 +61,19 @@ export const switchOn =
     return alarm && !alarm.enabled ? dispatch(saveAlarm(id, alarm)) : null;
   };
 
-type AlarmEvent =
-  typeof alarmSwitchedOff | typeof alarmDeleted | typeof nextSkipped | typeof skipUndone;
-
 const command =
-  (event: AlarmEvent) =>
-  (id: string): AsyncThunk =>
+  (eventAt: (moment: Moment) => UnknownAction): AsyncThunk =>
   async (dispatch) => {
-    await dispatch(commit(event({ ...dispatch(syncClock()), id })));
+    await dispatch(commit(eventAt(dispatch(syncClock()))));
   };
 
-export const switchOff = command(alarmSwitchedOff);
-export const deleteAlarm = command(alarmDeleted);
-export const skipNext = command(nextSkipped);
-export const undoSkip = command(skipUndone);
+export const switchOff = (id: string) => command((moment) => alarmSwitchedOff({ id, moment }));
+export const deleteAlarm = (id: string) => command((moment) => alarmDeleted({ id, moment }));
+export const endPause = (id: string) => command((moment) => pauseEnded({ id, moment }));
+
+/** `until` is the first date on which the alarm may ring again. */
+export const pauseAlarm = (id: string, until: string) =>
+  command((moment) => alarmPaused({ id, until, moment }));
+
+export const skipNext = (id: string) =>
+  command((moment) => alarmPaused({ id, until: null, moment }));

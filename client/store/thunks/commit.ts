@@ -3,17 +3,12 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import type { RebookFailure } from '@/domain/rings/report';
 
 import type { AsyncThunk } from '../state';
-import { persist } from './persist';
 import { rebook } from './rebook';
 
-/**
- * Applies a change to the agenda and rebooks. Storing starts at once, however slow the scheduler
- * is.
- */
+/** Applies a change to the agenda and rebooks. */
 export const commit =
   (event: UnknownAction): AsyncThunk<RebookFailure | null> =>
   (dispatch) => {
     dispatch(event);
-    void dispatch(persist());
-    return dispatch(rebook());
+    return dispatch(rebook('command'));
   };

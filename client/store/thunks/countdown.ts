@@ -1,29 +1,24 @@
-import { ringTexts } from '@/locales/ringTexts';
+import type { Countdown } from '@/domain/rings/ring';
+import { countdownOf } from '@/domain/waking/waking';
+import { countdownTexts } from '@/locales/ringTexts';
 
-import { selectActiveCheck, selectLeadMorning } from '../selectors/waking';
 import { selectLocale } from '../selectors/session';
-import { countdownShown } from '../slices/system';
+import { selectWaking } from '../selectors/waking';
 import type { AsyncThunk } from '../state';
 
-/** Makes the Lock Screen show the active check's countdown, or none. */
+/** Makes the Lock Screen count down the check or the snooze, or nothing. */
 export const syncCountdown =
-  (mayBeStale: boolean): AsyncThunk =>
-  async (dispatch, getState, { scheduler }) => {
-    const active = selectActiveCheck(getState());
-    const checkId = active?.check.id ?? null;
-    // iOS counts a snooze down in the same place, and ending the countdown would end that too.
-    const snoozed = selectLeadMorning(getState())?.phase === 'snoozed';
-    if ((snoozed || !mayBeStale) && checkId === getState().system.countdownFor) return;
-    try {
-      if (active) {
-        const { startedAt, deadline } = active.check;
-        const texts = ringTexts(selectLocale(getState()), active.settings.label, 'main');
-        await scheduler.showCountdown({ startedAt, deadline, texts });
-      } else {
-        await scheduler.endCountdown();
-      }
-      dispatch(countdownShown(checkId));
-    } catch {
-      // No ring depends on the countdown, it runs out by itself, and the next pass tries again.
-    }
+  (shown: Countdown | undefined): AsyncThunk =>
+  async (_, getState, { scheduler, log }) => {
+    const state = getState();
+    const { waking } = state.agenda;
+    const wanted = waking && countdownOf(waking, state.clock.now);
+    if (wanted?.type === shown?.type && wanted?.deadline === shown?.deadline) return;
+    const label = selectWaking(state)?.label ?? '';
+    const countdown = wanted && {
+      ...wanted,
+      texts: countdownTexts(selectLocale(state), label, wanted.type),
+    };
+    // No ring depends on the countdown, and the next pass tries again.
+    await scheduler.setCountdown(countdown).catch((error) => log.error('countdown', error));
   };

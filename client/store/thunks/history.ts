@@ -1,7 +1,6 @@
-import { isSuccess, medianStart, mergeEvents } from '@/domain/record/record';
-import { addDays, dateAt, monthOf } from '@/domain/time';
+import { medianStart } from '@/domain/record/record';
+import { dateAt, monthOf } from '@/domain/time';
 
-import { monthFiled } from '../actions';
 import { selectStreak } from '../selectors/record';
 import { monthsRead } from '../slices/history';
 import type { AsyncThunk, RootState } from '../state';
@@ -42,41 +41,8 @@ export const readBackUntil =
 
 /** Reads what the streak and the median need. */
 export const readRecent = (): AsyncThunk => async (dispatch, getState) => {
-  const { history, agenda } = getState();
-  const first = monthOf(medianStart(dateAt(agenda.seen.now, agenda.seen.zone)));
+  const { history, clock } = getState();
+  const first = monthOf(medianStart(dateAt(clock.now, clock.zone)));
   await dispatch(readMonths(history.unread.filter((month) => month >= first)));
   await dispatch(readBackUntil((state) => selectStreak(state) !== null));
 };
-
-function monthsToFile({ agenda, history }: RootState): string[] {
-  const { seen, unfiled, rewind } = agenda;
-  const recent = monthOf(addDays(dateAt(seen.now, seen.zone), -2));
-  const mayHoldFuture = [...history.unread, ...Object.keys(history.months)].filter(
-    (month) => rewind !== null && month >= recent,
-  );
-  const gaining = unfiled.map(({ date }) => monthOf(date));
-  return [...new Set([...gaining, ...mayHoldFuture, ...history.damaged])];
-}
-
-/**
- * Moves new events into their months, and withdraws misses that a corrected clock puts in the
- * future.
- */
-export const fileEvents =
-  (): AsyncThunk =>
-  async (dispatch, getState, { documents }) => {
-    const months = monthsToFile(getState());
-    await dispatch(readMonths(months));
-    for (const month of months) {
-      const { agenda, history } = getState();
-      const stored = history.months[month];
-      if (!stored) continue;
-      const filed = agenda.unfiled.filter(({ date }) => monthOf(date) === month);
-      const all = mergeEvents([...stored, ...filed]);
-      const withdrawn = all.filter((one) => !isSuccess(one) && one.closedAt > agenda.seen.now);
-      if (filed.length + withdrawn.length === 0 && !history.damaged.includes(month)) continue;
-      const events = all.filter((one) => !withdrawn.includes(one));
-      await documents.write(monthDocument(month), { events });
-      dispatch(monthFiled({ month, events, filed, withdrawnIds: withdrawn.map(({ id }) => id) }));
-    }
-  };

@@ -38,15 +38,15 @@ export const reportReadings =
 
 const readDocuments =
   (): AsyncThunk =>
-  async (dispatch, getState, { documents, storage, secureStorage, clock }) => {
+  async (dispatch, getState, { documents, secureStorage, clock, log }) => {
     if (selectIsLoaded(getState())) return;
-    const [agenda, tasks, profile, place, keys, secured] = await Promise.all([
+    const [keys, agenda, tasks, profile, place, secured] = await Promise.all([
+      documents.keys(),
       documents.read(agendaDocument),
       documents.read(tasksDocument),
       documents.read(profileDocument),
       documents.read(placeDocument),
-      storage.keys().catch(() => null),
-      secureStorage.read(INSTALL_DATE_KEY).catch(() => undefined),
+      secureStorage.read(INSTALL_DATE_KEY).catch((error) => void log.error('keychain', error)),
     ]);
     if (agenda.problem || !keys) {
       dispatch(statusChanged(agenda.problem ?? 'unreadable'));
@@ -76,7 +76,9 @@ const readDocuments =
 
     if (!profile.problem && secured !== undefined && secured !== String(installAt)) {
       // The profile holds the date too, and the next launch tries again.
-      secureStorage.write(INSTALL_DATE_KEY, String(installAt)).catch(() => {});
+      secureStorage
+        .write(INSTALL_DATE_KEY, String(installAt))
+        .catch((error) => log.error('keychain', error));
     }
   };
 
@@ -85,7 +87,10 @@ const readDocuments =
  */
 export const load =
   (): AsyncThunk =>
-  (dispatch, _, { loadQueue }) =>
-    loadQueue(() =>
-      dispatch(readDocuments()).catch(() => void dispatch(statusChanged('unreadable'))),
+  (dispatch, _, { loadQueue, log }) =>
+    loadQueue.run(() =>
+      dispatch(readDocuments()).catch((error) => {
+        log.error('load', error);
+        dispatch(statusChanged('unreadable'));
+      }),
     );

@@ -4,7 +4,6 @@ import type { Clock } from '@/ports/device';
 
 import { placeChanged } from '../slices/place';
 import type { AsyncThunk } from '../state';
-import { persist } from './persist';
 import { syncClock } from './syncClock';
 
 const PATIENCE = 10 * SECOND;
@@ -25,12 +24,8 @@ export const takeLocation =
     if (!(await location.requestPermission().catch(() => false))) return 'refused';
     const place = await inTime(location.read(), clock);
     if (!place) return 'unavailable';
-    dispatch(placeChanged({ location: coarsen(place, dispatch(syncClock()).moment) }));
-    await dispatch(persist());
+    dispatch(placeChanged({ location: coarsen(place, dispatch(syncClock())) }));
     return 'taken';
   };
 
-export const eraseLocation = (): AsyncThunk => async (dispatch) => {
-  dispatch(placeChanged({ location: null }));
-  await dispatch(persist());
-};
+export const eraseLocation = () => placeChanged({ location: null });

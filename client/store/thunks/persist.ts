@@ -7,15 +7,20 @@ import {
   profileDocument,
   tasksDocument,
 } from '../storage/documents';
-import { fileEvents } from './history';
+import { fileEvents } from './fileEvents';
+
+/** More events than this are the misses of a long absence, which the journal can give again. */
+const MAX_UNFILED = 200;
 
 const writeDocuments =
   (): AsyncThunk<boolean> =>
-  async (dispatch, getState, { documents }) => {
+  async (dispatch, getState, { documents, log }) => {
     if (!selectIsLoaded(getState())) return false;
     const writeAgenda = () => documents.write(agendaDocument, getState().agenda);
-    // An event is stored with its closed morning first, and leaves the agenda only once
-    // it is filed.
+    if (getState().agenda.unfiled.length > MAX_UNFILED) {
+      await dispatch(fileEvents()).catch((error) => log.error('write', error));
+    }
+    // An event is stored with its closed morning, and leaves the agenda only once it is filed.
     const agendaWritten = writeAgenda();
     const { tasks, profile, place } = getState();
     const results = await Promise.allSettled([
@@ -25,7 +30,9 @@ const writeDocuments =
       documents.write(profileDocument, profile),
       documents.write(placeDocument, place),
     ]);
-    dispatch(storingEnded({ stored: results.every(({ status }) => status === 'fulfilled') }));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) log.error('write', failure.reason);
+    dispatch(storingEnded({ stored: !failure }));
     return results[0].status === 'fulfilled';
   };
 
@@ -33,4 +40,4 @@ const writeDocuments =
 export const persist =
   (): AsyncThunk<boolean> =>
   (dispatch, _, { storeQueue }) =>
-    storeQueue(() => dispatch(writeDocuments()));
+    storeQueue.run(() => dispatch(writeDocuments()));

@@ -2,15 +2,12 @@ import type { Ownership, PurchaseResult } from '@/ports/billing';
 
 import { ownershipLearned } from '../actions';
 import { selectIsLoaded } from '../selectors/session';
-import type { AsyncThunk } from '../state';
-import { persist } from './persist';
+import type { AsyncThunk, Thunk } from '../state';
 
 const learn =
-  (ownership: Ownership): AsyncThunk =>
-  async (dispatch, _, { clock }) => {
-    dispatch(ownershipLearned({ ownership, at: clock.now() }));
-    await dispatch(persist());
-  };
+  (ownership: Ownership): Thunk =>
+  (dispatch, _, { clock }) =>
+    void dispatch(ownershipLearned({ ownership, at: clock.now() }));
 
 /** Null when the store could not be asked. The cached unlock then stands. */
 const askStore =
@@ -21,7 +18,7 @@ const askStore =
     const ownership = await billing[question]().catch(() => null);
     // A purchase made while the store was thinking is newer than its answer.
     if (!unlocked && getState().profile.unlocked) return 'owned';
-    if (ownership) await dispatch(learn(ownership));
+    if (ownership) dispatch(learn(ownership));
     return ownership;
   };
 
@@ -32,8 +29,8 @@ export const purchase =
   (): AsyncThunk<PurchaseResult> =>
   async (dispatch, _, { billing }) => {
     const result = await billing.purchase().catch(() => 'error' as const);
-    if (result === 'success') await dispatch(learn('owned'));
-    if (result === 'pending') await dispatch(learn('pending'));
+    if (result === 'success') dispatch(learn('owned'));
+    if (result === 'pending') dispatch(learn('pending'));
     if (result !== 'error') return result;
 
     // Stores report errors for purchases that went through, and "nothing was charged" must be true.

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/domain/alarms/alarm';
-import { soundName } from '@/domain/rings/ring';
-import { SECOND } from '@/domain/time';
+import { soundName } from '@/domain/rings/ladder';
+import { dateAt, SECOND } from '@/domain/time';
 import { ringTexts } from '@/locales/ringTexts';
 
 import { selectNextAlarm } from '../selectors/alarms';
@@ -10,8 +10,8 @@ import { damageAccepted, lostRingsCleared } from '../slices/agenda';
 import { onboardingFinished } from '../slices/profile';
 import type { AsyncThunk } from '../state';
 import { commit } from './commit';
-import { persist } from './persist';
 import { rebook } from './rebook';
+import { syncClock } from './syncClock';
 
 export const TEST_RING_DELAY = 10 * SECOND;
 
@@ -32,10 +32,11 @@ export const fixPermission =
       ? dispatch(askPermission())
       : scheduler.openSettings('permission');
 
-export const rescheduleAll = (): AsyncThunk => async (dispatch) => {
-  if (await dispatch(rebook())) return;
-  dispatch(lostRingsCleared());
-  await dispatch(persist());
+/** Repairs, and clears the notice of lost rings unless this pass has added to it. */
+export const rescheduleAll = (): AsyncThunk => async (dispatch, getState) => {
+  const shown = getState().agenda.notices.lostRings;
+  const failure = await dispatch(rebook('command'));
+  if (!failure && getState().agenda.notices.lostRings === shown) dispatch(lostRingsCleared());
 };
 
 /** Clears the notice of damaged records, and cancels the rings of the alarms that they held. */
@@ -46,25 +47,26 @@ export const acceptDamage = (): AsyncThunk => async (dispatch) => {
 /** Books one ring outside the plan, sounding as the next alarm will. Tells whether that worked. */
 export const bookTestRing =
   (): AsyncThunk<boolean> =>
-  async (dispatch, getState, { scheduler, clock, random }) => {
+  async (dispatch, getState, { scheduler, random, log }) => {
     const { toneId, intensity, snoozeMin, windowMin } =
       selectNextAlarm(getState())?.alarm ?? DEFAULT_SETTINGS;
-    const [booking] = await Promise.allSettled([
-      scheduler.schedule({
+    const { now, zone } = dispatch(syncClock());
+    const fireAt = now + TEST_RING_DELAY;
+    const result = await scheduler
+      .schedule({
         systemId: random.uuid(),
         alarmId: 'test',
         kind: 'test',
-        fireAt: clock.now() + TEST_RING_DELAY,
-        afterFirstMs: 0,
-        wallClock: null,
+        timing: { type: 'fixed', fireAt, firstRingAt: fireAt, date: dateAt(fireAt, zone), zone },
         toneId,
         intensity,
         sound: soundName(toneId, intensity),
         snoozeMin,
+        snoozesLeft: 0,
         windowMin,
         texts: ringTexts(selectLocale(getState()), '', 'test'),
-      }),
-    ]);
-    await dispatch(rebook());
-    return booking.status === 'fulfilled';
+      })
+      .catch((error) => log.error('scheduler', error));
+    await dispatch(rebook('command'));
+    return result === 'done';
   };

@@ -1,83 +1,96 @@
-import { morningInCheck } from '@/domain/agenda/close';
 import { type CheckTask, isComplete } from '@/domain/checks/task';
-import { morningId, type MorningKey } from '@/domain/waking/morning';
-import { isSuccess } from '@/domain/record/record';
-import type { Success } from '@/domain/record/wakeEvent';
+import { wakingsIn } from '@/domain/record/record';
+import { isSuccess, type Success } from '@/domain/record/wakeEvent';
+import { earliestMorning } from '@/domain/waking/waking';
 
 import { wakeConfirmed } from '../actions';
 import { selectEvents } from '../selectors/record';
+import { selectDealt, selectOpenCheck, selectWaking } from '../selectors/waking';
 import { checkTakenEarly } from '../slices/agenda';
 import { ratingRequested } from '../slices/profile';
 import { wakeUpLeft } from '../slices/session';
-import { stopFailed, userArrived } from '../slices/system';
+import { stopFailed } from '../slices/system';
 import { taskChanged } from '../slices/tasks';
 import type { AsyncThunk, RootState } from '../state';
 import { commit } from './commit';
 import { readBackUntil } from './history';
-import { persist } from './persist';
-import { presentCheck } from './presentCheck';
+import { dealRound, presentWaking } from './presentWaking';
 import { rebook } from './rebook';
 import { syncClock } from './syncClock';
 
 const MORNINGS_BEFORE_RATING = 5;
 
-/** The app's own Stop. The pass then treats it like any stop that the system did not report. */
+/** The app's own Stop. */
 export const stopRinging =
   (): AsyncThunk =>
-  async (dispatch, _, { scheduler }) => {
+  async (dispatch, _, { scheduler, log }) => {
     try {
-      for (const { systemId, soundingSince } of await scheduler.listPending()) {
-        if (soundingSince !== null) await scheduler.stop(systemId);
-      }
-    } catch {
+      await scheduler.stop();
+    } catch (error) {
+      log.error('stop', error);
       dispatch(stopFailed());
       return;
     }
-    dispatch(userArrived());
-    await dispatch(rebook());
+    await dispatch(rebook('userArrived'));
   };
 
-export const takeCheckEarly =
-  (key: MorningKey): AsyncThunk =>
-  async (dispatch) => {
-    const committed = dispatch(commit(checkTakenEarly({ ...dispatch(syncClock()), key })));
-    dispatch(presentCheck());
-    await committed;
-  };
+export const takeCheckEarly = (): AsyncThunk => async (dispatch) => {
+  const committed = dispatch(commit(checkTakenEarly(dispatch(syncClock()))));
+  dispatch(presentWaking());
+  await committed;
+};
 
 /** Does nothing at or after the deadline, or for a check that has been passed already. */
 export const confirmAwake =
   (checkId: string, outcome: Success): AsyncThunk =>
-  async (dispatch, getState) => {
-    const now = dispatch(syncClock());
-    const morning = morningInCheck(getState().agenda, checkId);
-    const event =
-      morning && wakeConfirmed({ ...now, checkId, outcome, morningId: morningId(morning) });
-    await dispatch(event ? commit(event) : rebook());
+  async (dispatch, getState, { log }) => {
+    const moment = dispatch(syncClock());
+    const { waking } = getState().agenda;
+    if (!waking || selectOpenCheck(getState())?.id !== checkId) {
+      await dispatch(rebook('command'));
+      return;
+    }
+    const { secondCheck } = waking;
+    const counted = secondCheck.state === 'pending' ? secondCheck : { outcome, at: moment.now };
+    const { firstRingAt, date, zone } = earliestMorning(waking);
+    const hadRingsToCome = selectWaking(getState())?.toCome.some(({ booked }) => booked) ?? false;
+    const result = {
+      outcome: counted.outcome,
+      upAt: counted.at,
+      firstRingAt,
+      date,
+      zone,
+      hadRingsToCome,
+    };
+    log.add([{ at: moment.now, type: outcome }]);
+    await dispatch(commit(wakeConfirmed({ moment, checkId, outcome, result })));
   };
 
-/** Keeps the user's progress. Completing the task passes the check. */
+/** Keeps the user's progress in a round. Completing the last round passes the check. */
 export const updateTask =
-  (checkId: string, task: CheckTask): AsyncThunk =>
-  async (dispatch) => {
-    if (isComplete(task)) return dispatch(confirmAwake(checkId, 'confirmed'));
-    dispatch(taskChanged({ checkId, task }));
-    await dispatch(persist());
+  ({ checkId, round }: { checkId: string; round: number }, task: CheckTask): AsyncThunk =>
+  async (dispatch, getState) => {
+    const check = selectOpenCheck(getState());
+    if (check?.id !== checkId || selectDealt(getState())?.round !== round) return;
+    if (!isComplete(task)) dispatch(taskChanged({ checkId, round, task }));
+    // A Shake check that became Math for want of a sensor stays Math.
+    else if (round + 1 < check.rounds) dispatch(dealRound({ ...check, ...task }, round + 1));
+    else await dispatch(confirmAwake(checkId, 'confirmed'));
   };
 
 /** Leaves the result, or a check that ran out. */
 export const leaveWakeUp =
   (): AsyncThunk =>
   async (dispatch, getState, { rating }) => {
-    const { session, profile } = getState();
+    const { session, profile, agenda } = getState();
     dispatch(wakeUpLeft());
-    if (session.resultId === null || profile.ratingAsked) return;
+    if (session.wakeUp?.view !== 'result' || agenda.waking || profile.ratingAsked) return;
 
     const isDue = (state: RootState) =>
-      selectEvents(state).filter(isSuccess).length >= MORNINGS_BEFORE_RATING;
+      wakingsIn(selectEvents(state)).filter(isSuccess).length >= MORNINGS_BEFORE_RATING;
     await dispatch(readBackUntil(isDue));
     if (!isDue(getState())) return;
     dispatch(ratingRequested());
     // The store never says whether its prompt appeared, so a refusal is no different.
-    await Promise.allSettled([dispatch(persist()), rating.request()]);
+    await Promise.allSettled([rating.request()]);
   };

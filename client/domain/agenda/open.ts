@@ -1,0 +1,37 @@
+/** Makes mornings live: when their time comes, and when the phone names one that is not. */
+import { isPaused, nextOccurrence } from '../alarms/alarm';
+import type { Moment } from '../time';
+import { isAmong, type MorningName, type Obstacle, openMorning } from '../waking/morning';
+import { join } from '../waking/transitions';
+import { type Agenda, findAlarm } from './agenda';
+
+function alarmAsOf(agenda: Agenda, id: string, instant: number) {
+  const edit = agenda.evidence.edits.find((one) => one.id === id && one.at >= instant);
+  return edit ? edit.before : findAlarm(agenda, id);
+}
+
+/** The mornings whose first ring came due after an instant, earliest first. */
+export function morningsDue(agenda: Agenda, after: number, { now, zone }: Moment): MorningName[] {
+  const versions = [...agenda.alarms, ...agenda.evidence.edits.flatMap((one) => one.before ?? [])];
+  const due = [];
+  for (const alarm of after < now ? versions : []) {
+    let next = nextOccurrence(alarm, { now: after, zone });
+    while (next && next.firstRingAt <= now) {
+      const wasInForce = alarmAsOf(agenda, alarm.id, next.firstRingAt) === alarm;
+      if (wasInForce) due.push({ alarmId: alarm.id, ...next, zone });
+      next = nextOccurrence(alarm, { now: next.firstRingAt, zone });
+    }
+  }
+  return due.sort((a, b) => a.firstRingAt - b.firstRingAt);
+}
+
+/** Does nothing for a morning that is live or confirmed, or one that the user had called off. */
+export function openIfWanted(agenda: Agenda, name: MorningName, obstacle: Obstacle = null): Agenda {
+  const { waking, confirmed } = agenda;
+  if (isAmong(name, waking?.mornings ?? []) || isAmong(name, confirmed)) return agenda;
+  const alarm = alarmAsOf(agenda, name.alarmId, name.firstRingAt);
+  const isOn = alarm && (alarm.enabled || alarm.unansweredAt !== null);
+  return isOn && !isPaused(alarm.pause, name.date)
+    ? { ...agenda, waking: join(waking, openMorning(name, alarm, obstacle)) }
+    : agenda;
+}

@@ -1,0 +1,52 @@
+/** Moves the agenda from one reading of the clock to the next. */
+import { isMissWithin } from '../record/wakeEvent';
+import { type Moment, SECOND } from '../time';
+import { MORNING_SPAN, type Obstacle } from '../waking/morning';
+import { setBack } from '../waking/transitions';
+import { type Agenda, revise, withEvidence } from './agenda';
+import { closeEnded } from './close';
+import { morningsDue, openIfWanted } from './open';
+
+/** Undoes what lies ahead again if the clock has gone back. */
+export function rewind(agenda: Agenda, now: number): Agenda {
+  if (now > (agenda.evidence.until ?? now) - SECOND) return agenda;
+  return {
+    ...withEvidence(agenda, { until: now, edits: [] }),
+    alarms: revise(agenda.alarms, (alarm) =>
+      alarm.unansweredAt !== null && alarm.unansweredAt > now
+        ? { ...alarm, enabled: true, unansweredAt: null }
+        : alarm,
+    ),
+    waking: agenda.waking && setBack(agenda.waking, now),
+    // A clock that goes back further than this was wrong, so the morning is still to be lived.
+    confirmed: agenda.confirmed.filter(({ firstRingAt }) => firstRingAt <= now + MORNING_SPAN),
+  };
+}
+
+/** A miss recorded by a clock that was ahead is false once its time really passes. */
+export function noteRelived(agenda: Agenda, now: number): Agenda {
+  const { until, highest, relived } = agenda.evidence;
+  if (until === null || until >= highest || now <= until) return agenda;
+  return {
+    ...withEvidence(agenda, { relived: { from: relived?.from ?? until, to: now } }),
+    unfiled: agenda.unfiled.filter((event) => !isMissWithin(event, { from: until, to: now })),
+  };
+}
+
+/**
+ * Opens the mornings that have come due, each after closing what had ended by then. One due before
+ * `horizon` is left to the journal, which names it if it rang.
+ */
+export function passTime(
+  agenda: Agenda,
+  moment: Moment,
+  horizon: number,
+  obstacle: Obstacle = null,
+): Agenda {
+  const { until, highest } = agenda.evidence;
+  if (until !== null && moment.now <= until) return agenda;
+  return morningsDue(agenda, Math.max(until ?? moment.now, horizon), moment).reduce(
+    (current, name) => openIfWanted(closeEnded(current, name.firstRingAt), name, obstacle),
+    withEvidence(agenda, { until: moment.now, highest: Math.max(highest, moment.now) }),
+  );
+}

@@ -1,0 +1,37 @@
+/** Days off for a repeating alarm. A skip is a pause of one date. */
+import { addDays, type Moment } from '../time';
+import { type Alarm, nextOccurrence, occurrenceOn, type Pause, repeats } from './alarm';
+
+/** The alarm's first morning from `date` on, as if it had no pause. */
+function unpausedFrom(alarm: Alarm, date: string, { now, zone }: Moment) {
+  const before = occurrenceOn(alarm, date, zone).firstRingAt - 1;
+  return nextOccurrence({ ...alarm, pause: null }, { now: Math.max(now, before), zone });
+}
+
+/** The pause, until the last morning that it leaves out has passed. */
+export function unspentPause(alarm: Alarm, moment: Moment): Pause | null {
+  const { pause } = alarm;
+  const leftOut = pause && repeats(alarm) ? unpausedFrom(alarm, pause.from, moment) : null;
+  return pause && leftOut && leftOut.date < pause.until ? pause : null;
+}
+
+/** The date of the first morning after the pause. */
+export const dateBack = (alarm: Alarm, { until, zone }: Pause) =>
+  unpausedFrom(alarm, until, { now: 0, zone })?.date ?? until;
+
+/** The pause that leaves out every date from the next morning, `nextDate`, up to `until`. */
+export function pauseUntil(alarm: Alarm, nextDate: string, until: string, moment: Moment) {
+  const running = unspentPause(alarm, moment);
+  const start =
+    running && running.from < nextDate ? running : { from: nextDate, zone: moment.zone };
+  return unspentPause({ ...alarm, pause: { ...start, until } }, moment);
+}
+
+/** The pause that also leaves out the next morning. A later one that does not adjoin it ends. */
+export function pauseThrough(alarm: Alarm, nextDate: string, moment: Moment) {
+  const later = unspentPause(alarm, moment);
+  const dayAfter = addDays(nextDate, 1);
+  const following = unpausedFrom(alarm, dayAfter, moment)?.date ?? dayAfter;
+  const adjoins = later && later.from > nextDate && following >= later.from;
+  return pauseUntil(alarm, nextDate, adjoins ? later.until : dayAfter, moment);
+}

@@ -1,0 +1,50 @@
+import { newEntries } from '@/domain/agenda/observe';
+import { logEntriesFor } from '@/domain/log';
+import type { Activity } from '@/domain/rings/ring';
+import type { AlarmScheduler } from '@/ports/alarmScheduler';
+
+import { systemObserved } from '../actions';
+import type { AsyncThunk } from '../state';
+import { presentWaking } from './presentWaking';
+import { syncClock } from './syncClock';
+
+/** A call to the scheduler failed, as opposed to our own code. */
+export class SchedulerError extends Error {}
+
+export const fromScheduler = <T>(call: Promise<T>) =>
+  call.catch((cause: unknown) => {
+    throw new SchedulerError('The scheduler did not answer', { cause });
+  });
+
+/** The rings come last. A stop in between then shows as a journal entry that we have not seen. */
+async function readSystem(scheduler: AlarmScheduler) {
+  const [readiness, activity] = await Promise.all([
+    scheduler.getReadiness(),
+    scheduler.readActivity(),
+  ]);
+  return { readiness, activity, rings: await scheduler.listPending() };
+}
+
+/** Takes in what has happened on the phone, and what it holds now. */
+export const observeSystem =
+  (userArrived: boolean): AsyncThunk<Activity> =>
+  async (dispatch, getState, { scheduler, log }) => {
+    const { readiness, activity, rings } = await fromScheduler(readSystem(scheduler));
+    const { now, zone, journal, sounding } = activity;
+    const { agenda, system } = getState();
+    log.add(logEntriesFor(newEntries(journal, agenda.evidence.lastEntryId)));
+    dispatch(syncClock());
+    dispatch(
+      systemObserved({
+        moment: { now, zone },
+        readiness,
+        journal,
+        rings,
+        sounding,
+        wasSounding: system.sounding,
+        userArrived,
+      }),
+    );
+    dispatch(presentWaking());
+    return activity;
+  };

@@ -1,0 +1,94 @@
+/** What the fake phone does to its rings by itself. It follows the Android core. */
+import { nextFiring } from '@/domain/rings/firing';
+import { backupGap } from '@/domain/rings/ladder';
+import { type Firing, type Ring, RING_DURATION } from '@/domain/rings/ring';
+import { MINUTE, type Moment, wholeMinute } from '@/domain/time';
+import { MORNING_SPAN, sameMorning } from '@/domain/waking/morning';
+
+export interface Booking {
+  ring: Ring;
+  next: Firing;
+  /** `dropped` lasts until native code next runs and notices. */
+  status: 'held' | 'refused' | 'dropped';
+}
+
+export const inFiringOrder = ({ next: a }: Booking, { next: b }: Booking) =>
+  a.fireAt - b.fireAt || a.firstRingAt - b.firstRingAt || a.alarmId.localeCompare(b.alarmId);
+
+/** None for a ring that has no firing left. */
+export function bookingsFor(ring: Ring, moment: Moment, status: Booking['status'] = 'held') {
+  const next = nextFiring(ring, moment);
+  return next ? [{ ring, next, status }] : [];
+}
+
+export function fixedCopy(ring: Ring, firing: Firing, systemId: string): Ring {
+  const { alarmId: _alarm, kind: _kind, ...when } = firing;
+  return { ...ring, systemId, timing: { type: 'fixed', ...when } };
+}
+
+function withLeftOut(ring: Ring, change: (leftOut: number[]) => number[]): Ring {
+  const { timing } = ring;
+  if (timing.type !== 'weekly') return ring;
+  return { ...ring, timing: { ...timing, leftOut: change(timing.leftOut) } };
+}
+
+/** What is left of a booking without its next morning. */
+function withoutNext({ ring, next, status }: Booking, moment: Moment) {
+  const rest = withLeftOut(ring, (leftOut) => [...leftOut, next.firstRingAt]);
+  return rest === ring ? [] : bookingsFor(rest, moment, status);
+}
+
+/** Lines the waking's rings still to come up behind the anchor. */
+export function trail(
+  bookings: Booking[],
+  answered: { ring: Ring; firing: Firing },
+  anchor: number,
+  moment: Moment,
+  uuid: () => string,
+) {
+  let fireAt = wholeMinute(anchor);
+  return bookings.flatMap((booking) => {
+    const { ring, next } = booking;
+    if (ring.kind === 'test' || next.firstRingAt > moment.now) return booking;
+    // After the clock was set back, a copy of the ring just answered can still lie ahead.
+    if (ring.kind === answered.ring.kind && sameMorning(next, answered.firing)) return [];
+    fireAt += backupGap(answered.ring.windowMin);
+    if (fireAt === next.fireAt) return booking;
+    const copy = fixedCopy(ring, { ...next, fireAt }, uuid());
+    return [...bookingsFor(copy, moment), ...withoutNext(booking, moment)];
+  });
+}
+
+/** `before` is what the clock would show had it not been changed. */
+export function afterClockChange(
+  booking: Booking,
+  before: Moment,
+  moment: Moment,
+  uuid: () => string,
+): Booking[] {
+  const { next, status } = booking;
+  const { now } = moment;
+  if (next.fireAt <= now && now - next.fireAt < MINUTE) return [booking];
+  const hadBegun = next.firstRingAt <= before.now;
+  const isStillToLive = (firstRingAt: number) => firstRingAt > now + MORNING_SPAN;
+  const isFixed = booking.ring.timing.type === 'fixed';
+  if (isFixed && hadBegun && isStillToLive(next.firstRingAt)) return [];
+
+  const ring = withLeftOut(booking.ring, (all) => all.filter((one) => !isStillToLive(one)));
+  const rebooked = bookingsFor(ring, moment, status);
+  if (isFixed || before.zone === moment.zone) return rebooked;
+
+  // A morning under way keeps its instants, and the new zone does not give it a second ladder.
+  const kept = hadBegun ? bookingsFor(fixedCopy(ring, next, uuid()), moment, status) : [];
+  const isDouble = (one: Firing) => one.firstRingAt <= now && (hadBegun || one.date < next.date);
+  return [
+    ...kept,
+    ...rebooked.flatMap((one) => (isDouble(one.next) ? withoutNext(one, moment) : one)),
+  ];
+}
+
+/** A ring that came due in the last quarter of an hour still sounds. */
+export const afterRestart = (booking: Booking, moment: Moment) =>
+  booking.next.fireAt > moment.now - RING_DURATION
+    ? [booking]
+    : bookingsFor(booking.ring, moment, booking.status);

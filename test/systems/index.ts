@@ -1,0 +1,18 @@
+import { createFakeSystem } from './fake';
+
+export type { HeardRing } from './heard';
+
+const SYSTEMS = { fake: createFakeSystem };
+
+/** What stands behind the store. */
+export const PHONE = process.env.PHONE ?? 'fake';
+
+/** The fake counts as Android. */
+export const PLATFORM = PHONE === 'ios' ? 'ios' : 'android';
+
+export function createSystem(kind: string, surroundings) {
+  if (!Object.hasOwn(SYSTEMS, kind)) {
+    throw new Error(`There is no phone "${kind}". Try: ${Object.keys(SYSTEMS).join(', ')}.`);
+  }
+  return SYSTEMS[kind](surroundings);
+}
