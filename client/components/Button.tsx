@@ -5,8 +5,7 @@ import { type ColorName, colors, glow, radius, space, tint, TOUCH_TARGET } from 
 import { AppText } from './AppText';
 import type { Haptic } from './haptics';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
-import { useArmed } from './useArmed';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const LOOKS = {
   primary: { color: 'ink', weight: 'heavy', haptic: 'medium' },
@@ -16,11 +15,10 @@ const LOOKS = {
   tinted: { color: 'orange', weight: 'heavy', haptic: 'light' },
   link: { color: 'orange', weight: 'heavy', haptic: 'light' },
   quiet: { color: 'secondary', weight: 'regular', haptic: 'light' },
+  quietLink: { color: 'secondary', weight: 'regular', haptic: 'light' },
 } as const satisfies Record<string, { color: ColorName; weight: string; haptic: Haptic }>;
 
-export interface ButtonProps {
-  label: string;
-  onPress(): void;
+export interface ButtonProps extends Pick<TouchableProps, 'label' | 'onPress' | 'repeatable'> {
   look?: keyof typeof LOOKS;
   icon?: IconName;
   /** For a title bar or a row, where it cannot grow much with the text size. */
@@ -42,6 +40,7 @@ export function Button(props: ButtonProps) {
       label={label}
       haptic={haptic}
       onPress={props.onPress}
+      repeatable={props.repeatable}
       disabled={disabled || busy || inert}
       aria-busy={busy}
       style={[
@@ -64,17 +63,13 @@ export function Button(props: ButtonProps) {
           maxScale={small ? 1.25 : 1.6}
           weight={weight}
           color={color}
+          style={look === 'quietLink' && styles.underlined}
         >
           {label}
         </AppText>
       )}
     </Touchable>
   );
-}
-
-/** For a button that appears where another one was just pressed. */
-export function GuardedButton({ inert, ...rest }: ButtonProps) {
-  return <Button {...rest} inert={!useArmed() || inert} />;
 }
 
 const styles = StyleSheet.create({
@@ -98,5 +93,7 @@ const styles = StyleSheet.create({
   tinted: { backgroundColor: tint('orange', 0.14), paddingHorizontal: space.md },
   link: { paddingHorizontal: space.xs },
   quiet: { paddingHorizontal: space.xs },
+  quietLink: { alignSelf: 'center', minHeight: TOUCH_TARGET, paddingVertical: 0 },
+  underlined: { textDecorationLine: 'underline' },
   disabled: { borderWidth: 1, borderColor: colors.edge, backgroundColor: colors.border },
 });

@@ -4,29 +4,37 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { type Accent, colors, radius, space, tint } from '@/constants/theme';
 
 import { AppText } from './AppText';
-import { Button, GuardedButton } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { type IconName, IconTile } from './Icon';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
 import { useRoom } from './useRoom';
 
-const CONFIRM_LOOKS = { orange: 'primary', green: 'confirm', red: 'danger' } as const;
+const FIRST_LOOKS = { orange: 'primary', green: 'confirm', red: 'danger' } as const;
+
+type Action = Pick<ButtonProps, 'label' | 'onPress'>;
 
 interface Props extends PropsWithChildren {
   icon: IconName;
   accent?: Accent;
   title: string;
   body: string;
-  confirm?: { label: string; onPress(): void };
+  confirm?: Action;
+  /** A second action, between the first and closing. */
+  alternative?: Action;
   closeLabel: string;
   onClose(): void;
+  /** Makes closing the first, filled button. */
+  preferClose?: boolean;
   /** Keeps its buttons away from one at the foot of the screen. */
   atTop?: boolean;
 }
 
 export function Dialog(props: Props) {
-  const { icon, accent = 'orange', title, body, confirm, closeLabel, onClose, atTop } = props;
+  const { icon, accent = 'orange', title, body, confirm, alternative, onClose, atTop } = props;
   const { top, bottom, short } = useRoom();
+  const close = { label: props.closeLabel, onPress: onClose };
+  const actions = props.preferClose ? [close, confirm, alternative] : [confirm, alternative, close];
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -50,8 +58,16 @@ export function Dialog(props: Props) {
             </AppText>
             {props.children}
           </Column>
-          {confirm && <GuardedButton look={CONFIRM_LOOKS[accent]} {...confirm} />}
-          <Button look="secondary" label={closeLabel} onPress={onClose} />
+          {actions.map(
+            (action, index) =>
+              action && (
+                <Button
+                  key={index}
+                  look={index === 0 ? FIRST_LOOKS[accent] : 'secondary'}
+                  {...action}
+                />
+              ),
+          )}
         </View>
       </ScrollView>
     </Overlay>

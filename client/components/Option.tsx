@@ -32,6 +32,7 @@ export function Option({
       label={label}
       aria-checked={selected}
       haptic="tick"
+      repeatable={role === 'checkbox'}
       onPress={onPress}
       style={[styles.option, selected && styles.selected, style]}
     >

@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
 
+import { TapShield } from './doubleTap';
+
 interface Props extends PropsWithChildren {
   label: string;
   onClose(): void;
@@ -23,6 +25,7 @@ export function Overlay({ label, onClose, children }: Props) {
       onRequestClose={onClose}
     >
       {children}
+      <TapShield />
     </Modal>
   );
 }

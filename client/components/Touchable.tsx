@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { acceptPress } from './doubleTap';
 import { buzz, type Haptic } from './haptics';
 import { onKeys } from './keys';
 
@@ -15,6 +16,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   label: string;
   onPress(): void;
   haptic?: Haptic | null;
+  /** Every fast tap counts, as on a keypad or a stepper. Not for what opens or closes something. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -24,6 +27,7 @@ export function Touchable({
   label,
   role = 'button',
   haptic = 'light',
+  repeatable = false,
   onPress,
   style,
   ...rest
@@ -36,7 +40,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      onPress={press}
+      onPress={({ nativeEvent }) => acceptPress(nativeEvent, repeatable) && press()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...(role !== 'button' && !rest.disabled && onKeys({ ' ': press }))}
       {...rest}

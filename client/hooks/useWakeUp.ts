@@ -4,6 +4,7 @@ import { selectConfirmedStillRings } from '@/store/selectors/rings';
 import { selectDealt, selectOpenCheck, selectWaking } from '@/store/selectors/waking';
 import {
   confirmAwake,
+  endWaking,
   leaveWakeUp,
   stopRinging,
   takeCheckEarly,
@@ -21,6 +22,11 @@ export const useWakeUpStage = () =>
 export function useLeaveWakeUp() {
   const dispatch = useAppDispatch();
   return () => dispatch(leaveWakeUp());
+}
+
+export function useEndWaking() {
+  const dispatch = useAppDispatch();
+  return () => dispatch(endWaking());
 }
 
 export const useShownLabel = () =>

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
+import { TapShield } from '@/components/doubleTap';
 import { colors } from '@/constants/theme';
 import { useIsFirstRun } from '@/hooks/usePermission';
 import { useWakeUpStage } from '@/hooks/useWakeUp';
@@ -62,6 +63,7 @@ export function AppNavigator() {
           options={{ gestureEnabled: false }}
         />
       </Stack.Navigator>
+      <TapShield />
     </NavigationContainer>
   );
 }

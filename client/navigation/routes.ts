@@ -16,7 +16,7 @@ export type StackRoutes = {
   Tabs: undefined;
   /** With no id it makes a new alarm. */
   AlarmEditor: { id?: string };
-  Practice: Pick<AlarmSettings, 'checkMethod' | 'windowMin'>;
+  Practice: Pick<AlarmSettings, 'checkMethod' | 'rounds' | 'windowMin' | 'backupCount'>;
   /** `blocked` says that it stands between the user and an alarm. */
   Paywall: { blocked: boolean };
   WakeUp: undefined;

@@ -1,7 +1,7 @@
 import { type NavigationAction, useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { Button, GuardedButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { AlarmForm } from '@/components/editor/AlarmForm';
 import { DeleteAlarm } from '@/components/editor/DeleteAlarm';
@@ -99,7 +99,7 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
               <Button small look="quiet" label={t('common.cancel')} onPress={navigation.goBack} />
             }
             end={
-              <GuardedButton
+              <Button
                 small
                 label={t(saving ? 'editor.saving' : 'editor.save')}
                 inert={saving}
@@ -135,7 +135,9 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
             onTry={() =>
               navigation.navigate('Practice', {
                 checkMethod: draft.checkMethod,
+                rounds: draft.rounds,
                 windowMin: draft.windowMin,
+                backupCount: draft.backupCount,
               })
             }
           >

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { AlarmRow } from '@/components/alarms/AlarmRow';
 import { WakingCard } from '@/components/checks/WakingCard';
 import { NextRingCard } from '@/components/alarms/NextRingCard';
-import { Button, GuardedButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { CardList } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
@@ -88,7 +88,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
         <TitleBar
           icon="sunrise"
           title={t('common.appName')}
-          end={<GuardedButton iconOnly icon="plus" label={t('alarms.add')} onPress={add} />}
+          end={<Button iconOnly icon="plus" label={t('alarms.add')} onPress={add} />}
         />
       }
     >

@@ -32,6 +32,9 @@ export const wakeConfirmed = createAction<{
   result: Result;
 }>('wakeConfirmed');
 
+/** The user ended the waking outside a check. */
+export const wakingEnded = createAction<Moment>('wakingEnded');
+
 /** A month's stored events were rewritten. */
 export const monthFiled = createAction<{ month: string; events: WakeEvent[]; filed: WakeEvent[] }>(
   'monthFiled',

@@ -32,7 +32,14 @@ function phoneOn(page: Page) {
       }
     });
 
+  /**
+   * A press blocks its spot for a moment, against double taps. An ordinary click waits for that by
+   * itself. Call this before a forced click or `page.mouse`.
+   */
+  const pastDoubleTap = () => expect(page.getByTestId('tap-shield')).toHaveCount(0);
+
   async function typeTime(digits: string) {
+    await pastDoubleTap();
     await page.getByRole('slider', exactly('Hour')).click({ force: true });
     await expect(page.getByLabel('Type the hour')).toBeFocused();
     await page.keyboard.type(digits);
@@ -45,6 +52,7 @@ function phoneOn(page: Page) {
     choose,
     control,
     ringing,
+    pastDoubleTap,
     typeTime,
     async open(scene: string) {
       await page.goto(`/?scene=${scene}`);

@@ -20,7 +20,14 @@ export function Keypad({ onKey }: Props) {
   const gap = short ? 5 : space.sm;
   const key = [styles.key, { height: short ? TOUCH_TARGET : 56 }];
   const digitKey = (digit: string) => (
-    <Touchable key={digit} label={digit} haptic="tick" onPress={() => onKey(digit)} style={key}>
+    <Touchable
+      key={digit}
+      label={digit}
+      haptic="tick"
+      repeatable
+      onPress={() => onKey(digit)}
+      style={key}
+    >
       <AppText digits size="title" maxScale={1.25}>
         {digit}
       </AppText>
@@ -34,7 +41,13 @@ export function Keypad({ onKey }: Props) {
         </Row>
       ))}
       <Row gap={gap}>
-        <Touchable label={t('math.erase')} haptic="tick" onPress={() => onKey('erase')} style={key}>
+        <Touchable
+          label={t('math.erase')}
+          haptic="tick"
+          repeatable
+          onPress={() => onKey('erase')}
+          style={key}
+        >
           <Icon name="delete" size={22} color="text" />
         </Touchable>
         {digitKey('0')}

@@ -4,7 +4,7 @@ import { useLocale } from '@/locales/locale';
 import { dotted } from '@/locales/phrases';
 
 import { useAnnouncement } from '../Announcer';
-import { GuardedButton } from '../Button';
+import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../Icon';
 import { Page, PageScroll } from '../Page';
@@ -29,7 +29,7 @@ export function LapsedView({ label, onClose, ...message }: Props) {
           {dotted(t('check.title'), label)}
         </Eyebrow>
       }
-      footer={<GuardedButton look="secondary" label={t('common.close')} onPress={onClose} />}
+      footer={<Button look="secondary" label={t('common.close')} onPress={onClose} />}
     >
       <PageScroll foot="footer">
         <EmptyState {...message} />

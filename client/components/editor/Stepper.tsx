@@ -28,6 +28,7 @@ export function Stepper({ name, minutes, range, onChange }: Props) {
     <Touchable
       label={t(step > 0 ? 'editor.more' : 'editor.less', { name })}
       haptic="tick"
+      repeatable
       disabled={!canStep(step)}
       onPress={() => onStep(step)}
       style={styles.button}

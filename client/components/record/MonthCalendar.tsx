@@ -71,6 +71,7 @@ export function MonthCalendar({
       <Row spread>
         <Button
           iconOnly
+          repeatable
           look="quiet"
           icon="chevron-left"
           label={t('record.previousMonth')}
@@ -88,6 +89,7 @@ export function MonthCalendar({
         </AppText>
         <Button
           iconOnly
+          repeatable
           look="quiet"
           icon="chevron-right"
           label={t('record.nextMonth')}

@@ -9,12 +9,13 @@ import {
 } from '@/domain/agenda/agenda';
 import { confirmAwake } from '@/domain/agenda/close';
 import { deleteAlarm, endPause, pauseAlarm, saveAlarm, switchOff } from '@/domain/agenda/edits';
+import { endWaking } from '@/domain/agenda/endWaking';
 import { observe } from '@/domain/agenda/observe';
 import type { AlarmSettings } from '@/domain/alarms/alarm';
 import type { Moment } from '@/domain/time';
 import { checkEarly } from '@/domain/waking/transitions';
 
-import { monthFiled, systemObserved, wakeConfirmed } from '../actions';
+import { monthFiled, systemObserved, wakeConfirmed, wakingEnded } from '../actions';
 
 interface OnAlarm {
   id: string;
@@ -66,6 +67,7 @@ const slice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(systemObserved, rule(observe))
+      .addCase(wakingEnded, rule(endWaking))
       .addCase(
         wakeConfirmed,
         rule((agenda, { checkId, outcome, moment }) =>

@@ -3,7 +3,7 @@ import { wakingsIn } from '@/domain/record/record';
 import { isSuccess, type Success } from '@/domain/record/wakeEvent';
 import { earliestMorning } from '@/domain/waking/waking';
 
-import { wakeConfirmed } from '../actions';
+import { wakeConfirmed, wakingEnded } from '../actions';
 import { selectEvents } from '../selectors/record';
 import { selectDealt, selectOpenCheck, selectWaking } from '../selectors/waking';
 import { checkTakenEarly } from '../slices/agenda';
@@ -64,6 +64,16 @@ export const confirmAwake =
     };
     log.add([{ at: moment.now, type: outcome }]);
     await dispatch(commit(wakeConfirmed({ moment, checkId, outcome, result })));
+  };
+
+/** "End today only": an honest exit with no second check. Repeating alarms stay on. */
+export const endWaking =
+  (): AsyncThunk =>
+  async (dispatch, getState, { log }) => {
+    if (!getState().agenda.waking) return;
+    const moment = dispatch(syncClock());
+    log.add([{ at: moment.now, type: 'honestExit' }]);
+    await dispatch(commit(wakingEnded(moment)));
   };
 
 /** Keeps the user's progress in a round. Completing the last round passes the check. */
