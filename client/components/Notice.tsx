@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { type Accent, colors, radius, space, textOn, tint } from '@/constants/theme';
+import { useLocale } from '@/locales/locale';
+import { spoken } from '@/locales/phrases';
 
 import { useAnnouncement } from './Announcer';
 import { AppText } from './AppText';
@@ -8,33 +10,70 @@ import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Touchable } from './Touchable';
+import { useRoom } from './useRoom';
 
-const ICONS = { red: 'alert-triangle', orange: 'info', green: 'check-circle' } as const;
+const ICONS = {
+  red: 'alert-triangle',
+  orange: 'info',
+  green: 'check-circle',
+  neutral: 'bell',
+} as const;
 
 interface Props {
+  title?: string;
   text: string;
-  accent?: Accent;
+  accent?: Accent | 'neutral';
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'busy'>;
   /** Makes the whole notice the button. */
   onPress?(): void;
+  onDismiss?(): void;
 }
 
-export function Notice({ text, accent = 'red', action, onPress }: Props) {
-  useAnnouncement(text);
-  const color = textOn(accent);
-  const look = { backgroundColor: tint(accent, 0.13), borderColor: tint(accent, 0.3) };
+const lookOf = (accent: Accent | 'neutral') =>
+  accent === 'neutral'
+    ? { backgroundColor: colors.card, borderColor: colors.edge }
+    : { backgroundColor: tint(accent, 0.13), borderColor: tint(accent, 0.3) };
+
+export function Notice({ title, text, accent = 'red', action, onPress, onDismiss }: Props) {
+  const { t } = useLocale();
+  const { largeText } = useRoom();
+  useAnnouncement(spoken(title, text));
+  const color = accent === 'neutral' ? 'secondary' : textOn(accent);
   const content = (
-    <View style={[styles.notice, look]}>
-      <View style={styles.icon}>
-        <Icon name={ICONS[accent]} color={color} />
-      </View>
+    <View style={[styles.notice, lookOf(accent)]}>
+      {!largeText && (
+        <View style={styles.icon}>
+          <Icon name={ICONS[accent]} color={color} />
+        </View>
+      )}
       <Column fill gap={10}>
-        <AppText size="small" weight="semibold" color={onPress ? color : 'text'}>
-          {text}
-        </AppText>
+        <Column gap={2}>
+          {title !== undefined && (
+            <AppText size="small" weight="heavy">
+              {title}
+            </AppText>
+          )}
+          <AppText
+            size="small"
+            weight={title ? 'regular' : 'semibold'}
+            color={onPress ? color : 'text'}
+          >
+            {text}
+          </AppText>
+        </Column>
         {action && <Button small look="secondary" style={styles.action} {...action} />}
       </Column>
       {onPress && <Icon name="chevron-right" color={color} />}
+      {onDismiss && (
+        <Button
+          iconOnly
+          look="quiet"
+          icon="x"
+          label={t('trouble.dismiss')}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
     </View>
   );
   return onPress ? (
@@ -42,14 +81,14 @@ export function Notice({ text, accent = 'red', action, onPress }: Props) {
       {content}
     </Touchable>
   ) : (
-    <View role="alert" aria-live="polite" style={styles.ground}>
+    <View role="alert" style={styles.ground}>
       {content}
     </View>
   );
 }
 
 export function Notices({ notices }: { notices: Props[] }) {
-  return notices.map((notice) => <Notice key={notice.text} {...notice} />);
+  return notices.map((notice) => <Notice key={notice.title ?? notice.text} {...notice} />);
 }
 
 const styles = StyleSheet.create({
@@ -63,4 +102,5 @@ const styles = StyleSheet.create({
   },
   icon: { paddingTop: 1 },
   action: { alignSelf: 'flex-start', maxWidth: '100%' },
+  dismiss: { alignSelf: 'flex-start', margin: -space.md },
 });

@@ -1,38 +1,51 @@
+import type { Fault } from '@/domain/rings/verdict';
+import { dateAt } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
-import { rebook } from '@/store/thunks/rebook';
+import { faultPhrases, unconfirmedPhrase } from '@/locales/verdictPhrases';
+import { unconfirmedCleared } from '@/store/slices/agenda';
 import { acceptDamage } from '@/store/thunks/reliability';
 
-import { usePermission } from './usePermission';
+import { useZone } from './useMoment';
+import { usePorts } from './usePorts';
 import { useAppDispatch, useAppSelector } from './useStore';
+import { useRemedy, useVerdict } from './useVerdict';
 
 /** A rebooking pass is under way. */
 export const useIsBooking = () => useAppSelector((state) => state.system.rebooking);
 
 interface Trouble {
+  title?: string;
   text: string;
+  accent?: 'red' | 'orange' | 'neutral';
   action?: { label: string; onPress(): void };
   onPress?(): void;
+  onDismiss?(): void;
 }
 
 const present = (items: (Trouble | false | null)[]) => items.flatMap((item) => item || []);
 
-function useRetry() {
-  const dispatch = useAppDispatch();
-  return { label: useLocale().t('common.retry'), onPress: () => dispatch(rebook('userArrived')) };
+/** Words a fault, with the button for its remedy. */
+export function useFaultNotice() {
+  const locale = useLocale();
+  const zone = useZone();
+  const { platform } = usePorts().device.about();
+  const buttonFor = useRemedy();
+  return (fault: Fault) => ({
+    ...faultPhrases(locale, fault, { zone, platform }),
+    accent: fault.outlook === 'willRing' ? ('orange' as const) : ('red' as const),
+    action: fault.remedy === 'alarms' ? undefined : buttonFor(fault.remedy),
+  });
 }
 
-/** What has gone wrong with the stored data, each with its remedy. */
-export function useStorageTrouble() {
+/** Stored data that could not be read, with what the user can do about it. */
+export function useDamageTrouble() {
   const { t } = useLocale();
   const dispatch = useAppDispatch();
-  const retry = useRetry();
-  const unsaved = useAppSelector((state) => state.session.unsaved);
   const readProblem = useAppSelector((state) => state.session.readProblem);
   const damaged = useAppSelector((state) => state.agenda.notices.damage !== null);
   const orphaned = useAppSelector((state) => Boolean(state.agenda.notices.orphans?.length));
   const accept = () => dispatch(acceptDamage());
   return present([
-    unsaved && { text: t('trouble.unsaved'), action: retry },
     readProblem && {
       text: t(readProblem === 'newer' ? 'trouble.partNewer' : 'trouble.partUnreadable'),
     },
@@ -48,16 +61,39 @@ export function useStorageTrouble() {
   ]);
 }
 
-/** The same, after whatever has gone wrong with the rings. */
+/** What has gone wrong with storing and reading. */
+export function useStorageTrouble() {
+  const noticeFor = useFaultNotice();
+  const unsaved = useVerdict().faults.filter(({ cause }) => cause === 'unsaved');
+  return present([...unsaved.map(noticeFor), ...useDamageTrouble()]);
+}
+
+/** The faults that cannot wait for a visit to Reliability, and damaged data. */
 export function useTrouble() {
-  const { t } = useLocale();
-  const retry = useRetry();
-  const { granted, fix } = usePermission();
-  const failure = useAppSelector((state) => state.system.failure);
+  const noticeFor = useFaultNotice();
+  const faults = useVerdict()
+    .faults.filter(({ urgent }) => urgent)
+    .map((fault) => {
+      const notice = noticeFor(fault);
+      const banner = { text: notice.title, onPress: notice.action?.onPress };
+      return fault.cause === 'permission' ? banner : notice;
+    });
+  return present([...faults, ...useDamageTrouble()]);
+}
+
+/** The same, and then the latest morning if it was unconfirmed or silent, until it is dismissed. */
+export function useListNotices() {
+  const locale = useLocale();
+  const dispatch = useAppDispatch();
+  const { platform } = usePorts().device.about();
+  const morning = useAppSelector(({ agenda }) => !agenda.waking && agenda.notices.unconfirmed);
+  const today = useAppSelector(({ clock }) => dateAt(clock.now, clock.zone));
   return present([
-    !granted && { text: t('alarms.permissionOff'), onPress: fix },
-    failure &&
-      (granted || failure !== 'booking') && { text: t(`trouble.${failure}`), action: retry },
-    ...useStorageTrouble(),
+    ...useTrouble(),
+    morning && {
+      text: unconfirmedPhrase(locale, morning, { today, platform }),
+      accent: 'neutral',
+      onDismiss: () => dispatch(unconfirmedCleared()),
+    },
   ]);
 }

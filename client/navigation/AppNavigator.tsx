@@ -17,6 +17,7 @@ import PaywallScreen from '@/screens/PaywallScreen';
 import PracticeScreen from '@/screens/PracticeScreen';
 import WakeUpScreen from '@/screens/WakeUpScreen';
 import WelcomeScreen from '@/screens/WelcomeScreen';
+import WhatHappenedScreen from '@/screens/WhatHappenedScreen';
 
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -57,6 +58,7 @@ export function AppNavigator() {
         <Stack.Screen name="AlarmEditor" getComponent={() => AlarmEditorScreen} />
         <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
         <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Stack.Screen name="WhatHappened" getComponent={() => WhatHappenedScreen} />
         <Stack.Screen
           name="WakeUp"
           getComponent={() => WakeUpScreen}

@@ -20,6 +20,7 @@ export type StackRoutes = {
   /** `blocked` says that it stands between the user and an alarm. */
   Paywall: { blocked: boolean };
   WakeUp: undefined;
+  WhatHappened: undefined;
 };
 
 export type StackProps<Route extends keyof StackRoutes> = NativeStackScreenProps<

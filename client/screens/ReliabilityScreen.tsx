@@ -1,69 +1,85 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { CardList } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
 import { Notice, Notices } from '@/components/Notice';
 import { Page, usePageContent } from '@/components/Page';
+import { BlindSpots } from '@/components/reliability/BlindSpots';
+import { DaySection } from '@/components/reliability/DaySection';
 import { MorningRings } from '@/components/reliability/MorningRings';
-import { ReliabilitySummary } from '@/components/reliability/ReliabilitySummary';
-import { Section } from '@/components/Section';
+import { VerdictCard } from '@/components/reliability/VerdictCard';
 import { TitleBar } from '@/components/TitleBar';
 import { space } from '@/constants/theme';
 import type { ReportedMorning } from '@/domain/rings/report';
+import { type Cause, isAllClear, isAtRisk, type Verdict } from '@/domain/rings/verdict';
 import { dateAt } from '@/domain/time';
-import { useBusy } from '@/hooks/useBusy';
-import { useMoment } from '@/hooks/useMoment';
-import { usePermission } from '@/hooks/usePermission';
+import { useMoment, useZone } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
-import { useReliability, useReliabilityCommands } from '@/hooks/useReliability';
-import { useTrouble } from '@/hooks/useTrouble';
+import {
+  useReliability,
+  useRescheduleAll,
+  useSystemWatch,
+  useTestRing,
+} from '@/hooks/useReliability';
+import { useDamageTrouble, useFaultNotice } from '@/hooks/useTrouble';
+import { useRemedy, useVerdict } from '@/hooks/useVerdict';
 import { useLocale } from '@/locales/locale';
-import { dayAndTime, dotted, sentences } from '@/locales/phrases';
-import { useOnFocus } from '@/navigation/useOnFocus';
+import { dayAndTime, sentences } from '@/locales/phrases';
+import type { TabProps } from '@/navigation/routes';
 
-function Report() {
+interface Props extends Pick<TabProps<'Reliability'>, 'navigation'> {
+  verdict: Verdict;
+}
+
+function Summary({ verdict, navigation }: Props) {
   const locale = useLocale();
   const { t } = locale;
-  const { mornings, alarms, tally, lostAt, checkedAt, warnings } = useReliability();
-  const commands = useReliabilityCommands();
-  const { granted } = usePermission();
+  const zone = useZone();
   const { platform } = usePorts().device.about();
-  const trouble = useTrouble();
-  const moment = useMoment();
-  const { now, zone } = moment;
-  const [rescheduling, runReschedule] = useBusy();
-  const [bookingTest, runTest] = useBusy();
-  const [testFailed, setTestFailed] = useState(false);
-  const testBooked = mornings.some(({ rings }) => rings[0]?.kind === 'test');
+  const { tally, lostAt, checkedAt, vendorHint } = useReliability();
+  const reschedule = useRescheduleAll();
+  const test = useTestRing();
+  const buttonFor = useRemedy();
+  const noticeFor = useFaultNotice();
+  const damage = useDamageTrouble();
+  const [worst, ...others] = verdict.faults;
+  const has = (cause: Cause) => verdict.faults.some((fault) => fault.cause === cause);
 
-  const header = (
+  function remedy() {
+    if (worst?.remedy === 'alarms') {
+      return { label: t('reliability.showAlarms'), onPress: () => navigation.navigate('Alarms') };
+    }
+    return worst && worst.cause !== 'checking' ? buttonFor(worst.remedy) : undefined;
+  }
+
+  // The page keeps looking, so what it shows is old only while the looks fail.
+  function checked() {
+    if (checkedAt === null) return t('reliability.notChecked');
+    return has('system') || has('app')
+      ? t('reliability.checkedAt', { time: locale.timeAt(checkedAt, zone) })
+      : t('reliability.checkedNow');
+  }
+
+  return (
     <Column gap={space.md}>
-      <ReliabilitySummary
-        tally={tally}
-        checkedAt={checkedAt}
-        moment={moment}
-        permitted={granted}
-        rescheduling={rescheduling}
-        testing={bookingTest || testBooked}
-        onReschedule={() => runReschedule(commands.rescheduleAll)}
-        onTest={() => runTest(async () => setTestFailed(!(await commands.bookTestRing())))}
+      <VerdictCard
+        verdict={verdict}
+        checked={checked()}
+        cause={worst && noticeFor(worst)}
+        remedy={remedy()}
+        test={has('permission') ? undefined : test}
       />
-      {testBooked && <Notice accent="green" text={t('reliability.testBooked')} />}
-      {testFailed && <Notice text={t('reliability.testFailed')} />}
-      <Notices notices={trouble} />
-      {warnings?.map((warning) => (
-        <Notice
-          key={warning}
-          text={t(`reliability.warning.${warning}`)}
-          action={{
-            label: t('common.openSettings'),
-            onPress: () => commands.openSettings(warning),
-          }}
-        />
-      ))}
+      <Notices
+        notices={[
+          ...others
+            .filter(({ cause }) => cause !== 'checking' && cause !== 'nothingOn')
+            .map(noticeFor),
+          ...damage,
+        ]}
+      />
       {lostAt !== undefined && tally.repaired > 0 && (
         <Notice
           accent="orange"
@@ -73,20 +89,39 @@ function Report() {
           )}
         />
       )}
-      {tally.noRoomAt.length > 0 && (
-        <Notice
-          accent="orange"
-          text={sentences(
-            t('reliability.unfitted', {
-              count: tally.noRoomAt.length,
-              when: dayAndTime(locale, Math.min(...tally.noRoomAt), zone),
-            }),
-            t('reliability.unfittedHint'),
-          )}
+      <CardList>
+        <ListRow
+          icon="refresh-cw"
+          title={t('reliability.reschedule')}
+          detail={
+            reschedule.done && tally.wrong + tally.repaired === 0
+              ? t('reliability.rescheduled')
+              : undefined
+          }
+          busy={reschedule.busy}
+          onPress={reschedule.start}
         />
-      )}
+        <ListRow
+          icon="list"
+          title={t('log.title')}
+          detail={t('log.hint')}
+          onPress={() => navigation.navigate('WhatHappened')}
+        />
+      </CardList>
+      <BlindSpots
+        platform={platform}
+        standIns={tally.standIns}
+        vendorSettings={vendorHint ? buttonFor('vendor') : undefined}
+      />
     </Column>
   );
+}
+
+function Report({ verdict, navigation }: Props) {
+  const { t } = useLocale();
+  const { mornings, alarms } = useReliability();
+  const { now, zone } = useMoment();
+  useSystemWatch();
 
   const dateOf = (morning?: ReportedMorning) => morning && dateAt(morning.firstRingAt, zone);
   function renderMorning({ item, index }: { item: ReportedMorning; index: number }) {
@@ -96,14 +131,15 @@ function Report() {
         morning={item}
         label={alarm ? alarm.label || t('common.alarm') : item.title}
         zone={zone}
+        allClear={isAllClear(verdict)}
       />
     );
     const date = dateAt(item.firstRingAt, zone);
     if (date === dateOf(mornings[index - 1])) return rings;
     return (
-      <Section title={dotted(locale.nearDay(date, dateAt(now, zone)), locale.day(date))}>
+      <DaySection date={date} today={dateAt(now, zone)}>
         {rings}
-      </Section>
+      </DaySection>
     );
   }
 
@@ -111,10 +147,10 @@ function Report() {
     <FlatList
       data={mornings}
       keyExtractor={({ id }) => id}
-      initialNumToRender={3}
+      initialNumToRender={2}
       windowSize={3}
       contentContainerStyle={usePageContent('tabBar')}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<Summary verdict={verdict} navigation={navigation} />}
       ListEmptyComponent={
         <EmptyState
           icon="bell-off"
@@ -122,24 +158,22 @@ function Report() {
           body={t('reliability.emptyBody')}
         />
       }
-      ListFooterComponent={
-        <AppText center size="caption" color="secondary">
-          {t(`reliability.cannotSee.${platform}`)}
-        </AppText>
-      }
       renderItem={renderMorning}
     />
   );
 }
 
-/** The report covers every ring, so it is worked out only while the user is looking. */
-export default function ReliabilityScreen() {
+/** The report covers every ring and keeps looking, so it runs only while the screen is in front. */
+export default function ReliabilityScreen({ navigation }: TabProps<'Reliability'>) {
   const { t } = useLocale();
   const focused = useIsFocused();
-  useOnFocus(useReliabilityCommands().recheck);
+  const verdict = useVerdict();
   return (
-    <Page header={<TitleBar icon="shield" title={t('tabs.reliability')} />}>
-      {focused && <Report />}
+    <Page
+      backdrop={{ accent: isAtRisk(verdict) ? 'red' : 'orange' }}
+      header={<TitleBar icon="shield" title={t('tabs.reliability')} />}
+    >
+      {focused && <Report verdict={verdict} navigation={navigation} />}
     </Page>
   );
 }

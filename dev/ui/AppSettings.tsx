@@ -6,6 +6,7 @@ import { type PhoneProps, useSnapshot } from './usePhone';
 
 const SETTING_NAMES: Record<ReadinessWarning, string> = {
   notifications: 'Notifications',
+  ringChannel: 'Alarm notifications pop on screen',
   fullScreen: 'Full-screen alarms',
   doNotDisturb: 'Alarms pass Do Not Disturb',
   battery: 'Unrestricted battery',

@@ -33,6 +33,7 @@ export interface AlarmSystemState {
   /** As with Android's notifications, rings are booked and sound whatever it says. */
   permission: Permission;
   warnings: ReadinessWarning[];
+  vendorHint: boolean;
   /** How many rings the system holds. The others wait for room. */
   capacity: number;
   powered: boolean;
@@ -47,6 +48,7 @@ export const newAlarmSystemState = (): AlarmSystemState => ({
   countdown: null,
   permission: 'undetermined',
   warnings: [],
+  vendorHint: false,
   capacity: 450,
   powered: true,
   failBooking: false,
@@ -199,7 +201,11 @@ export function createAlarmSystem(state: AlarmSystemState, phone: Surroundings) 
     stop: async () => void answer('stop'),
     setCountdown: async (countdown) => update({ countdown }),
     hideOverLock: async () => {},
-    getReadiness: async () => ({ permission: state.permission, warnings: [...state.warnings] }),
+    getReadiness: async () => ({
+      permission: state.permission,
+      warnings: [...state.warnings],
+      vendorHint: state.vendorHint,
+    }),
     async requestPermission() {
       if (state.permission === 'undetermined') {
         update({ permission: (await phone.prompt()) ? 'granted' : 'denied' });

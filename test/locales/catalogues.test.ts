@@ -49,7 +49,7 @@ const ROOM: [keys: RegExp, characters: number][] = [
   [/^week\.export$/, 16],
   [/^record\.median$/, 18],
   [/^alarms\.(ringsBooked|someBooked|notBooked|booking)$/, 18],
-  [/^reliability\.(allBooked|missingCount|wrongCount)$/, 18],
+  [/^verdict\.(booked|willRing|checking|mayNotSound|wontRing)$/, 18],
   [/^week\.title$/, 21],
   [/^check\.title$/, 22],
   [/^week\.legend$/, 24],

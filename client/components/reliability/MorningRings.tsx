@@ -11,7 +11,14 @@ import { Icon } from '../Icon';
 import { IntensityBars } from '../IntensityBars';
 import { Row } from '../Layout';
 
-function RingLine({ ring, zone }: { ring: ReportedRing; zone: string }) {
+interface LineProps {
+  ring: ReportedRing;
+  zone: string;
+  /** Nothing known stands in any ring's way, so a booked ring may be green. */
+  allClear: boolean;
+}
+
+function RingLine({ ring, zone, allClear }: LineProps) {
   const { t, timeAt, uses24Hours } = useLocale();
   const right = ring.status === 'booked';
   const time = timeAt(ring.fireAt, zone);
@@ -28,11 +35,11 @@ function RingLine({ ring, zone }: { ring: ReportedRing; zone: string }) {
       wrap
     >
       <Row wrap>
-        <Icon
-          name={right ? 'check-circle' : 'alert-triangle'}
-          size={17}
-          color={right ? 'green' : 'redText'}
-        />
+        {right ? (
+          <Icon name="check-circle" size={17} color={allClear ? 'green' : 'secondary'} />
+        ) : (
+          <Icon name="alert-triangle" size={17} color="redText" />
+        )}
         <AppText weight="heavy" style={{ minWidth: uses24Hours ? 50 : 72 }}>
           {time}
         </AppText>
@@ -52,14 +59,13 @@ function RingLine({ ring, zone }: { ring: ReportedRing; zone: string }) {
   );
 }
 
-interface Props {
+interface Props extends Omit<LineProps, 'ring'> {
   morning: ReportedMorning;
   label: string;
-  zone: string;
 }
 
 /** The rings that the system holds, or should hold, for one morning. */
-export function MorningRings({ morning, label, zone }: Props) {
+export function MorningRings({ morning, label, ...line }: Props) {
   const locale = useLocale();
   const amiss = morning.rings.some(({ status }) => status !== 'booked');
   return (
@@ -74,7 +80,7 @@ export function MorningRings({ morning, label, zone }: Props) {
         </Row>
       </Row>
       {morning.rings.map((ring, index) => (
-        <RingLine key={index} ring={ring} zone={zone} />
+        <RingLine key={index} ring={ring} {...line} />
       ))}
     </Card>
   );

@@ -1,4 +1,4 @@
-/** The system's rings as the sleeper reads them: by morning, each with what is wrong with it. */
+/** The system's rings grouped by morning, each with what is wrong with it. */
 import { morningId } from '../waking/morning';
 import type { RingDifference, Slot } from './difference';
 import { byFireTime, type Firing, isHeld, type PendingRing, type RingSpec } from './ring';
@@ -66,8 +66,8 @@ export interface Tally {
   wrong: number;
   /** Dropped by the system and since booked again. */
   repaired: number;
-  /** When the rings that did not fit are due, soonest first. */
-  noRoomAt: number[];
+  /** Held at a fixed instant, so they would not follow a change of zone. */
+  standIns: number;
 }
 
 export function tally({ slots, surplus }: RingDifference, lost: number): Tally {
@@ -80,9 +80,7 @@ export function tally({ slots, surplus }: RingDifference, lost: number): Tally {
     missing,
     wrong: slots.length - booked + surplus.filter((ring) => ring.next && isHeld(ring)).length,
     repaired: Math.max(0, lost - missing),
-    noRoomAt: having('noRoom')
-      .map(({ wanted }) => wanted.next.fireAt)
-      .sort((a, b) => a - b),
+    standIns: slots.filter(({ pending }) => pending?.status === 'standIn').length,
   };
 }
 

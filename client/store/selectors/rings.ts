@@ -24,7 +24,7 @@ const selectTextsFor = createSelector([selectLocale], (locale) =>
 const selectChecked = ({ system, clock }: RootState) => system.checked ?? clock;
 
 /** Outside a waking, rings come due on whole minutes, and in between a plan stays as it is. */
-function selectPlanTime(state: RootState) {
+export function selectPlanTime(state: RootState) {
   const { now } = selectChecked(state);
   return state.agenda.waking ? now : wholeMinute(now);
 }

@@ -1,5 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/domain/alarms/alarm';
 import { soundName } from '@/domain/rings/ladder';
+import type { SystemSetting } from '@/domain/rings/readiness';
+import { sameValue } from '@/domain/sameValue';
 import { dateAt, SECOND } from '@/domain/time';
 import { ringTexts } from '@/locales/ringTexts';
 
@@ -25,18 +27,41 @@ export const askPermission =
   };
 
 /** The system prompts only once. After that the way to the permission is through its settings. */
-export const fixPermission =
-  (): AsyncThunk =>
-  (dispatch, getState, { scheduler }) =>
-    selectPermission(getState()) === 'undetermined'
-      ? dispatch(askPermission())
-      : scheduler.openSettings('permission');
+export const fixPermission = (): AsyncThunk => (dispatch, getState) =>
+  dispatch(
+    selectPermission(getState()) === 'undetermined' ? askPermission() : openSettings('permission'),
+  );
 
-/** Repairs, and clears the notice of lost rings unless this pass has added to it. */
-export const rescheduleAll = (): AsyncThunk => async (dispatch, getState) => {
+export const openSettings =
+  (setting: SystemSetting): AsyncThunk =>
+  (_, __, { scheduler, log }) =>
+    scheduler.openSettings(setting).catch((error) => log.error('settings', error));
+
+/**
+ * Reads the system, and runs a pass only if its answer has changed. A pass for each look would
+ * write to storage, and fill the log with a refusal that lasts.
+ */
+export const lookAgain =
+  (): AsyncThunk =>
+  async (dispatch, getState, { scheduler }) => {
+    const answer = await Promise.all([scheduler.getReadiness(), scheduler.listPending()]).catch(
+      () => null,
+    );
+    const { readiness, rings, failure } = getState().system;
+    const known = failure === 'system' ? null : [readiness, rings];
+    if (!sameValue(answer, known)) await dispatch(rebook('command'));
+  };
+
+/**
+ * Repairs, and clears the notice of lost rings unless this pass has added to it. Tells whether the
+ * pass found nothing new.
+ */
+export const rescheduleAll = (): AsyncThunk<boolean> => async (dispatch, getState) => {
   const shown = getState().agenda.notices.lostRings;
   const failure = await dispatch(rebook('command'));
-  if (!failure && getState().agenda.notices.lostRings === shown) dispatch(lostRingsCleared());
+  const nothingNew = !failure && getState().agenda.notices.lostRings === shown;
+  if (nothingNew) dispatch(lostRingsCleared());
+  return nothingNew;
 };
 
 /** Clears the notice of damaged records, and cancels the rings of the alarms that they held. */

@@ -10,9 +10,9 @@ export async function reliability({ phone, page, t, press, tab, stop, open }) {
   await phone.set('Unrestricted battery', false);
   await phone.control('Drop a ring');
   await tab(t('tabs.reliability'));
-  await stop('reliability', t('trouble.booking'));
+  await stop('reliability', t('cause.missing'));
   await tab(t('tabs.alarms'));
-  await stop('alarms-unbooked', t('trouble.booking'));
+  await stop('alarms-unbooked', t('cause.missing'));
   await phone.set('Refuse to book', false);
   await press(t('common.retry'));
   await phone.control('Force-quit');

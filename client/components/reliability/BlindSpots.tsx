@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { useLocale } from '@/locales/locale';
+import { sentences } from '@/locales/phrases';
+
+import { AppText } from '../AppText';
+import { Button, type ButtonProps } from '../Button';
+import { Card } from '../Card';
+import { Icon, type IconName } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Section } from '../Section';
+
+type Action = Pick<ButtonProps, 'label' | 'onPress'>;
+
+function Spot({ icon, text, action }: { icon: IconName; text: string; action?: Action }) {
+  return (
+    <Row gap={space.md} style={styles.spot}>
+      <Icon name={icon} />
+      <Column fill gap={space.sm}>
+        <AppText size="small" color="secondary">
+          {text}
+        </AppText>
+        {action && <Button small look="secondary" style={styles.action} {...action} />}
+      </Column>
+    </Row>
+  );
+}
+
+interface Props {
+  platform: 'ios' | 'android';
+  /** How many rings would not follow a change of zone. */
+  standIns: number;
+  /** Opens the maker's own settings, on a phone that has such. */
+  vendorSettings?: Action;
+}
+
+/** What could stop a ring without the app knowing. None of it enters the verdict. */
+export function BlindSpots({ platform, standIns, vendorSettings }: Props) {
+  const { t } = useLocale();
+  return (
+    <Section title={t('cannotSee.title')}>
+      <Card style={styles.card}>
+        {vendorSettings && (
+          <Spot icon="smartphone" text={t('cannotSee.vendor')} action={vendorSettings} />
+        )}
+        {platform === 'ios' ? (
+          <Spot icon="volume-2" text={t('cannotSee.volume')} />
+        ) : (
+          <Spot
+            icon="x-octagon"
+            text={sentences(t('cannotSee.forceStop'), !vendorSettings && t('cannotSee.swiping'))}
+          />
+        )}
+        {standIns > 0 && <Spot icon="globe" text={t('cannotSee.standIns', { n: standIns })} />}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  spot: { alignItems: 'flex-start' },
+  action: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

@@ -1,0 +1,16 @@
+import type { PropsWithChildren } from 'react';
+
+import { useLocale } from '@/locales/locale';
+import { dotted } from '@/locales/phrases';
+
+import { Section } from '../Section';
+
+/** Headed "Tomorrow · Fri, Mar 19". */
+export function DaySection({
+  date,
+  today,
+  children,
+}: PropsWithChildren<{ date: string; today: string }>) {
+  const { nearDay, day } = useLocale();
+  return <Section title={dotted(nearDay(date, today), day(date))}>{children}</Section>;
+}

@@ -1,0 +1,59 @@
+import { FlatList } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { CardList } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Page, usePageContent } from '@/components/Page';
+import { DaySection } from '@/components/reliability/DaySection';
+import { LogRow } from '@/components/reliability/LogRow';
+import { TitleBar } from '@/components/TitleBar';
+import { linesByDay } from '@/domain/log';
+import { dateAt } from '@/domain/time';
+import { useLog } from '@/hooks/useLog';
+import { useMoment } from '@/hooks/useMoment';
+import { usePorts } from '@/hooks/usePorts';
+import { useLocale } from '@/locales/locale';
+import { sentences } from '@/locales/phrases';
+import type { StackProps } from '@/navigation/routes';
+
+export default function WhatHappenedScreen({ navigation }: StackProps<'WhatHappened'>) {
+  const { t } = useLocale();
+  const lines = useLog();
+  const { now, zone } = useMoment();
+  const { platform } = usePorts().device.about();
+  const content = usePageContent('screenEdge');
+  const close = (
+    <Button iconOnly look="quiet" icon="x" label={t('common.close')} onPress={navigation.goBack} />
+  );
+  return (
+    <Page header={<TitleBar icon="list" title={t('log.title')} end={close} />}>
+      {lines && (
+        <FlatList
+          tabIndex={0}
+          data={linesByDay(lines, zone)}
+          initialNumToRender={4}
+          windowSize={3}
+          contentContainerStyle={content}
+          ListHeaderComponent={
+            <AppText size="small" color="secondary">
+              {sentences(platform === 'ios' && t('log.presumed'), t('log.kept'))}
+            </AppText>
+          }
+          ListEmptyComponent={
+            <EmptyState icon="list" title={t('log.emptyTitle')} body={t('log.emptyBody')} />
+          }
+          renderItem={({ item }) => (
+            <DaySection date={item.date} today={dateAt(now, zone)}>
+              <CardList>
+                {item.lines.map((line, index) => (
+                  <LogRow key={index} line={line} zone={zone} />
+                ))}
+              </CardList>
+            </DaySection>
+          )}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { type Conditions, judge, nextMorningSlots, strayRings } from '@/domain/rings/verdict';
+
+import type { RootState } from '../state';
+import { createSelector } from './createSelector';
+import { selectDifference, selectPlanTime } from './rings';
+
+const selectConditions = createSelector(
+  [
+    (state) => state.system.readiness,
+    (state) => state.system.failure,
+    (state) => state.session.unsaved,
+    (state) => state.system.rebooking && !state.system.failure,
+  ],
+  (readiness, failure, unsaved, settling): Conditions => ({
+    readiness,
+    failure,
+    unsaved,
+    settling,
+  }),
+);
+
+const selectStrayRings = createSelector(
+  [selectDifference, (state) => state.agenda.alarms],
+  strayRings,
+);
+
+const selectNextMorningSlots = createSelector([selectDifference, selectPlanTime], nextMorningSlots);
+
+/** The verdict on every ring. */
+export const selectVerdict = createSelector(
+  [selectDifference, selectStrayRings, selectConditions],
+  ({ slots }, strays, conditions) => judge(slots, strays, conditions),
+);
+
+const selectStraysOf = (state: RootState, id: string) =>
+  selectStrayRings(state).filter(({ alarmId }) => alarmId === id);
+
+/** The verdict on one alarm's next morning, or null if it has none. */
+export function selectAlarmVerdict(state: RootState, id: string) {
+  const slots = selectNextMorningSlots(state).get(id);
+  return slots ? judge(slots, selectStraysOf(state, id), selectConditions(state)) : null;
+}
+
+/** When the phone will still ring for a morning that this alarm no longer has. */
+export const selectStrayRingAt = (state: RootState, id: string) =>
+  selectConditions(state).settling ? null : (selectStraysOf(state, id)[0]?.fireAt ?? null);
