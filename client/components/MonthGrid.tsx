@@ -28,6 +28,7 @@ export function MonthGrid({ month, first, last, summary, onMonth, renderDay }: P
   const arrow = (step: 1 | -1, disabled: boolean) => (
     <Touchable
       label={locale.t(step < 0 ? 'record.previousMonth' : 'record.nextMonth')}
+      repeatable
       disabled={disabled}
       onPress={() => onMonth(addMonths(month, step))}
       style={styles.arrow}

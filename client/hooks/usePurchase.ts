@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Ownership } from '@/ports/billing';
 import { selectIsLockedOut, selectTrialDaysLeft } from '@/store/selectors/profile';
-import { purchase, restorePurchase } from '@/store/thunks/purchase';
+import { purchase, refreshOwnership, restorePurchase } from '@/store/thunks/purchase';
 import { syncClock } from '@/store/thunks/syncClock';
 
 import { useBusy } from './useBusy';
@@ -13,7 +13,7 @@ export function useTrial() {
   const dispatch = useAppDispatch();
   return {
     unlocked: useAppSelector((state) => state.profile.unlocked),
-    pending: useAppSelector((state) => state.session.purchasePending),
+    unsettled: useAppSelector((state) => state.purchase.unsettled),
     daysLeft: useAppSelector(selectTrialDaysLeft),
     lockedOut: useAppSelector(selectIsLockedOut),
     /** Reads the clock first, since the trial can end while the app is open. */
@@ -27,25 +27,34 @@ export function useTrial() {
 
 export function usePurchase() {
   const dispatch = useAppDispatch();
+  const reachable = useAppSelector((state) => state.purchase.reachable);
   const [busy, run] = useBusy();
   const [answer, setAnswer] = useState<Ownership | 'unreachable' | 'error' | null>(null);
   return {
     busy,
-    /** What the store said last, where that needs telling. */
-    answer: busy ? null : answer,
+    /** What the store said last, while that needs telling. */
+    answer: busy || (answer === 'unreachable' && reachable) ? null : answer,
     buy: () =>
       run(async () => setAnswer((await dispatch(purchase())) === 'error' ? 'error' : null)),
+    /** Asks about a purchase that could not be confirmed. */
+    checkAgain: () =>
+      run(async () =>
+        setAnswer((await dispatch(refreshOwnership())) === 'notOwned' ? 'error' : null),
+      ),
     restore: () => run(async () => setAnswer((await dispatch(restorePurchase())) ?? 'unreachable')),
     forgetAnswer: () => setAnswer(null),
   };
 }
 
-/** Null until the store has named it. Its own sheet shows the price in any case. */
+/** Null until the store has named it. It is asked for again whenever the store has answered. */
 export function usePrice() {
   const { billing } = usePorts();
+  const answeredAt = useAppSelector((state) => state.profile.lastReceiptCheck);
+  const unlocked = useAppSelector((state) => state.profile.unlocked);
   const [price, setPrice] = useState<string | null>(null);
+  const needed = price === null && !unlocked;
   useEffect(() => {
-    billing.getPrice().then(setPrice, () => setPrice(null));
-  }, [billing]);
+    if (needed) billing.getPrice().then(setPrice, () => setPrice(null));
+  }, [billing, needed, answeredAt]);
   return price;
 }

@@ -17,8 +17,8 @@ export type StackRoutes = {
   /** With no id it makes a new alarm. */
   AlarmEditor: { id?: string };
   Practice: Pick<AlarmSettings, 'checkMethod' | 'rounds' | 'windowMin' | 'backupCount'>;
-  /** `blocked` says that it stands between the user and an alarm. */
-  Paywall: { blocked: boolean };
+  /** `blocked` is what the user was trying to do. */
+  Paywall: { blocked: 'create' | 'switchOn' | null };
   WakeUp: undefined;
   WhatHappened: undefined;
 };

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { useTrial } from '@/hooks/usePurchase';
 
-import type { StackProps } from './routes';
+import type { StackProps, StackRoutes } from './routes';
 import { useOnFocus } from './useOnFocus';
 
 /**
@@ -20,9 +20,9 @@ export function useUnlockGate() {
     if (action && !checkLockedOut()) action();
   });
 
-  return (action: () => void) => {
+  return (blocked: NonNullable<StackRoutes['Paywall']['blocked']>, action: () => void) => {
     if (!checkLockedOut()) return action();
     waiting.current = action;
-    navigation.navigate('Paywall', { blocked: true });
+    navigation.navigate('Paywall', { blocked });
   };
 }

@@ -104,7 +104,7 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
                 label={t(saving ? 'editor.saving' : 'editor.save')}
                 inert={saving}
                 disabled={!permission.granted}
-                onPress={alarm?.enabled ? save : () => gate(save)}
+                onPress={alarm?.enabled ? save : () => gate('switchOn', save)}
               />
             }
           />

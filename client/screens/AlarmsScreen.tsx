@@ -13,6 +13,7 @@ import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Notices } from '@/components/Notice';
 import { Page, PageScroll, usePageContent } from '@/components/Page';
+import { TrialLine } from '@/components/settings/TrialLine';
 import { TitleBar } from '@/components/TitleBar';
 import { space } from '@/constants/theme';
 import { type Alarm, MAX_ALARMS } from '@/domain/alarms/alarm';
@@ -55,7 +56,10 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
   const liveIds = useLiveAlarmIds();
   const booking = useIsBooking();
   const permission = usePermission();
-  const { lockedOut, checkLockedOut } = useTrial();
+  const { lockedOut, checkLockedOut, ...trial } = useTrial();
+  const trialLine = (
+    <TrialLine {...trial} onUnlock={() => navigation.navigate('Paywall', { blocked: null })} />
+  );
   const gate = useUnlockGate();
   const notices = <Notices notices={useTrouble()} />;
   const content = usePageContent('tabBar');
@@ -64,14 +68,14 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
 
   function add() {
     if (list.length >= MAX_ALARMS) setQuestion({ about: 'limit' });
-    else gate(() => navigation.navigate('AlarmEditor', {}));
+    else gate('create', () => navigation.navigate('AlarmEditor', {}));
   }
 
   const open = ({ id }: Alarm) => navigation.navigate('AlarmEditor', { id });
 
   function flip({ id }: Alarm, on: boolean) {
     if (on && !permission.granted) setQuestion({ about: 'permission' });
-    else if (on) gate(() => commands.switchOn(id));
+    else if (on) gate('switchOn', () => commands.switchOn(id));
     else if (liveIds.includes(id)) setQuestion({ about: 'live', id });
     else if (checkLockedOut()) setQuestion({ about: 'lockedOut', id });
     else void commands.switchOff(id);
@@ -95,6 +99,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
       {list.length === 0 ? (
         <PageScroll foot="tabBar">
           {notices}
+          {trialLine}
           <EmptyState icon="clock" title={t('alarms.emptyTitle')} body={t('alarms.emptyBody')}>
             <Button icon="plus" label={t('alarms.new')} onPress={add} />
           </EmptyState>
@@ -110,6 +115,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
             <Column gap={space.md}>
               {notices}
               <LeadCard />
+              {trialLine}
             </Column>
           }
           renderItem={({ item: { alarm, next, pause } }) => (

@@ -15,9 +15,10 @@ import type { StackProps } from '@/navigation/routes';
 export default function PaywallScreen({ navigation, route }: StackProps<'Paywall'>) {
   const { t } = useLocale();
   const { top } = useRoom();
-  const { unlocked, pending } = useTrial();
-  const { busy, answer, buy, restore } = usePurchase();
+  const { unlocked, unsettled } = useTrial();
+  const { busy, answer, buy, checkAgain, restore } = usePurchase();
   const price = usePrice();
+  const { blocked } = route.params;
 
   const focused = useIsFocused();
   useEffect(() => {
@@ -26,11 +27,12 @@ export default function PaywallScreen({ navigation, route }: StackProps<'Paywall
 
   function buyLabel() {
     if (busy) return t('paywall.waiting');
+    if (unsettled === 'unconfirmed') return t('paywall.checkAgain');
     if (answer === 'error') return t('common.retry');
     return price ? t('paywall.unlockFor', { price }) : t('settings.unlock');
   }
 
-  const said = pending ? 'pending' : answer;
+  const said = answer === 'unreachable' ? answer : (unsettled ?? answer);
   return (
     <Page
       footer={
@@ -41,7 +43,11 @@ export default function PaywallScreen({ navigation, route }: StackProps<'Paywall
               text={t(said === 'error' ? 'paywall.error' : `ownership.${said}`)}
             />
           )}
-          <Button label={buyLabel()} busy={busy} onPress={buy} />
+          <Button
+            label={buyLabel()}
+            busy={busy}
+            onPress={unsettled === 'unconfirmed' ? checkAgain : buy}
+          />
           <Button look="secondary" label={t('paywall.restore')} inert={busy} onPress={restore} />
         </>
       }
@@ -49,7 +55,7 @@ export default function PaywallScreen({ navigation, route }: StackProps<'Paywall
       <PageScroll foot="footer">
         <Pitch
           title={t('paywall.title')}
-          subtitle={t(route.params.blocked ? 'paywall.blocked' : 'settings.pitch')}
+          subtitle={t(blocked ? `paywall.${blocked}` : 'settings.pitch')}
           points={[
             { icon: 'unlock', title: t('paywall.onceTitle'), detail: t('paywall.onceBody') },
             { icon: 'bell', title: t('paywall.allTitle'), detail: t('paywall.allBody') },

@@ -14,7 +14,7 @@ import { appliesIn, cityForZone } from '@/domain/sun/sunrise';
 import { dateAt } from '@/domain/time';
 import { useZone } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
-import { usePurchase, useTrial } from '@/hooks/usePurchase';
+import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
 import { useLocationOnce } from '@/hooks/useSunrise';
 import { useLocale } from '@/locales/locale';
 import type { TabProps } from '@/navigation/routes';
@@ -54,7 +54,7 @@ function SunriseSection() {
 
 export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
   const { t } = useLocale();
-  const { unlocked, pending, daysLeft, checkLockedOut } = useTrial();
+  const { unlocked, unsettled, daysLeft, checkLockedOut } = useTrial();
   const { busy, answer, restore, forgetAnswer } = usePurchase();
   const { device, sharing } = usePorts();
   const { platform, systemVersion, appVersion, supportAddress } = device.about();
@@ -73,9 +73,10 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
       <PageScroll foot="tabBar">
         <TrialCard
           unlocked={unlocked}
-          pending={pending}
+          unsettled={unsettled}
+          price={usePrice()}
           daysLeft={daysLeft}
-          onUnlock={() => navigation.navigate('Paywall', { blocked: false })}
+          onUnlock={() => navigation.navigate('Paywall', { blocked: null })}
         />
         <SunriseSection />
         <Section title={t('settings.app')}>

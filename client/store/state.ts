@@ -9,6 +9,7 @@ import { clockReducer } from './slices/clock';
 import { historyReducer } from './slices/history';
 import { placeReducer } from './slices/place';
 import { profileReducer } from './slices/profile';
+import { purchaseReducer } from './slices/purchase';
 import { sessionReducer } from './slices/session';
 import { systemReducer } from './slices/system';
 import { tasksReducer } from './slices/tasks';
@@ -20,6 +21,7 @@ export const rootReducer = combineReducers({
   history: historyReducer,
   place: placeReducer,
   profile: profileReducer,
+  purchase: purchaseReducer,
   session: sessionReducer,
   system: systemReducer,
   tasks: tasksReducer,

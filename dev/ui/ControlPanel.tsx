@@ -170,6 +170,7 @@ function AnswerControls({ phone }: PhoneProps) {
           pending: 'Pending',
           error: 'Error',
           errorButCharged: 'Error, yet charged',
+          chargedThenOffline: 'Error, charged, then offline',
           offline: 'Offline',
         }}
         onChange={(answer) => {

@@ -2,8 +2,11 @@ import type { Billing, Ownership, PurchaseResult, Rating } from '@/ports/billing
 
 import { createSignal } from './signal';
 
-/** `errorButCharged` reports an error for a purchase that went through. */
-export type StoreAnswer = PurchaseResult | 'errorButCharged' | 'offline';
+/**
+ * `errorButCharged` reports an error for a purchase that went through. `chargedThenOffline` does
+ * the same, and then cannot be reached.
+ */
+export type StoreAnswer = PurchaseResult | 'errorButCharged' | 'chargedThenOffline' | 'offline';
 
 export interface AppStoreState {
   ownership: Ownership;
@@ -34,9 +37,10 @@ export function createAppStore(state: AppStoreState) {
     purchase: () =>
       online(() => {
         const { answer } = state;
-        if (answer === 'success' || answer === 'errorButCharged') state.ownership = 'owned';
-        if (answer === 'pending') state.ownership = 'pending';
-        return answer === 'errorButCharged' || answer === 'offline' ? 'error' : answer;
+        if (answer === 'cancelled' || answer === 'error') return answer;
+        state.ownership = answer === 'pending' ? 'pending' : 'owned';
+        if (answer === 'chargedThenOffline') state.answer = 'offline';
+        return answer === 'success' || answer === 'pending' ? answer : 'error';
       }),
     onChanged: changed.subscribe,
   };

@@ -24,6 +24,7 @@ test.each([
   ['pending', 'pending', 'lockedOut'],
   ['error', 'error', 'lockedOut'],
   ['offline', 'error', 'lockedOut'],
+  ['chargedThenOffline', 'unconfirmed', 'lockedOut'],
 ] as const)(
   'the store’s answer %s is shown as %s, and a new alarm is %s',
   async (answer, shown, saving) => {
@@ -36,10 +37,21 @@ test.each([
 test('a pending purchase unlocks once it is approved', async () => {
   phone.appStore.state.answer = 'pending';
   await buy();
-  expect(phone.state.session.purchasePending).toBe(true);
+  expect(phone.state.purchase.unsettled).toBe('pending');
   phone.appStore.settle('owned');
   await settle();
-  expect([phone.state.session.purchasePending, isLockedOut()]).toEqual([false, false]);
+  expect([phone.state.purchase.unsettled, isLockedOut()]).toEqual([null, false]);
+});
+
+test('a charge that could not be confirmed unlocks at the first check that the store answers', async () => {
+  phone.appStore.state.answer = 'chargedThenOffline';
+  await buy();
+  await phone.resume();
+  expect(phone.state.purchase).toEqual({ unsettled: 'unconfirmed', reachable: false });
+  phone.appStore.state.answer = 'success';
+  await phone.resume();
+  expect(phone.state.purchase).toEqual({ unsettled: null, reachable: true });
+  expect(isLockedOut()).toBe(false);
 });
 
 test('Restore tells nothing bought, no answer and a purchase apart', async () => {

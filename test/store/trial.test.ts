@@ -1,8 +1,9 @@
-import { DAY, SECOND } from '@/domain/time';
+import { DAY, HOUR, SECOND } from '@/domain/time';
 import { selectIsLockedOut, selectTrialDaysLeft } from '@/store/selectors/profile';
 import { INSTALL_DATE_KEY } from '@/store/storage/documents';
+import { syncClock } from '@/store/thunks/syncClock';
 
-import { openTestPhone, type TestPhone } from '../support/testPhone';
+import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
 import { save } from '../support/user';
 import { fail } from './calls';
 
@@ -32,6 +33,32 @@ test('setting the clock back adds no day', async () => {
   await daysLeftAfter(10 * DAY);
   expect(await daysLeftAfter(DAY)).toBe(4);
   expect(await daysLeftAfter(-30 * DAY)).toBe(4);
+});
+
+test('set back four weeks on its last day, the trial ends a day later', async () => {
+  await daysLeftAfter(13 * DAY);
+  expect(await daysLeftAfter(-15 * DAY)).toBe(1);
+  expect(await daysLeftAfter(-14 * DAY - SECOND)).toBe(1);
+  expect(await daysLeftAfter(-14 * DAY)).toBe(0);
+});
+
+test('behind the highest clock, a step counts for a day at most', async () => {
+  await daysLeftAfter(-300 * DAY);
+  expect(await daysLeftAfter(-100 * DAY)).toBe(13);
+});
+
+test('a clock that was wrong for an hour costs only that hour', async () => {
+  await daysLeftAfter(-300 * DAY);
+  await daysLeftAfter(-300 * DAY + HOUR);
+  await daysLeftAfter(HOUR);
+  expect(await daysLeftAfter(14 * DAY - SECOND)).toBe(1);
+});
+
+test('a trial that ended with the app open stays ended after a kill and a clock set back', async () => {
+  await phone.waitUntil(installAt + 14 * DAY);
+  phone.store.dispatch(syncClock());
+  await settle();
+  expect(await daysLeftAfter(DAY)).toBe(0);
 });
 
 test('a reinstall goes on from the date in the keychain', async () => {

@@ -12,12 +12,13 @@ import { Eyebrow } from '../Section';
 
 interface Props {
   unlocked: boolean;
-  pending: boolean;
+  unsettled: 'pending' | 'unconfirmed' | null;
+  price: string | null;
   daysLeft: number;
   onUnlock(): void;
 }
 
-export function TrialCard({ unlocked, pending, daysLeft, onUnlock }: Props) {
+export function TrialCard({ unlocked, unsettled, price, daysLeft, onUnlock }: Props) {
   const { t } = useLocale();
   if (unlocked) {
     return (
@@ -30,6 +31,7 @@ export function TrialCard({ unlocked, pending, daysLeft, onUnlock }: Props) {
       </Card>
     );
   }
+  const pitch = price ? t('settings.pitchWithPrice', { price }) : t('settings.pitch');
   return (
     <Card lead>
       <Eyebrow>{t('settings.trial')}</Eyebrow>
@@ -42,7 +44,7 @@ export function TrialCard({ unlocked, pending, daysLeft, onUnlock }: Props) {
         ))}
       </Row>
       <AppText size="small" color="secondary">
-        {t(pending ? 'ownership.pending' : 'settings.pitch')}
+        {unsettled ? t(`ownership.${unsettled}`) : pitch}
       </AppText>
       <Button label={t('settings.unlock')} onPress={onUnlock} style={styles.unlock} />
     </Card>

@@ -1,15 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { LastChoices } from '@/domain/alarms/lastChoices';
+import { advanceTrialClock, type TrialClock } from '@/domain/trial';
+
 import { clockRead, ownershipLearned } from '../actions';
 
-export interface Profile {
+export interface Profile extends TrialClock {
   unlocked: boolean;
   onboardingDone: boolean;
   /** Null while no trial has started. */
   installAt: number | null;
-  highestClock: number;
   lastReceiptCheck: number | null;
   ratingAsked: boolean;
+  lastChoices: LastChoices | null;
+  rehearsalOffered: boolean;
 }
 
 export const NEW_PROFILE: Profile = {
@@ -17,8 +21,11 @@ export const NEW_PROFILE: Profile = {
   onboardingDone: false,
   installAt: null,
   highestClock: 0,
+  lastClock: null,
   lastReceiptCheck: null,
   ratingAsked: false,
+  lastChoices: null,
+  rehearsalOffered: false,
 };
 
 const slice = createSlice({
@@ -29,6 +36,12 @@ const slice = createSlice({
     onboardingFinished(state) {
       state.onboardingDone = true;
     },
+    choicesSaved(state, { payload }: PayloadAction<LastChoices>) {
+      state.lastChoices = payload;
+    },
+    rehearsalShown(state) {
+      state.rehearsalOffered = true;
+    },
     ratingRequested(state) {
       state.ratingAsked = true;
     },
@@ -36,7 +49,7 @@ const slice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(clockRead, (state, { payload }) => {
-        state.highestClock = Math.max(state.highestClock, payload.now);
+        Object.assign(state, advanceTrialClock(state, payload.now));
       })
       .addCase(ownershipLearned, (state, { payload }) => {
         state.unlocked = payload.ownership === 'owned';
@@ -45,4 +58,5 @@ const slice = createSlice({
 });
 
 export const profileReducer = slice.reducer;
-export const { profileLoaded, onboardingFinished, ratingRequested } = slice.actions;
+export const { profileLoaded, onboardingFinished, choicesSaved, rehearsalShown, ratingRequested } =
+  slice.actions;

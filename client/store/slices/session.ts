@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Preferences } from '@/domain/preferences';
 
-import { ownershipLearned, type Result, wakeConfirmed } from '../actions';
+import { type Result, wakeConfirmed } from '../actions';
 import type { ReadProblem } from '../storage/documentStore';
 
 /** What holds for this run of the app only. */
@@ -14,7 +14,6 @@ interface Session {
   readProblem: ReadProblem | null;
   /** The last attempt to store failed. */
   unsaved: boolean;
-  purchasePending: boolean;
   /** What the wake-up screen is about. It stays up after its waking has ended. */
   wakeUp: { view: 'waking'; label: string } | ({ view: 'result'; shownAt: number } & Result) | null;
 }
@@ -24,7 +23,6 @@ const initialState: Session = {
   preferences: { languageTags: [], uses24hourClock: null, firstWeekday: null, textScale: 1 },
   readProblem: null,
   unsaved: false,
-  purchasePending: false,
   wakeUp: null,
 };
 
@@ -54,13 +52,9 @@ const slice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(wakeConfirmed, (state, { payload }) => {
-        state.wakeUp = { view: 'result', shownAt: payload.moment.now, ...payload.result };
-      })
-      .addCase(ownershipLearned, (state, { payload }) => {
-        state.purchasePending = payload.ownership === 'pending';
-      }),
+    builder.addCase(wakeConfirmed, (state, { payload }) => {
+      state.wakeUp = { view: 'result', shownAt: payload.moment.now, ...payload.result };
+    }),
 });
 
 export const sessionReducer = slice.reducer;

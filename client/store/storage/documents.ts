@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { type Agenda, EMPTY_AGENDA, evidenceSchema, noticesSchema } from '@/domain/agenda/agenda';
 import { alarmSchema } from '@/domain/alarms/alarm';
+import { lastChoicesSchema } from '@/domain/alarms/lastChoices';
 import { checkTaskSchema } from '@/domain/checks/task';
 import { instantField } from '@/domain/fields';
 import { morningNameSchema } from '@/domain/waking/morning';
@@ -49,8 +50,11 @@ export const profileDocument: Document<Profile> = {
     onboardingDone: v.boolean(),
     installAt: v.nullable(instantField),
     highestClock: instantField,
+    lastClock: v.nullable(instantField),
     lastReceiptCheck: v.nullable(instantField),
     ratingAsked: v.boolean(),
+    lastChoices: v.nullable(lastChoicesSchema),
+    rehearsalOffered: v.boolean(),
   },
 };
 

@@ -2,6 +2,7 @@ import type { Ownership, PurchaseResult } from '@/ports/billing';
 
 import { ownershipLearned } from '../actions';
 import { selectIsLoaded } from '../selectors/session';
+import { purchaseLeftUnconfirmed, storeUnreachable } from '../slices/purchase';
 import type { AsyncThunk, Thunk } from '../state';
 
 const learn =
@@ -16,9 +17,10 @@ const askStore =
     if (!selectIsLoaded(getState())) return null;
     const { unlocked } = getState().profile;
     const ownership = await billing[question]().catch(() => null);
-    // A purchase made while the store was thinking is newer than its answer.
+    // A purchase made while the question was open is newer than the answer.
     if (!unlocked && getState().profile.unlocked) return 'owned';
     if (ownership) dispatch(learn(ownership));
+    else dispatch(storeUnreachable());
     return ownership;
   };
 
@@ -26,15 +28,18 @@ export const refreshOwnership = () => askStore('getState');
 export const restorePurchase = () => askStore('restore');
 
 export const purchase =
-  (): AsyncThunk<PurchaseResult> =>
+  (): AsyncThunk<PurchaseResult | 'unconfirmed'> =>
   async (dispatch, _, { billing }) => {
-    const result = await billing.purchase().catch(() => 'error' as const);
+    const result = await billing.purchase().catch(() => 'notStarted' as const);
     if (result === 'success') dispatch(learn('owned'));
     if (result === 'pending') dispatch(learn('pending'));
-    if (result !== 'error') return result;
+    if (result !== 'error' && result !== 'notStarted') return result;
 
     // Stores report errors for purchases that went through, and "nothing was charged" must be true.
     const ownership = await dispatch(refreshOwnership());
     if (ownership === 'owned') return 'success';
-    return ownership === 'pending' ? 'pending' : 'error';
+    if (ownership === 'pending') return 'pending';
+    if (ownership === 'notOwned' || result === 'notStarted') return 'error';
+    dispatch(purchaseLeftUnconfirmed());
+    return 'unconfirmed';
   };

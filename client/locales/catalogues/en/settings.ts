@@ -3,7 +3,13 @@ export const settings = {
     trial: 'Free trial',
     daysLeft: { one: '%{count} day left', other: '%{count} days left' },
     trialEnded: 'Trial ended',
-    pitch: 'One purchase, yours for good. No subscription.',
+    endsSoon: {
+      one: 'Your trial ends within %{count} day',
+      other: 'Your trial ends in %{count} days',
+    },
+    hasEnded: 'Trial over. Alarms that are on still ring.',
+    pitch: 'One purchase, yours for good.',
+    pitchWithPrice: 'Pay %{price} once, yours for good.',
     unlock: 'Unlock',
     purchase: 'Purchase',
     unlocked: 'Unlocked',
@@ -19,7 +25,9 @@ export const settings = {
   },
   paywall: {
     title: 'Keep Surerise',
-    blocked:
+    create:
+      'Your trial has ended, so a new alarm needs the purchase. Alarms that are already on keep ringing.',
+    switchOn:
       'Your trial has ended, so this alarm is not set. Alarms that are already on keep ringing.',
     onceTitle: 'Pay once',
     onceBody: 'No subscription, ever',
@@ -30,11 +38,14 @@ export const settings = {
     unlockFor: 'Unlock for %{price}',
     waiting: 'Waiting for the store…',
     error: "Purchase didn't complete. Nothing was charged.",
+    checkAgain: 'Check again',
     restore: 'Restore purchase',
   },
   ownership: {
     owned: 'Your purchase is restored.',
     pending: 'Your purchase is waiting for approval. Surerise unlocks as soon as it goes through.',
+    unconfirmed:
+      'Your purchase could not be confirmed. Surerise checks again each time you open it.',
     notOwned: 'This store account has no Surerise purchase.',
     unreachable: 'The store could not be reached. Check your connection and try again.',
   },

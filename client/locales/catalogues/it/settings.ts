@@ -6,7 +6,13 @@ export const settings: Translated<typeof source> = {
     trial: 'Prova gratuita',
     daysLeft: { one: 'Ancora %{count} giorno', other: 'Ancora %{count} giorni' },
     trialEnded: 'Prova finita',
-    pitch: 'Un solo acquisto, per sempre. Nessun abbonamento.',
+    endsSoon: {
+      one: 'La prova finisce entro %{count} giorno',
+      other: 'La prova finisce tra %{count} giorni',
+    },
+    hasEnded: 'La prova è finita. Le sveglie attive suonano ancora.',
+    pitch: 'Un solo acquisto, per sempre.',
+    pitchWithPrice: 'Paghi %{price} una volta, per sempre.',
     unlock: 'Sblocca',
     purchase: 'Acquisto',
     unlocked: 'App sbloccata',
@@ -22,7 +28,9 @@ export const settings: Translated<typeof source> = {
   },
   paywall: {
     title: 'Continua con Surerise',
-    blocked:
+    create:
+      'La prova gratuita è finita, quindi per una nuova sveglia serve l’acquisto. Quelle già attive continuano a suonare.',
+    switchOn:
       'La prova gratuita è finita, quindi questa sveglia non è impostata. Quelle già attive continuano a suonare.',
     onceTitle: 'Paghi una volta sola',
     onceBody: 'Nessun abbonamento, mai',
@@ -33,12 +41,14 @@ export const settings: Translated<typeof source> = {
     unlockFor: 'Sblocca a %{price}',
     waiting: 'In attesa dello store…',
     error: 'Acquisto non completato. Non ti è stato addebitato nulla.',
+    checkAgain: 'Controlla di nuovo',
     restore: 'Ripristina acquisto',
   },
   ownership: {
     owned: 'Il tuo acquisto è stato ripristinato.',
     pending:
       'L’acquisto è in attesa di approvazione. Surerise si sbloccherà appena sarà completato.',
+    unconfirmed: 'Impossibile confermare l’acquisto. Surerise ricontrolla a ogni apertura.',
     notOwned: 'Su questo account dello store non risulta l’acquisto di Surerise.',
     unreachable: 'Impossibile raggiungere lo store. Controlla la connessione e riprova.',
   },

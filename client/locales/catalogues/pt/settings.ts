@@ -6,7 +6,13 @@ export const settings: Translated<typeof source> = {
     trial: 'Período grátis',
     daysLeft: { one: 'Resta %{count} dia', other: 'Restam %{count} dias' },
     trialEnded: 'Encerrado',
-    pitch: 'Uma só compra, seu para sempre. Sem assinatura.',
+    endsSoon: {
+      one: 'O período grátis termina em até %{count} dia',
+      other: 'O período grátis termina em %{count} dias',
+    },
+    hasEnded: 'O período grátis acabou. Os alarmes ativados ainda tocam.',
+    pitch: 'Uma só compra, seu para sempre.',
+    pitchWithPrice: 'Pague %{price} uma vez, seu para sempre.',
     unlock: 'Desbloquear',
     purchase: 'Compra',
     unlocked: 'Desbloqueado',
@@ -22,7 +28,9 @@ export const settings: Translated<typeof source> = {
   },
   paywall: {
     title: 'Fique com o Surerise',
-    blocked:
+    create:
+      'O período grátis terminou, por isso um novo alarme exige a compra. Os que já estão ativados continuam a tocar.',
+    switchOn:
       'O período grátis terminou, por isso este alarme não foi ativado. Os que já estão ativados continuam a tocar.',
     onceTitle: 'Pague uma só vez',
     onceBody: 'Sem assinatura, nem agora nem depois',
@@ -33,12 +41,15 @@ export const settings: Translated<typeof source> = {
     unlockFor: 'Desbloquear por %{price}',
     waiting: 'Aguardando a loja…',
     error: 'A compra não foi concluída. Nada foi cobrado.',
+    checkAgain: 'Verificar de novo',
     restore: 'Restaurar compra',
   },
   ownership: {
     owned: 'A sua compra foi restaurada.',
     pending:
       'A compra aguarda aprovação. O Surerise será desbloqueado assim que ela for concluída.',
+    unconfirmed:
+      'Não foi possível confirmar a compra. O Surerise verifica de novo sempre que é aberto.',
     notOwned: 'Esta conta da loja não tem nenhuma compra do Surerise.',
     unreachable: 'A loja não respondeu. Verifique o acesso à internet e tente de novo.',
   },
