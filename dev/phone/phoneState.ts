@@ -17,6 +17,8 @@ export interface PhoneSettings {
   locationAnswer: LocationAnswer;
   hasSensor: boolean;
   hasMailAccount: boolean;
+  /** Every call from the app to the scheduler fails. Booked rings still sound. */
+  schedulerDown: boolean;
   app: 'open' | 'locked' | 'quit';
 }
 
@@ -37,6 +39,7 @@ export const newPhoneState = (): PhoneState => ({
     locationAnswer: 'allowed',
     hasSensor: true,
     hasMailAccount: true,
+    schedulerDown: false,
     app: 'open',
   },
   system: newAlarmSystemState(),
@@ -49,8 +52,16 @@ const LOG_KEY = 'surerise.log';
 export const savePhoneState = (state: PhoneState) =>
   localStorage.setItem(PHONE_KEY, JSON.stringify(state));
 
-export const savedPhoneState = (): PhoneState | null =>
-  JSON.parse(localStorage.getItem(PHONE_KEY) ?? 'null');
+/** The phone as it was left. Whatever it lacks is as on a new one. */
+export function savedPhoneState(): PhoneState {
+  const saved: Partial<PhoneState> = JSON.parse(localStorage.getItem(PHONE_KEY) ?? '{}');
+  const { settings, system, appStore } = newPhoneState();
+  return {
+    settings: { ...settings, ...saved.settings },
+    system: { ...system, ...saved.system },
+    appStore: { ...appStore, ...saved.appStore },
+  };
+}
 
 /** Removes the phone and the app's data, and nothing that another project keeps on this origin. */
 export function wipePhone() {

@@ -2,13 +2,14 @@
  * A phone in the browser: a running clock, a system that rings by itself, and an app it can kill.
  */
 import { createLog } from '@/adapters/createLog';
+import type { PendingRing } from '@/domain/rings/ring';
 import { DAY } from '@/domain/time';
 import type { Ports } from '@/ports';
 
 import { version } from '../../package.json';
 import { createAlarmSystem } from '../../test/fakes/alarmSystem';
 import { createAppStore } from '../../test/fakes/appStore';
-import { startProcess } from '../../test/fakes/process';
+import { type Interceptor, startProcess } from '../../test/fakes/process';
 import { createSignal } from '../../test/fakes/signal';
 import { createTimers } from '../../test/fakes/timers';
 import { overTheBridge } from './bridge';
@@ -31,6 +32,12 @@ export type Sheet =
   | { kind: 'share'; uri: string; title: string }
   | { kind: 'mail'; to: string; subject: string; body: string };
 
+/** An iPhone holds a paused weekly ring as stand-ins. Here only the status is imitated. */
+const asOnIos = (ring: PendingRing): PendingRing =>
+  ring.status === 'held' && ring.timing.type === 'weekly' && ring.timing.pause
+    ? { ...ring, status: 'standIn' }
+    : ring;
+
 export function createSimulatedPhone(state: PhoneState) {
   const { settings } = state;
   const changed = createSignal();
@@ -50,7 +57,13 @@ export function createSimulatedPhone(state: PhoneState) {
   });
 
   const ports: Ports = {
-    scheduler: system.scheduler,
+    scheduler: {
+      ...system.scheduler,
+      async listPending() {
+        const rings = await system.scheduler.listPending();
+        return settings.platform === 'ios' ? rings.map(asOnIos) : rings;
+      },
+    },
     billing: { ...appStore.billing, purchase: () => appStore.billing.purchase().finally(publish) },
     rating: appStore.rating,
     storage: browserStorage,
@@ -60,7 +73,7 @@ export function createSimulatedPhone(state: PhoneState) {
       now,
       zone,
       wakeAt(instant, handler) {
-        queueMicrotask(wind);
+        queueMicrotask(setTimer);
         return timers.wakeAt(instant, handler);
       },
     },
@@ -88,8 +101,14 @@ export function createSimulatedPhone(state: PhoneState) {
     },
   };
 
+  const noAnswer = () => Promise.reject(new Error('The scheduler is down'));
+  const intercept: Interceptor = (name, call, args) => {
+    const fails = settings.schedulerDown && name.startsWith('scheduler.');
+    return overTheBridge(name, fails ? noAnswer : call, args);
+  };
+
   let sheet: Sheet | null = null;
-  let process = settings.app === 'quit' ? null : startProcess(ports, overTheBridge);
+  let process = settings.app === 'quit' ? null : startProcess(ports, intercept);
   const takeSnapshot = () => ({
     settings: { ...settings },
     system: { ...state.system },
@@ -107,14 +126,14 @@ export function createSimulatedPhone(state: PhoneState) {
     savePhoneState(state);
     snapshot = takeSnapshot();
     changed.emit();
-    wind();
+    setTimer();
   }
   system.onChanged(() => (publishing ??= setTimeout(publish)));
   addEventListener('pagehide', () => publishing && publish());
   appStore.onRatingRequested(() => show({ kind: 'rating' }));
 
   let timeout: ReturnType<typeof setTimeout> | undefined;
-  function wind() {
+  function setTimer() {
     clearTimeout(timeout);
     timeout = setTimeout(
       tick,
@@ -124,7 +143,7 @@ export function createSimulatedPhone(state: PhoneState) {
   function tick() {
     system.catchUp();
     timers.fireDue(now());
-    wind();
+    setTimer();
   }
   tick();
 
@@ -137,9 +156,11 @@ export function createSimulatedPhone(state: PhoneState) {
   function change(fields: Partial<PhoneSettings> = {}) {
     const before = { now: now(), zone: zone() };
     Object.assign(settings, fields);
-    if ('zone' in fields) system.clockChanged(before);
+    if ('zone' in fields || 'clockAhead' in fields) system.clockChanged(before);
+    // A timer may come early, and one set before the clock went back would come far too late.
+    if ('clockAhead' in fields) timers.fireDue(Infinity);
     if (settings.app === 'quit') process?.kill();
-    process = settings.app === 'quit' ? null : (process ?? startProcess(ports, overTheBridge));
+    process = settings.app === 'quit' ? null : (process ?? startProcess(ports, intercept));
     publish();
     if (settings.app === 'open') resumed.emit();
   }
@@ -162,11 +183,21 @@ export function createSimulatedPhone(state: PhoneState) {
       tick();
       publish();
     },
+    /** As in the system's settings: unlike `skipTo`, no time passes and nothing rings on the way. */
+    setClock: (instant: number) => change({ clockAhead: instant - Date.now() }),
+    powerOff() {
+      system.powerOff();
+      sheet = null;
+      change({ app: 'quit' });
+    },
+    powerOn() {
+      system.powerOn();
+      publish();
+    },
     /** Stop opens the app, as it does on a phone. Snooze leaves it as it is. */
     answerRing(action: 'stop' | 'snooze') {
-      const opensApp = action === 'stop' && system.state.sounding?.ring.kind !== 'test';
       system.answer(action);
-      if (opensApp) change({ app: 'open' });
+      if (action === 'stop') change({ app: 'open' });
       else publish();
     },
   };

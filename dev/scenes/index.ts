@@ -1,7 +1,10 @@
 /** The named states that `?scene=` opens. */
 import { EMPTY_AGENDA } from '@/domain/agenda/agenda';
-import { type CheckMethod, MAX_ALARMS, nextOccurrence } from '@/domain/alarms/alarm';
-import { DAY, monthOf, SECOND } from '@/domain/time';
+import { type Alarm, type CheckMethod, MAX_ALARMS, nextOccurrence } from '@/domain/alarms/alarm';
+import { planRings } from '@/domain/rings/plan';
+import { DAY, MINUTE, type Moment, monthOf, SECOND } from '@/domain/time';
+import { createLocale } from '@/locales/locale';
+import { ringTexts } from '@/locales/ringTexts';
 import { NEW_PROFILE } from '@/store/slices/profile';
 import {
   agendaDocument,
@@ -12,16 +15,19 @@ import {
 } from '@/store/storage/documents';
 import { encode } from '@/store/storage/format';
 
+import { bookingsFor, inFiringOrder } from '../../test/fakes/heldRings';
 import {
+  browserLogFile,
   newPhoneState,
   type PhoneState,
   savedPhoneState,
   savePhoneState,
   wipePhone,
 } from '../phone/phoneState';
-import { BROWSER_ZONE } from '../phone/preferences';
+import { BROWSER_ZONE, preferencesOf } from '../phone/preferences';
 import {
   alarmsFrom,
+  logOf,
   manyAlarms,
   pastMornings,
   type SampleAlarm,
@@ -30,45 +36,78 @@ import {
 } from './sampleData';
 
 interface Scene {
+  title: string;
   alarms: SampleAlarm[];
   daysOfHistory: number;
   installedDaysAgo: number;
   unlocked?: boolean;
   permissionOff?: boolean;
-  /** The clock is put forward to the first alarm, whose ring has just been stopped. */
-  justStopped?: boolean;
+  /** Puts the clock forward to this point in the first alarm's next morning. */
+  morning?: keyof typeof AFTER_FIRST_RING;
 }
 
-const sample: Scene = { alarms: THREE_ALARMS, daysOfHistory: 31, installedDaysAgo: 5 };
+const AFTER_FIRST_RING = { ringing: 0, stopped: 12 * SECOND, sleptThrough: 50 * MINUTE };
+
+const sample: Scene = {
+  title: 'A sample month',
+  alarms: THREE_ALARMS,
+  daysOfHistory: 31,
+  installedDaysAgo: 5,
+};
 
 const check = (checkMethod: CheckMethod): Scene => ({
   ...sample,
+  title: `The ${checkMethod} check`,
   alarms: THREE_ALARMS.map((alarm) => (alarm === WORK ? { ...alarm, checkMethod } : alarm)),
-  justStopped: true,
+  morning: 'stopped',
 });
 
-export const SCENES: Record<string, Scene | null> = {
+const SCENES: Record<string, Scene | null> = {
   fresh: null,
   sample,
+  ringing: { ...sample, title: 'An alarm ringing', morning: 'ringing' },
   'check-tap': check('tap'),
   'check-math': check('math'),
   'check-type': check('type'),
   'check-shake': check('shake'),
-  'permission-off': { ...sample, permissionOff: true },
-  'trial-over': { ...sample, installedDaysAgo: 15 },
+  'slept-through': { ...sample, title: 'Slept through', morning: 'sleptThrough' },
+  'permission-off': { ...sample, title: 'Permission off', permissionOff: true },
+  'trial-over': { ...sample, title: 'The trial is over', installedDaysAgo: 15 },
   'ten-years': {
+    title: 'Ten years of mornings',
     alarms: manyAlarms(30),
     daysOfHistory: 3653,
     installedDaysAgo: 3653,
     unlocked: true,
   },
-  'hundred-alarms': { ...sample, alarms: manyAlarms(MAX_ALARMS) },
+  'hundred-alarms': { ...sample, title: 'A hundred alarms', alarms: manyAlarms(MAX_ALARMS) },
 };
+
+export const SCENE_TITLES = Object.fromEntries(
+  Object.entries(SCENES).map(([name, scene]) => [name, scene?.title ?? 'A new install']),
+);
+
+export const loadScene = (name: string) => location.assign(`?scene=${name}`);
 
 const store = <T extends object>(document: Document<T>, value: T) =>
   encode(value, document).forEach((part, index) =>
     localStorage.setItem(partKey(document.key, index), part),
   );
+
+/** Leaves the system holding what the app would have booked at that moment. */
+function bookRings(alarms: Alarm[], phone: PhoneState, moment: Moment) {
+  const locale = createLocale(preferencesOf(phone.settings));
+  const plan = planRings({
+    alarms,
+    waking: null,
+    confirmed: [],
+    moment,
+    textsFor: (label, kind) => ringTexts(locale, label, kind),
+  });
+  phone.system.bookings = plan
+    .flatMap(({ ring }) => bookingsFor({ ...ring, systemId: crypto.randomUUID() }, moment))
+    .sort(inFiringOrder);
+}
 
 function stage(scene: Scene, phone: PhoneState, label: string | null) {
   const moment = { now: Date.now(), zone: BROWSER_ZONE };
@@ -78,14 +117,25 @@ function stage(scene: Scene, phone: PhoneState, label: string | null) {
   );
 
   const [first] = alarms;
-  const ring = first && scene.justStopped && nextOccurrence(first, moment);
-  if (ring) {
+  const ring = first && nextOccurrence(first, moment);
+  if (ring && scene.morning) {
     const { firstRingAt } = ring;
-    const at = firstRingAt + 12 * SECOND;
-    phone.settings.clockAhead = at - moment.now;
     const { zone } = moment;
-    const firing = { alarmId: first.id, kind: 'main', fireAt: firstRingAt, ...ring, zone } as const;
-    phone.system.journal = [{ id: 'scene', type: 'stop', at, zone, firing }];
+    const at = firstRingAt + AFTER_FIRST_RING[scene.morning];
+    if (scene.morning === 'stopped') {
+      const firing = {
+        alarmId: first.id,
+        kind: 'main',
+        fireAt: firstRingAt,
+        ...ring,
+        zone,
+      } as const;
+      phone.system.journal = [{ id: 'scene', type: 'stop', at, zone, firing }];
+    } else {
+      bookRings(alarms, phone, { now: firstRingAt - MINUTE, zone });
+    }
+    if (scene.morning === 'ringing') phone.settings.app = 'quit';
+    phone.settings.clockAhead = at - moment.now;
     moment.now = at;
   }
 
@@ -100,9 +150,13 @@ function stage(scene: Scene, phone: PhoneState, label: string | null) {
     ratingAsked: true,
     installAt: moment.now - scene.installedDaysAgo * DAY,
   });
-  const months = Map.groupBy(pastMornings(alarms, scene.daysOfHistory, moment), ({ date }) =>
-    monthOf(date),
+  const mornings = pastMornings(alarms, scene.daysOfHistory, moment);
+  browserLogFile.write(
+    logOf(mornings)
+      .map((entry) => JSON.stringify(entry))
+      .join('\n'),
   );
+  const months = Map.groupBy(mornings, ({ date }) => monthOf(date));
   months.forEach((events, month) => store(monthDocument(month), { events }));
 }
 
@@ -113,7 +167,7 @@ function stage(scene: Scene, phone: PhoneState, label: string | null) {
 export function openingState(): PhoneState {
   const query = new URLSearchParams(location.search);
   const name = query.get('scene');
-  if (name === null) return savedPhoneState() ?? newPhoneState();
+  if (name === null) return savedPhoneState();
   if (!Object.hasOwn(SCENES, name)) {
     const message = `There is no scene "${name}". Try: ${Object.keys(SCENES).join(', ')}.`;
     document.body.textContent = message;

@@ -9,7 +9,9 @@ import {
 } from '@/domain/alarms/alarm';
 import { armAlarm } from '@/domain/alarms/arm';
 import { morningId } from '@/domain/waking/morning';
+import type { LogEntry } from '@/domain/log';
 import { backupGap } from '@/domain/rings/ladder';
+import { RING_KINDS } from '@/domain/rings/ring';
 import { addDays, dateAt, HOUR, MINUTE, type Moment, SECOND, weekdayOf } from '@/domain/time';
 import type { WakeEvent } from '@/domain/record/wakeEvent';
 
@@ -97,3 +99,27 @@ export function pastMornings(alarms: Alarm[], days: number, { now, zone }: Momen
     .flat()
     .filter(({ firstRingAt }) => firstRingAt < now - HOUR);
 }
+
+const LOGGED_MORNINGS = 10;
+
+function entriesOf({ firstRingAt, backupsUsed, outcome, closedAt }: WakeEvent): LogEntry[] {
+  const rings = RING_KINDS.slice(0, backupsUsed + 1).map((kind, index): LogEntry => ({
+    type: 'rang',
+    kind,
+    at: firstRingAt + index * backupGap(DEFAULT_SETTINGS.windowMin),
+  }));
+  const last = rings.at(-1);
+  if (!last || outcome === 'missed') return rings;
+  return [
+    ...rings,
+    { ...last, type: 'stop', at: last.at + 10 * SECOND },
+    { type: outcome, at: closedAt },
+  ];
+}
+
+/** The log that the latest of these mornings would have left. */
+export const logOf = (mornings: WakeEvent[]) =>
+  mornings
+    .slice(0, LOGGED_MORNINGS)
+    .flatMap(entriesOf)
+    .sort((a, b) => a.at - b.at);

@@ -1,21 +1,27 @@
-import { READINESS_WARNINGS, type ReadinessWarning } from '@/domain/rings/readiness';
+import type { ReadinessWarning } from '@/domain/rings/readiness';
 
 import type { AlarmSystemState } from '../../test/fakes/alarmSystem';
 import { Toggle } from './Controls';
 import { type PhoneProps, useSnapshot } from './usePhone';
 
-const SETTING_NAMES: Record<ReadinessWarning, string> = {
-  notifications: 'Notifications',
-  ringChannel: 'Alarm notifications pop on screen',
-  fullScreen: 'Full-screen alarms',
-  doNotDisturb: 'Alarms pass Do Not Disturb',
-  battery: 'Unrestricted battery',
-  liveActivities: 'Live Activities',
+const SETTINGS: Record<'android' | 'ios', [ReadinessWarning, string][]> = {
+  android: [
+    ['notifications', 'Notifications'],
+    ['ringChannel', 'Alarms pop on screen'],
+    ['fullScreen', 'Full-screen alarms'],
+    ['doNotDisturb', 'Alarms pass Do Not Disturb'],
+    ['battery', 'Unrestricted battery'],
+  ],
+  ios: [
+    ['notifications', 'Notifications'],
+    ['liveActivities', 'Live Activities'],
+  ],
 };
 
 /** The system's settings page for the app. */
 export function AppSettings({ phone }: PhoneProps) {
-  const { permission, warnings } = useSnapshot(phone).system;
+  const { settings, system } = useSnapshot(phone);
+  const { permission, warnings } = system;
   const set = (fields: Partial<AlarmSystemState>) => {
     phone.system.update(fields);
     phone.change();
@@ -27,10 +33,10 @@ export function AppSettings({ phone }: PhoneProps) {
         on={permission === 'granted'}
         onChange={(on) => set({ permission: on ? 'granted' : 'denied' })}
       />
-      {READINESS_WARNINGS.map((warning) => (
+      {SETTINGS[settings.platform].map(([warning, label]) => (
         <Toggle
           key={warning}
-          label={SETTING_NAMES[warning]}
+          label={label}
           on={!warnings.includes(warning)}
           onChange={(on) =>
             set({

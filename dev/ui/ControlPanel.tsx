@@ -1,17 +1,16 @@
 import { Mark } from '@/components/Mark';
 import { SHAKES_NEEDED } from '@/domain/checks/shake';
-import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import { FIRM_G, WEAK_G } from '../phone/motion';
-import { SCENES } from '../scenes';
+import { loadScene, SCENE_TITLES } from '../scenes';
 import { AppSettings } from './AppSettings';
 import { Group, Menu, Toggle } from './Controls';
-import { type PhoneProps, usePhoneNow, useSnapshot, useSystemFormat } from './usePhone';
+import { TimeControls } from './TimeControls';
+import { type PhoneProps, useSnapshot } from './usePhone';
 
 const named = (values: string[]) => Object.fromEntries(values.map((value) => [value, value]));
 
 const AS_BROWSER = { '': 'As this browser' };
-const STEPS = { '+1 min': MINUTE, '+5 min': 5 * MINUTE, '+1 hour': HOUR, '+1 day': DAY };
 const BUDGETS = { android: 450, ios: 60 };
 const LANGUAGES = {
   'en-US': 'English',
@@ -36,51 +35,57 @@ const ZONES = named([
   'UTC',
 ]);
 
-function TimeControls({ phone }: PhoneProps) {
-  const { settings, system } = useSnapshot(phone);
-  const format = useSystemFormat(phone, 'both');
-  const next = system.bookings.find(({ status }) => status === 'held')?.next;
+function DemoControls({ phone }: PhoneProps) {
+  const { bookings } = useSnapshot(phone).system;
   return (
-    <section className="group lead" aria-label="Time">
-      <p className="readout">
-        <strong>{format(usePhoneNow(phone))}</strong>
-        {next ? `The system rings next on ${format(next.fireAt)}` : 'The system holds no ring yet'}
-      </p>
-      <button className="main" disabled={!next} onClick={() => next && phone.skipTo(next.fireAt)}>
-        Jump to the next ring
-      </button>
+    <section className="group lead" aria-label="Demos">
       <div className="buttons">
-        {Object.entries(STEPS).map(([name, ms]) => (
-          <button key={name} onClick={() => phone.skipTo(phone.ports.clock.now() + ms)}>
-            {name}
-          </button>
-        ))}
+        <button
+          className={bookings.length === 0 ? 'main' : ''}
+          onClick={() => loadScene('ringing')}
+        >
+          See a morning now
+        </button>
+        <button onClick={() => loadScene('sample')}>Load a sample month</button>
       </div>
-      <div className="buttons">
-        <button disabled={settings.app !== 'open'} onClick={() => phone.change({ app: 'locked' })}>
-          Lock
-        </button>
-        <button disabled={settings.app === 'quit'} onClick={() => phone.change({ app: 'quit' })}>
-          Force-quit
-        </button>
-        <button disabled={settings.app === 'open'} onClick={() => phone.change({ app: 'open' })}>
-          Reopen
-        </button>
-      </div>
+      <Menu<string>
+        label="More demos"
+        value=""
+        options={{ '': 'Choose one…', ...SCENE_TITLES }}
+        onChange={loadScene}
+      />
+      <p>A demo replaces what is on this phone.</p>
     </section>
   );
 }
 
 function PhoneControls({ phone }: PhoneProps) {
-  const { settings } = useSnapshot(phone);
+  const { settings, system } = useSnapshot(phone);
   return (
     <Group title="Phone">
-      <Menu<string>
-        label="Scene"
-        value=""
-        options={{ '': 'Load one…', ...named(Object.keys(SCENES)) }}
-        onChange={(scene) => location.assign(`?scene=${scene}`)}
+      <Menu
+        label="Platform"
+        value={settings.platform}
+        options={{
+          android: `Android (${BUDGETS.android} rings)`,
+          ios: `iOS (${BUDGETS.ios} rings)`,
+        }}
+        onChange={(platform) => {
+          phone.system.update({ capacity: BUDGETS[platform], warnings: [], vendorHint: false });
+          phone.change({ platform });
+        }}
       />
+      {settings.platform === 'android' && (
+        <Menu
+          label="Make"
+          value={system.vendorHint ? 'strict' : 'plain'}
+          options={{ plain: 'Plain Android', strict: 'Xiaomi or similar' }}
+          onChange={(make) => {
+            phone.system.update({ vendorHint: make === 'strict' });
+            phone.change();
+          }}
+        />
+      )}
       <Menu<string>
         label="Time zone"
         value={settings.zone}
@@ -94,7 +99,7 @@ function PhoneControls({ phone }: PhoneProps) {
         onChange={(language) => phone.change({ language })}
       />
       <Menu
-        label="Clock"
+        label="Time format"
         value={settings.hourCycle}
         options={{ ...AS_BROWSER, 12: '12 hours', 24: '24 hours' }}
         onChange={(hourCycle) => phone.change({ hourCycle })}
@@ -104,15 +109,6 @@ function PhoneControls({ phone }: PhoneProps) {
         value={`${settings.textScale * 100}%`}
         options={named(['100%', '150%', '200%'])}
         onChange={(size) => phone.change({ textScale: parseInt(size) / 100 })}
-      />
-      <Menu
-        label="Ring limit"
-        value={settings.platform}
-        options={{ android: `Android, ${BUDGETS.android}`, ios: `iOS, ${BUDGETS.ios}` }}
-        onChange={(platform) => {
-          phone.system.update({ capacity: BUDGETS[platform] });
-          phone.change({ platform });
-        }}
       />
     </Group>
   );
@@ -136,6 +132,9 @@ function FaultControls({ phone }: PhoneProps) {
         <button disabled={system.bookings.length === 0} onClick={() => phone.system.drop(Infinity)}>
           Drop a ring
         </button>
+        <button disabled={system.bookings.length === 0} onClick={() => phone.system.drop()}>
+          Drop all
+        </button>
         <button disabled={!system.sounding} onClick={phone.system.silence}>
           Silence unreported
         </button>
@@ -153,6 +152,11 @@ function FaultControls({ phone }: PhoneProps) {
       />
       {fault('Refuse to book', 'failBooking')}
       {fault('Refuse to cancel', 'failCancel')}
+      <Toggle
+        label="Refuse to answer"
+        on={settings.schedulerDown}
+        onChange={(schedulerDown) => phone.change({ schedulerDown })}
+      />
     </Group>
   );
 }
@@ -207,6 +211,7 @@ export function ControlPanel({ phone, drawer }: PhoneProps & { drawer: boolean }
           <p>The real app on a pretend phone. Set an alarm, force-quit, then jump to its ring.</p>
         </div>
       </header>
+      <DemoControls phone={phone} />
       <TimeControls phone={phone} />
       <Group title="Shake it">
         <div className="buttons">

@@ -10,7 +10,7 @@ import App from '@/App';
 import { colors } from '@/constants/theme';
 
 import { ControlPanel } from './ControlPanel';
-import { LockScreen, RingingScreen, StatusBar } from './SystemScreens';
+import { LockScreen, PoweredOff, RingingScreen, StatusBar } from './SystemScreens';
 import { SystemSheet } from './SystemSheet';
 import { type PhoneProps, useSnapshot } from './usePhone';
 
@@ -41,6 +41,20 @@ const cssVariables = (values: Record<string, string | number>) =>
   `:root{${Object.entries(values)
     .map(([name, value]) => `--${name}:${typeof value === 'number' ? `${value}px` : value}`)
     .join(';')}}`;
+
+/** What the system draws over the app. */
+function SystemLayer({ phone }: PhoneProps) {
+  const { settings, system, sheet } = useSnapshot(phone);
+  if (!system.powered) return <PoweredOff phone={phone} />;
+  return (
+    <>
+      {settings.app !== 'open' && !system.sounding && <LockScreen phone={phone} />}
+      {sheet && <SystemSheet phone={phone} sheet={sheet} />}
+      {system.sounding && <RingingScreen phone={phone} ring={system.sounding.ring} />}
+      <StatusBar phone={phone} />
+    </>
+  );
+}
 
 export function Simulator({ phone }: PhoneProps) {
   const { settings, system, sheet, appPorts } = useSnapshot(phone);
@@ -78,10 +92,7 @@ export function Simulator({ phone }: PhoneProps) {
       {createPortal(
         <aside aria-label="Simulated phone">
           <div className="screen system">
-            {settings.app !== 'open' && !system.sounding && <LockScreen phone={phone} />}
-            {sheet && <SystemSheet phone={phone} sheet={sheet} />}
-            {system.sounding && <RingingScreen phone={phone} ring={system.sounding.ring} />}
-            <StatusBar phone={phone} />
+            <SystemLayer phone={phone} />
           </div>
           {(wide || panelOpen) && <ControlPanel phone={phone} drawer={!wide} />}
           {wide ? (

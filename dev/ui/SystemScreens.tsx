@@ -1,15 +1,16 @@
-import { Asset } from 'expo-asset';
 import { useEffect } from 'react';
 
 import { Icon } from '@/components/Icon';
 import { IntensityBars } from '@/components/IntensityBars';
 import { Mark } from '@/components/Mark';
-import { TONE_FILES } from '@/constants/toneFiles';
+import { TONE_NAMES } from '@/domain/alarms/alarm';
 import { soundName } from '@/domain/rings/ladder';
 import type { Countdown, Ring } from '@/domain/rings/ring';
 import { SECOND } from '@/domain/time';
+import { en } from '@/locales/catalogues/en';
 import { countdown } from '@/locales/timeFormats';
 
+import { audioFor } from '../phone/tones';
 import { type PhoneProps, usePhoneNow, useSnapshot, useSystemFormat } from './usePhone';
 
 function useDigits(phone: PhoneProps['phone']) {
@@ -38,18 +39,36 @@ function BigClock({ phone }: PhoneProps) {
   );
 }
 
-function LiveCountdown({ phone, deadline, texts }: PhoneProps & Countdown) {
-  const left = deadline - usePhoneNow(phone, SECOND);
+/** Shows from its start to its deadline, and opens the app when pressed. */
+function LiveCountdown({ phone, type, startedAt, deadline, texts }: PhoneProps & Countdown) {
+  const now = usePhoneNow(phone, SECOND);
   const time = useSystemFormat(phone, 'time')(deadline);
+  if (now >= deadline || (type === 'secondCheck' && now < startedAt)) return null;
+  const isSnooze = type === 'snooze';
   return (
-    <div className="live-activity" role="timer">
-      <Mark size={40} />
-      <p>
-        <b>{texts.check}</b>
-        {left > 0 ? texts.confirmBy.replace('{time}', time) : texts.timeUp}
-      </p>
-      <strong>{countdown(left)}</strong>
+    <div role="timer">
+      <button className="live-activity" onClick={() => phone.change({ app: 'open' })}>
+        <Mark size={40} />
+        <span>
+          <b>{isSnooze ? texts.snoozed : texts.check}</b>
+          {isSnooze ? `${texts.title} · ${time}` : texts.confirmBy.replace('{time}', time)}
+        </span>
+        <strong>{countdown(deadline - now)}</strong>
+      </button>
     </div>
+  );
+}
+
+export function PoweredOff({ phone }: PhoneProps) {
+  return (
+    <section className="cover off" aria-label="Switched off">
+      <div className="cover-actions">
+        <p>The phone is off. Time passes, and nothing rings.</p>
+        <button className="system-button" onClick={phone.powerOn}>
+          Hold the power button
+        </button>
+      </div>
+    </section>
   );
 }
 
@@ -72,7 +91,7 @@ export function LockScreen({ phone }: PhoneProps) {
 export function RingingScreen({ phone, ring }: PhoneProps & { ring: Ring }) {
   const sound = soundName(ring.toneId, ring.intensity);
   useEffect(() => {
-    const audio = new Audio(Asset.fromModule(TONE_FILES[sound]).uri);
+    const audio = audioFor(sound);
     audio.loop = true;
     // A browser refuses sound until the page has been clicked once. The screen rings regardless.
     audio.play().catch(() => {});
@@ -84,7 +103,8 @@ export function RingingScreen({ phone, ring }: PhoneProps & { ring: Ring }) {
       <BigClock phone={phone} />
       <h2>{ring.texts.title}</h2>
       <div className="sound">
-        <IntensityBars intensity={ring.intensity} /> {ring.sound}.wav
+        <IntensityBars intensity={ring.intensity} /> {en.tone[TONE_NAMES[ring.toneId]]} ·{' '}
+        {en.intensity[ring.intensity]}
       </div>
       <div className="cover-actions">
         {ring.snoozesLeft !== 0 && (

@@ -27,7 +27,7 @@ export function SystemSheet({ phone, sheet }: PhoneProps & { sheet: Sheet }) {
           </div>
         )}
         {sheet.kind === 'mail' && (
-          <pre>{`To: ${sheet.to}\nSubject: ${sheet.subject}\n${sheet.body}`}</pre>
+          <pre tabIndex={0}>{`To: ${sheet.to}\nSubject: ${sheet.subject}\n${sheet.body}`}</pre>
         )}
         {sheet.kind === 'share' && (
           <>

@@ -75,7 +75,7 @@
   gap: 8px;
 }
 
-.panel :is(button, select) {
+.panel :is(button, select, [type='datetime-local']) {
   min-height: 36px;
   padding: 0 8px;
   border: 1px solid var(--edge);
@@ -108,6 +108,17 @@ aside button:active {
   background: none;
   color: var(--muted);
   cursor: default;
+}
+
+.set-clock input {
+  flex: 2 1 0;
+  min-width: 0;
+  color: inherit;
+  font-size: inherit;
+}
+
+.panel .set-clock button {
+  flex: none;
 }
 
 .setting {

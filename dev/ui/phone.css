@@ -121,6 +121,10 @@ body > div:has([aria-modal]) {
   background: linear-gradient(#000, #17110d);
 }
 
+.off {
+  background: #000;
+}
+
 .ringing h2 {
   font-size: 24px;
   font-weight: 600;
@@ -172,6 +176,8 @@ body > div:has([aria-modal]) {
 }
 
 .live-activity {
+  width: 100%;
+  border: 0;
   display: flex;
   align-items: center;
   gap: 12px;
@@ -181,7 +187,7 @@ body > div:has([aria-modal]) {
   text-align: left;
 }
 
-.live-activity p {
+.live-activity span {
   flex: 1;
   color: var(--secondary);
   font-size: 13px;
@@ -233,4 +239,5 @@ body > div:has([aria-modal]) {
 .sheet pre {
   font: inherit;
   white-space: pre-wrap;
+  overflow-y: auto;
 }
