@@ -1,15 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { SECOND } from '@/domain/time';
 import { selectReport, selectTally } from '@/store/selectors/rings';
-import { rebook } from '@/store/thunks/rebook';
-import { bookTestRing, lookAgain, rescheduleAll } from '@/store/thunks/reliability';
+import { bookTestRing, rescheduleAll, watchSystem } from '@/store/thunks/reliability';
 
 import { useBusy } from './useBusy';
-import { usePorts } from './usePorts';
 import { useAppDispatch, useAppSelector } from './useStore';
-
-const LOOK_INTERVAL = 5 * SECOND;
 
 export function useReliability() {
   return {
@@ -22,27 +17,10 @@ export function useReliability() {
   };
 }
 
-/**
- * Looks at the system now, and keeps looking while mounted. The phone announces neither a dropped
- * ring nor Do Not Disturb set from the quick settings.
- */
+/** Keeps looking at the system while mounted. */
 export function useSystemWatch() {
   const dispatch = useAppDispatch();
-  const { clock } = usePorts();
-  useEffect(() => {
-    let watching = true;
-    let cancel = () => {};
-    function lookLater() {
-      if (!watching) return;
-      const look = () => void dispatch(lookAgain()).then(lookLater);
-      cancel = clock.wakeAt(clock.now() + LOOK_INTERVAL, look);
-    }
-    void dispatch(rebook('command')).then(lookLater);
-    return () => {
-      watching = false;
-      cancel();
-    };
-  }, [clock, dispatch]);
+  useEffect(() => dispatch(watchSystem()), [dispatch]);
 }
 
 export function useRescheduleAll() {

@@ -86,3 +86,7 @@ export function tally({ slots, surplus }: RingDifference, lost: number): Tally {
 
 /** Why the last rebooking left the system short of the plan. `app` is an error of our own. */
 export type RebookFailure = 'booking' | 'cancel' | 'system' | 'app';
+
+/** The pass ended in an error, so what the system last said may no longer hold. */
+export const passBroke = (failure: RebookFailure | null) =>
+  failure === 'system' || failure === 'app';

@@ -2,8 +2,8 @@
 import { type Alarm, isPaused } from '../alarms/alarm';
 import type { RingDifference, Slot } from './difference';
 import type { Readiness, SystemSetting } from './readiness';
-import { type RebookFailure, statusOf } from './report';
-import { byFireTime, type Firing, isHeld } from './ring';
+import { passBroke, type RebookFailure, statusOf } from './report';
+import { byFireTime, type Firing } from './ring';
 
 /** `checking` lasts until the system has answered about the latest change. */
 export type Outlook = 'willRing' | 'checking' | 'mayNotSound' | 'wontRing';
@@ -90,7 +90,7 @@ export const isAtRisk = ({ outlook }: { outlook: Outlook }) =>
 export function strayRings({ surplus }: RingDifference, alarms: Alarm[]): StrayRing[] {
   const pauseOf = (id: string) => alarms.find((alarm) => alarm.id === id)?.pause;
   return surplus
-    .flatMap((ring) => (isHeld(ring) && ring.next ? ring.next : []))
+    .flatMap(({ next }) => next ?? [])
     .map((next) => ({ ...next, paused: isPaused(pauseOf(next.alarmId), next.date) }))
     .sort(byFireTime);
 }
@@ -109,16 +109,15 @@ export function judge(slots: Slot[], strays: StrayRing[], conditions: Conditions
   const { readiness, failure, unsaved, settling } = conditions;
   const found = new Map<Cause, number | null>();
   const note = (cause: Cause) => found.set(cause, null);
-  const passBroke = failure === 'system' || failure === 'app';
 
   function noteRing(cause: Cause | null, { fireAt }: Firing) {
     // After a pass that broke off, the system may hold more than it last said.
-    if (!cause || (passBroke && isAtRisk(CAUSES[cause]))) return;
+    if (!cause || (passBroke(failure) && isAtRisk(CAUSES[cause]))) return;
     if (!readiness || (settling && cause !== 'noRoom')) note('checking');
     else found.set(cause, Math.min(fireAt, found.get(cause) ?? Infinity));
   }
 
-  if (passBroke) note(failure);
+  if (passBroke(failure)) note(failure);
   else if (!readiness) note('checking');
   if (readiness && readiness.permission !== 'granted') note('permission');
   readiness?.warnings.forEach(note);

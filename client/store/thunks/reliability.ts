@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/domain/alarms/alarm';
 import { soundName } from '@/domain/rings/ladder';
 import type { SystemSetting } from '@/domain/rings/readiness';
+import { passBroke } from '@/domain/rings/report';
 import { sameValue } from '@/domain/sameValue';
 import { dateAt, SECOND } from '@/domain/time';
 import { ringTexts } from '@/locales/ringTexts';
@@ -10,12 +11,13 @@ import { selectPermission } from '../selectors/rings';
 import { selectLocale } from '../selectors/session';
 import { damageAccepted, lostRingsCleared } from '../slices/agenda';
 import { onboardingFinished } from '../slices/profile';
-import type { AsyncThunk } from '../state';
+import type { AsyncThunk, Thunk } from '../state';
 import { commit } from './commit';
 import { rebook } from './rebook';
 import { syncClock } from './syncClock';
 
 export const TEST_RING_DELAY = 10 * SECOND;
+export const LOOK_INTERVAL = 5 * SECOND;
 
 /** Shows the system's prompt. Whatever the answer, the first run is over. */
 export const askPermission =
@@ -38,18 +40,35 @@ export const openSettings =
     scheduler.openSettings(setting).catch((error) => log.error('settings', error));
 
 /**
- * Reads the system, and runs a pass only if its answer has changed. A pass for each look would
- * write to storage, and fill the log with a refusal that lasts.
+ * Keeps reading the system until the returned function is called, since the phone announces neither
+ * a dropped ring nor Do Not Disturb. Only a changed answer starts a pass: one for each look would
+ * write to storage, and fill the log with a fault that lasts.
  */
-export const lookAgain =
-  (): AsyncThunk =>
-  async (dispatch, getState, { scheduler }) => {
-    const answer = await Promise.all([scheduler.getReadiness(), scheduler.listPending()]).catch(
-      () => null,
-    );
-    const { readiness, rings, failure } = getState().system;
-    const known = failure === 'system' ? null : [readiness, rings];
-    if (!sameValue(answer, known)) await dispatch(rebook('command'));
+export const watchSystem =
+  (): Thunk<() => void> =>
+  (dispatch, getState, { scheduler, clock }) => {
+    let watching = true;
+    let cancel = () => {};
+    let lastAnswer: unknown = null;
+
+    async function look() {
+      const asked = Promise.all([scheduler.getReadiness(), scheduler.listPending()]);
+      const answer = await asked.catch(() => null);
+      const { readiness, rings, failure } = getState().system;
+      const known = passBroke(failure) ? lastAnswer : [readiness, rings];
+      lastAnswer = answer;
+      if (!sameValue(answer, known)) await dispatch(rebook('command'));
+    }
+    function lookLater() {
+      if (watching)
+        cancel = clock.wakeAt(clock.now() + LOOK_INTERVAL, () => look().then(lookLater));
+    }
+
+    void dispatch(rebook('command')).then(lookLater);
+    return () => {
+      watching = false;
+      cancel();
+    };
   };
 
 /**

@@ -1,20 +1,35 @@
 export async function reliability({ phone, page, t, press, tab, stop, open }) {
+  const openLog = () => press(new RegExp(`^${t('log.title')}`));
+
   await open('fresh');
   await press(t('welcome.allow'));
   await press('Deny');
   await tab(t('tabs.reliability'));
   await stop('no-rings', t('reliability.none'));
+  await openLog();
+  await stop('what-happened-empty', t('log.emptyTitle'));
 
-  await open('sample');
-  await phone.set('Refuse to book', true);
-  await phone.set('Unrestricted battery', false);
-  await phone.control('Drop a ring');
+  await open('slept-through');
+  await stop('alarms-unconfirmed', t('verdict.booked', { count: 3 }));
+  await press(t('trouble.dismiss'));
   await tab(t('tabs.reliability'));
-  await stop('reliability', t('cause.missing'));
+  await stop('reliability', t('verdict.allClear'));
+  await phone.set('Make', 'strict');
+  await phone.set('Alarms pop on screen', false);
+  await stop('reliability-hidden-screen', t('cause.ringChannel'));
+  await phone.set('Alarms pass Do Not Disturb', false);
+  await stop('reliability-silenced', t('cause.doNotDisturb'));
+
+  await phone.set('Platform', 'ios');
+  await phone.set('Refuse to book', true);
+  await phone.control('Drop a ring', '+1 min');
+  await stop('reliability-unbooked', t('cause.missing'));
+  await openLog();
+  await stop('what-happened', t('log.entry.lost'));
+  await press(t('common.close'));
   await tab(t('tabs.alarms'));
   await stop('alarms-unbooked', t('cause.missing'));
-  await phone.set('Refuse to book', false);
-  await press(t('common.retry'));
+
   await phone.control('Force-quit');
   await page.evaluate(() => localStorage.setItem('surerise/agenda', '{"format":99}'));
   await press('Open Surerise');
