@@ -7,6 +7,7 @@ export const storage: Storage = {
   keys: () => AsyncStorage.getAllKeys(),
   read: (key) => AsyncStorage.getItem(key),
   write: (key, text) => AsyncStorage.setItem(key, text),
+  remove: (key) => AsyncStorage.removeItem(key),
 };
 
 /** Stopping a ring launches the app on a locked phone, where the default class cannot be read. */

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space, TOUCH_TARGET } from '@/constants/theme';
 import { addMonths, monthGrid } from '@/domain/calendar';
 import { useLocale } from '@/locales/locale';
 
+import { Announcer } from './Announcer';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -25,6 +26,8 @@ interface Props {
 /** A month's heading with arrows, the weekday letters, and rows of days that the caller draws. */
 export function MonthGrid({ month, first, last, summary, onMonth, renderDay }: Props) {
   const locale = useLocale();
+  const [opening, setOpening] = useState<string | null>(month);
+  if (opening !== null && opening !== month) setOpening(null);
   const arrow = (step: 1 | -1, disabled: boolean) => (
     <Touchable
       label={locale.t(step < 0 ? 'record.previousMonth' : 'record.nextMonth')}
@@ -42,9 +45,10 @@ export function MonthGrid({ month, first, last, summary, onMonth, renderDay }: P
   );
   return (
     <View>
+      <Announcer message={opening === null ? locale.month(month) : ''} />
       <Row gap={0}>
         {arrow(-1, first !== undefined && month <= first)}
-        <Column fill center aria-live="polite">
+        <Column fill center>
           <AppText center role="heading" aria-level={2} weight="heavy" maxScale={1.4}>
             {locale.month(month)}
           </AppText>

@@ -5,7 +5,6 @@ import type { Locale } from '@/locales/locale';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { useRoom } from './useRoom';
 
@@ -13,13 +12,13 @@ import { useRoom } from './useRoom';
 const LONG_VALUE = 10;
 
 interface Stat {
-  icon: IconName;
   name: string;
   value: string | null;
+  /** Small words after the value. */
+  note?: string;
 }
 
 export const streakStat = ({ t }: Locale, days: number | null): Stat => ({
-  icon: 'trending-up',
   name: t('record.streak'),
   value: days === null ? null : t('record.days', { count: days }),
 });
@@ -30,15 +29,19 @@ export function Stats({ stats }: { stats: Stat[] }) {
   const small = narrow || stats.some(({ value }) => (value?.length ?? 0) > LONG_VALUE);
   return (
     <View style={[styles.stats, !largeText && styles.across]}>
-      {stats.map(({ icon, name, value }) => (
-        <Card key={icon} accessible style={[styles.stat, !largeText && styles.half]}>
-          <Row gap={6}>
-            <Icon name={icon} size={15} color="orange" />
-            <AppText size={narrow ? 'caption' : 'small'} color="secondary">
-              {name}
-            </AppText>
+      {stats.map(({ name, value, note }) => (
+        <Card key={name} accessible style={[styles.stat, !largeText && styles.half]}>
+          <AppText size={narrow ? 'caption' : 'small'} color="secondary">
+            {name}
+          </AppText>
+          <Row wrap gap={6} style={styles.value}>
+            <AppText size={small ? 'heading' : 'title'}>{value ?? '–'}</AppText>
+            {note !== undefined && (
+              <AppText size="caption" color="secondary">
+                {note}
+              </AppText>
+            )}
           </Row>
-          <AppText size={small ? 'heading' : 'title'}>{value ?? '–'}</AppText>
         </Card>
       ))}
     </View>
@@ -49,10 +52,10 @@ const styles = StyleSheet.create({
   stats: { gap: space.md },
   across: { flexDirection: 'row' },
   stat: {
-    gap: 2,
-    paddingVertical: space.md,
+    gap: 0,
+    paddingVertical: 10,
     paddingHorizontal: 14,
-    justifyContent: 'space-between',
   },
+  value: { alignItems: 'baseline', rowGap: 0 },
   half: { flex: 1 },
 });

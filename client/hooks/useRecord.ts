@@ -1,7 +1,15 @@
 import { useEffect } from 'react';
 
-import { selectEvents, selectLatestEvents, selectStreak } from '@/store/selectors/record';
-import { readBackUntil, readMonths, readRecent } from '@/store/thunks/history';
+import { monthsOf, monthSpan, weekOf } from '@/domain/calendar';
+import { tallyDays, withDaysBeside } from '@/domain/record/record';
+import {
+  selectCountedEvents,
+  selectDaySource,
+  selectMedian,
+  selectMissingMonths,
+  selectStreak,
+} from '@/store/selectors/record';
+import { readMissing, readRecent } from '@/store/thunks/history';
 
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -9,24 +17,31 @@ import { useAppDispatch, useAppSelector } from './useStore';
 export function useStreak() {
   const dispatch = useAppDispatch();
   const streak = useAppSelector(selectStreak);
+  const failed = useAppSelector((state) => state.history.failed);
   const unknown = streak === null;
   useEffect(() => {
     void dispatch(readRecent());
-  }, [dispatch, unknown]);
+  }, [dispatch, unknown, failed]);
   return streak;
 }
 
-export function useRecord() {
+export const useMedian = (today: string) => useAppSelector((state) => selectMedian(state, today));
+
+/** Reads a month, with the rest of its first and last week. */
+export function useMonthRecord(month: string, today: string) {
   const dispatch = useAppDispatch();
-  const latest = useAppSelector(selectLatestEvents);
+  const source = useAppSelector((state) => selectDaySource(state, today));
+  const counted = useAppSelector(selectCountedEvents);
+  const missing = useAppSelector(selectMissingMonths);
+  useEffect(() => {
+    const { first, last } = monthSpan(month);
+    const weeks = { first: weekOf(first).first, last: weekOf(last).last };
+    void dispatch(readMissing(monthsOf(withDaysBeside(weeks))));
+  }, [dispatch, month]);
   return {
-    streak: useStreak(),
-    /** Every event read so far. Paging the calendar can leave gaps in it. */
-    events: useAppSelector(selectEvents),
-    /** The newest events, with no gap. */
-    latest,
-    readMonths: (months: string[]) => dispatch(readMonths(months)),
-    readOlder: () =>
-      dispatch(readBackUntil((state) => selectLatestEvents(state).length > latest.length)),
+    source,
+    /** Null until the month has been read. */
+    tally: missing.includes(month) ? null : tallyDays(counted, monthSpan(month)),
+    nothingRecorded: missing.length === 0 && source.events.length === 0,
   };
 }

@@ -2,6 +2,7 @@ import type { Fault } from '@/domain/rings/verdict';
 import { dateAt } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { faultPhrases, unconfirmedPhrase } from '@/locales/verdictPhrases';
+import { selectReadProblem } from '@/store/selectors/record';
 import { unconfirmedCleared } from '@/store/slices/agenda';
 import { acceptDamage } from '@/store/thunks/reliability';
 
@@ -41,7 +42,7 @@ export function useFaultNotice() {
 export function useDamageTrouble() {
   const { t } = useLocale();
   const dispatch = useAppDispatch();
-  const readProblem = useAppSelector((state) => state.session.readProblem);
+  const readProblem = useAppSelector(selectReadProblem);
   const damaged = useAppSelector((state) => state.agenda.notices.damage !== null);
   const orphaned = useAppSelector((state) => Boolean(state.agenda.notices.orphans?.length));
   const accept = () => dispatch(acceptDamage());

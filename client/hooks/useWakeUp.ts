@@ -1,5 +1,4 @@
 import type { CheckTask } from '@/domain/checks/task';
-import { sunriseOn } from '@/domain/sun/sunrise';
 import { selectConfirmedStillRings } from '@/store/selectors/rings';
 import { selectDealt, selectOpenCheck, selectWaking } from '@/store/selectors/waking';
 import {
@@ -12,6 +11,7 @@ import {
 } from '@/store/thunks/wakeUp';
 
 import { useAppDispatch, useAppSelector } from './useStore';
+import { useDaySunrise } from './useSunrise';
 
 /** Which part of waking up is on screen, if any. */
 export const useWakeUpStage = () =>
@@ -63,13 +63,13 @@ export function useOpenCheck() {
 
 export function useResult() {
   const wakeUp = useAppSelector((state) => state.session.wakeUp);
-  const location = useAppSelector((state) => state.place.location);
+  const sunriseOf = useDaySunrise();
   const stillRings = useAppSelector(selectConfirmedStillRings);
   if (wakeUp?.view !== 'result') return null;
   return {
     firstRingAt: wakeUp.firstRingAt,
     upAt: wakeUp.upAt,
-    sunrise: sunriseOn(wakeUp.date, wakeUp.zone, location),
+    sunrise: sunriseOf(wakeUp.date),
     backupsCancelled: wakeUp.hadRingsToCome && !stillRings,
   };
 }

@@ -1,3 +1,4 @@
+import type { DateSpan } from '@/domain/calendar';
 import { addDays } from '@/domain/time';
 
 import type { Translate } from './catalogue';
@@ -5,6 +6,15 @@ import type { Translate } from './catalogue';
 const A_SUNDAY = '2023-01-01';
 
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Mar 15 – 21, where the ends differ only in the day. Hermes has no `formatRange`. */
+function range(format: (date: string) => string, { first, last }: DateSpan) {
+  const [from, to] = [first, last].map((date) => Number(date.slice(8)));
+  const [, before, after] = new RegExp(`^(.*\\D|)${from}(?!\\d)(.*)$`).exec(format(first)) ?? [];
+  return format(last) === `${before}${to}${after}`
+    ? `${before}${from} – ${to}${after}`
+    : `${format(first)} – ${format(last)}`;
+}
 
 /** Each takes a 'YYYY-MM-DD' date, or a weekday, and writes it in the locale's own order. */
 export function createDateFormats(tag: string, t: Translate) {
@@ -20,6 +30,8 @@ export function createDateFormats(tag: string, t: Translate) {
     return (index: number) => capitalised(format(addDays(A_SUNDAY, index)));
   };
   const day = dateFormat({ weekday: 'short', month: 'short', day: 'numeric' });
+  const monthDay = dateFormat({ month: 'short', day: 'numeric' });
+  const fullDate = dateFormat({ year: 'numeric', month: 'short', day: 'numeric' });
   const monthAndYear = dateFormat({ month: 'long', year: 'numeric' });
 
   /** "Today", "Tomorrow" or "Yesterday", or null for any other date. */
@@ -35,9 +47,13 @@ export function createDateFormats(tag: string, t: Translate) {
     /** Friday, March 19 */
     longDay: dateFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
     /** Mar 19 */
-    monthDay: dateFormat({ month: 'short', day: 'numeric' }),
+    monthDay,
     /** Mar 19, 2027 */
-    fullDate: dateFormat({ year: 'numeric', month: 'short', day: 'numeric' }),
+    fullDate,
+    /** Mar 15 – 21 */
+    dayRange: (span: DateSpan) => range(monthDay, span),
+    /** Mar 15 – 21, 2027 */
+    fullRange: (span: DateSpan) => range(fullDate, span),
     /** March 2027, from 'YYYY-MM' */
     month: (month: string) => capitalised(monthAndYear(`${month}-01`)),
     nearDay,

@@ -33,7 +33,9 @@ export interface Device {
 }
 
 export interface LocationOnce {
-  /** Shows the system's prompt if needed, and tells whether a reading is allowed. */
+  /** Asks the user nothing. `switchedOff` is the phone's own location setting. */
+  access(): Promise<'allowed' | 'refused' | 'switchedOff'>;
+  /** Shows the system's prompts if needed, and tells whether a reading is allowed. */
   requestPermission(): Promise<boolean>;
   /** One coarse reading. It may take any time; the caller stops waiting. */
   read(): Promise<Place>;

@@ -1,26 +1,24 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
-import { Notice, Notices } from '@/components/Notice';
+import { Notices } from '@/components/Notice';
 import { Page, usePageContent } from '@/components/Page';
-import { EventRow } from '@/components/record/EventRow';
 import { MonthCalendar } from '@/components/record/MonthCalendar';
+import { WakingList } from '@/components/record/WakingList';
 import { WeekCapture } from '@/components/record/WeekCapture';
-import { Section } from '@/components/Section';
 import { Stats, streakStat } from '@/components/Stats';
 import { TitleBar } from '@/components/TitleBar';
 import { useRoom } from '@/components/useRoom';
 import { space } from '@/constants/theme';
-import { eventsBetween, medianStart, medianTimeToRise, wakingsIn } from '@/domain/record/record';
+import { monthSpan } from '@/domain/calendar';
+import { MEDIAN_DAYS, type RecordedWeek, roundRise, weeksWithin } from '@/domain/record/record';
 import { dateAt, monthOf } from '@/domain/time';
-import type { WakeEvent } from '@/domain/record/wakeEvent';
 import { useMoment } from '@/hooks/useMoment';
-import { useRecord } from '@/hooks/useRecord';
-import { useSunrise } from '@/hooks/useSunrise';
+import { useMedian, useMonthRecord, useStreak } from '@/hooks/useRecord';
 import { useStorageTrouble } from '@/hooks/useTrouble';
 import { useWeekExport } from '@/hooks/useWeekExport';
 import { useLocale } from '@/locales/locale';
@@ -28,74 +26,71 @@ import { useLocale } from '@/locales/locale';
 /** `scrollToEnd` would leave the last row under the tab bar. */
 const PAST_THE_END = 10_000;
 
-export default function RecordScreen() {
+function Figures({ today, streak }: { today: string; streak: number | null }) {
+  const locale = useLocale();
+  const median = useMedian(today);
+  return (
+    <Stats
+      stats={[
+        streakStat(locale, streak),
+        {
+          name: locale.t('record.median'),
+          value: median === null ? null : locale.duration(roundRise(median)),
+          note: locale.t('record.inDays', { days: MEDIAN_DAYS }),
+        },
+      ]}
+    />
+  );
+}
+
+function Record({ today }: { today: string }) {
   const locale = useLocale();
   const { t } = locale;
   const { narrow, largeText } = useRoom();
-  const { now, zone } = useMoment();
-  const today = dateAt(now, zone);
-  const { streak, events, latest, readMonths, readOlder } = useRecord();
-  const sunrise = useSunrise();
+  const [month, setMonth] = useState(monthOf(today));
+  const [chosen, setChosen] = useState<string | null>(null);
+  const { source, tally, nothingRecorded } = useMonthRecord(month, today);
+  const streak = useStreak();
   const weekExport = useWeekExport();
   const trouble = useStorageTrouble();
-  const [month, setMonth] = useState<string | null>(null);
-  const [chosen, setChosen] = useState<string | null>(null);
 
-  // A day's mornings lie under the calendar, which on most phones is out of sight.
-  const list = useRef<FlatList<WakeEvent>>(null);
+  // A day's mornings are under the calendar, which on most phones is out of sight.
+  const list = useRef<FlatList<RecordedWeek>>(null);
   useEffect(() => {
     if (chosen !== null)
       requestAnimationFrame(() => list.current?.scrollToOffset({ offset: PAST_THE_END }));
   }, [chosen]);
 
-  const median = medianTimeToRise(eventsBetween(events, medianStart(today), today));
-  const isEmpty = streak !== null && events.length === 0;
+  const shown = chosen === null ? monthSpan(month) : { first: chosen, last: chosen };
+  const weeks = weeksWithin(source.events, shown);
+  const dateToExport = weeks[0]?.first ?? (today < shown.last ? today : shown.last);
+  const range = month.slice(0, 4) === today.slice(0, 4) ? locale.dayRange : locale.fullRange;
 
   const header = (
     <Column gap={space.md}>
       <Notices notices={trouble} />
-      {weekExport.failed && <Notice text={t('week.failed')} />}
-      {isEmpty ? (
+      {nothingRecorded ? (
         <EmptyState icon="sunrise" title={t('record.emptyTitle')} body={t('record.emptyBody')} />
       ) : (
-        <Stats
-          stats={[
-            streakStat(locale, streak),
-            {
-              icon: 'watch',
-              name: t('record.median'),
-              value: median === null ? null : locale.duration(median),
-            },
-          ]}
-        />
+        <Figures today={today} streak={streak} />
       )}
       <MonthCalendar
-        month={month ?? monthOf(today)}
-        today={today}
+        month={month}
+        source={source}
+        tally={tally}
         marked={chosen ?? today}
-        events={events}
-        zone={zone}
-        {...sunrise}
         onMonth={(next) => {
           setMonth(next);
           setChosen(null);
-          void readMonths([next]);
         }}
         onDay={(date) => setChosen((current) => (current === date ? null : date))}
       />
-      {(chosen !== null || !isEmpty) && (
-        <Section
-          title={chosen === null ? t('record.mornings') : locale.longDay(chosen)}
-          aside={
-            chosen !== null && (
-              <Button
-                small
-                look="link"
-                label={t('record.showAll')}
-                onPress={() => setChosen(null)}
-              />
-            )
-          }
+      {chosen !== null && (
+        <WakingList
+          title={locale.longDay(chosen)}
+          action={{ label: t('record.showAll'), onPress: () => setChosen(null) }}
+          wakings={weeks[0]?.wakings ?? []}
+          today={today}
         />
       )}
     </Column>
@@ -114,8 +109,8 @@ export default function RecordScreen() {
               icon="share"
               iconOnly={narrow || largeText}
               label={t('week.export')}
-              busy={weekExport.week !== null}
-              onPress={() => weekExport.start(chosen ?? today)}
+              busy={weekExport.image !== null}
+              onPress={() => weekExport.start(dateToExport)}
             />
           }
         />
@@ -123,21 +118,44 @@ export default function RecordScreen() {
     >
       <FlatList
         ref={list}
-
-        data={wakingsIn(chosen === null ? latest : eventsBetween(events, chosen, chosen))}
-        keyExtractor={({ id }) => id}
+        data={chosen === null ? weeks : []}
+        keyExtractor={({ first }) => first}
         initialNumToRender={1}
+        maxToRenderPerBatch={1}
         windowSize={5}
         contentContainerStyle={usePageContent('tabBar')}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          chosen === null ? null : <AppText color="secondary">{t('record.emptyDay')}</AppText>
-        }
-        renderItem={({ item }) => <EventRow event={item} today={today} />}
-        onEndReached={chosen === null ? readOlder : null}
-        onEndReachedThreshold={1}
+        renderItem={({ item: week }) => (
+          <WakingList
+            title={range(week)}
+            action={{
+              icon: 'share',
+              label: t('week.exportShort'),
+              onPress: () => weekExport.start(week.first),
+            }}
+            wakings={week.wakings}
+            today={today}
+          />
+        )}
       />
-      {weekExport.week && <WeekCapture {...weekExport.week} onDrawn={weekExport.share} />}
+      {weekExport.image && <WeekCapture {...weekExport.image} onDrawn={weekExport.share} />}
+      {weekExport.failed && (
+        <Dialog
+          icon="alert-triangle"
+          accent="red"
+          title={t('week.export')}
+          body={t('week.failed')}
+          closeLabel={t('common.ok')}
+          onClose={weekExport.forgetFailure}
+        />
+      )}
     </Page>
   );
+}
+
+/** On a new day it starts again, at that day. */
+export default function RecordScreen() {
+  const { now, zone } = useMoment();
+  const today = dateAt(now, zone);
+  return <Record key={today} today={today} />;
 }

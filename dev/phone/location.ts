@@ -7,6 +7,7 @@ const GREENWICH = { lat: 51.4779, lon: 0 };
 
 /** Finds the phone some way out of its zone's city, so that sunrise visibly moves. */
 export const createLocation = (answer: () => LocationAnswer, zone: () => string): LocationOnce => ({
+  access: async () => (answer() === 'refused' ? 'refused' : 'allowed'),
   requestPermission: async () => answer() !== 'refused',
   async read() {
     if (answer() === 'slow') return new Promise(() => {});

@@ -74,6 +74,7 @@ export const browserStorage: Storage = {
   keys: async () => Object.keys(localStorage),
   read: async (key) => localStorage.getItem(key),
   write: async (key, text) => localStorage.setItem(key, text),
+  remove: async (key) => localStorage.removeItem(key),
 };
 
 export const browserLogFile = {

@@ -12,12 +12,15 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 
-test('what is written can be listed and read', async () => {
+test('what is written can be listed, read and removed', async () => {
   await storage.write('alarms', '[]');
 
   expect(await storage.keys()).toEqual(['alarms']);
   expect(await storage.read('alarms')).toBe('[]');
   expect(await storage.read('events')).toBeNull();
+
+  await storage.remove('alarms');
+  expect(await storage.keys()).toEqual([]);
 });
 
 test('secure text is written so that a locked phone can read it', async () => {

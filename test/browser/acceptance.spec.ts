@@ -63,7 +63,7 @@ test('Honest exit', async ({ phone }) => {
   await phone.press("Yes, I'm up");
   await phone.press('Done');
   await phone.tab('Record');
-  await expect(phone.mornings.first()).toContainText('Up by your word at 6:30 AM');
+  await expect(phone.mornings.first()).toContainText(`Said "I'm really up" at 6:30 AM`);
   await expect(phone.text('8 days')).toBeVisible();
 
   await phone.answerNextRing();

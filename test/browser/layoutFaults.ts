@@ -56,7 +56,9 @@ export function layoutFaults(): string[] {
       'input, button, [role=switch], [role=radio], [role=checkbox], [role=tab], [role=slider]',
     ),
   )) {
-    const inRowOfSeven = target.parentElement.childElementCount === 7;
+    const inRowOfSeven = [target.parentElement, target.parentElement.parentElement].some(
+      (row) => row.childElementCount === 7,
+    );
     if (target.offsetHeight < 44 || target.offsetWidth < (inRowOfSeven ? 36 : 44))
       faults.push(`small target: ${target.ariaLabel}`);
   }

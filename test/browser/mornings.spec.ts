@@ -57,7 +57,7 @@ test('switching off during a live morning asks whether you are up', async ({ pho
   await phone.press("Yes, I'm up");
   await expect(page.getByRole('switch', { name: 'Work' })).not.toBeChecked();
   await phone.tab('Record');
-  await expect(phone.mornings.first()).toContainText(/Today · Work.*Up by your word/);
+  await expect(phone.mornings.first()).toContainText(/Today · Work.*I'm really up/);
 });
 
 test('a check opens over a half-edited alarm and gives it back', async ({ phone, page }) => {

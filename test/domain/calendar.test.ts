@@ -9,8 +9,7 @@ test('paging crosses the year and February', () => {
 });
 
 test('a Sunday ends its week', () => {
-  const week = weekOf('2027-01-03');
-  expect([week[0], week[6]]).toEqual(['2026-12-28', '2027-01-03']);
+  expect(weekOf('2027-01-03')).toEqual({ first: '2026-12-28', last: '2027-01-03' });
 });
 
 test.each([

@@ -1,10 +1,12 @@
 import {
   dayOutcome,
-  eventsBetween,
-  medianStart,
+  medianSpan,
   medianTimeToRise,
   mergeEvents,
+  roundRise,
   streakIn,
+  wakingsIn,
+  within,
 } from '@/domain/record/record';
 import type { WakeEvent } from '@/domain/record/wakeEvent';
 
@@ -28,7 +30,7 @@ function event(
     timeToRiseSec: missed ? null : seconds,
     outcome,
     backupsUsed: 0,
-    sunriseAt: null,
+    snoozes: 0,
   };
 }
 
@@ -71,15 +73,17 @@ describe('the median time to rise', () => {
     [[10, 900, 21, 30], 26],
   ])('of %j seconds and a miss is %s', (times, median) => {
     const events = times.map((seconds) => event('01-11', 'confirmed', seconds));
-    expect(medianTimeToRise([...events, event('01-12', 'missed')])).toBe(median);
+    expect(medianTimeToRise(wakingsIn([...events, event('01-12', 'missed')]))).toBe(median);
   });
 
   test('covers thirty days, of which today is the last', () => {
     const events = ['01-11', '01-12', '02-10', '02-11'].map((day) => event(day, 'confirmed'));
-    expect(eventsBetween(events, medianStart('2027-02-10'), '2027-02-10')).toEqual(
-      events.slice(1, 3),
-    );
+    expect(within(events, medianSpan('2027-02-10'))).toEqual(events.slice(1, 3));
   });
+});
+
+test('a time to rise keeps its seconds only in the first minute', () => {
+  expect([0, 59, 72, 90, 2753].map(roundRise)).toEqual([0, 59, 60, 120, 46 * 60]);
 });
 
 test('a morning that is lived again keeps its later event', () => {

@@ -18,6 +18,15 @@ describe('a date', () => {
     expect(localeFor(tag).day(FRIDAY)).toMatch(pattern);
   });
 
+  it.each([
+    ['en-US', '2027-03-15', '2027-03-21', /^Mar 15 – 21, 2027$/],
+    ['en-GB', '2027-03-01', '2027-03-07', /^1 – 7 Mar 2027$/],
+    ['ko-KR', '2027-03-03', '2027-03-09', /^2027년 3월 3 – 9일$/],
+    ['en-US', '2026-12-28', '2027-01-03', /^Dec 28, 2026 – Jan 3, 2027$/],
+  ])('is joined into a range in %s, from %s', (tag, first, last, pattern) => {
+    expect(localeFor(tag).fullRange({ first, last })).toMatch(pattern);
+  });
+
   it('is in English when the words are', () => {
     expect(localeFor('de-DE').month('2027-01')).toBe('January 2027');
   });

@@ -1,3 +1,4 @@
+import { selectReadProblem } from '@/store/selectors/record';
 import { selectOpenCheck } from '@/store/selectors/waking';
 import { deleteAlarm } from '@/store/thunks/alarms';
 import { takeLocation } from '@/store/thunks/location';
@@ -40,7 +41,10 @@ describe.each(Object.keys(PROBLEMS))('a document that is %s', (problem) => {
       const cancels = watch(phone, 'scheduler.apply');
       await phone.open();
       await allEvents(phone);
-      expect(phone.state.session).toMatchObject({ status: 'ready', readProblem: problem });
+      expect([phone.state.session.status, selectReadProblem(phone.state)]).toEqual([
+        'ready',
+        problem,
+      ]);
       expect(cancels).toEqual([]);
 
       await passCheck(phone);

@@ -28,6 +28,7 @@ const storageOn = (map: Map<string, string>) => ({
   keys: async () => [...map.keys()],
   read: async (key: string) => map.get(key) ?? null,
   write: async (key: string, text: string) => void map.set(key, text),
+  remove: async (key: string) => void map.delete(key),
 });
 
 let ids = 0;
@@ -89,6 +90,7 @@ export function createTestPhone(
       onResume: resumed.subscribe,
     },
     location: {
+      access: async () => 'allowed',
       requestPermission: async () => true,
       read: async () => ({ lat: 48.13743, lon: 11.57549 }),
     },

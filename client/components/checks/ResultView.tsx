@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
-import type { Sunrise } from '@/domain/sun/sunrise';
+import type { DaySunrise } from '@/domain/record/day';
 import { localTime, SECOND } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { dayAndTime, sentences } from '@/locales/phrases';
@@ -19,7 +19,7 @@ const LONG_RISE = 10;
 interface Props extends PropsWithChildren {
   firstRingAt: number;
   upAt: number;
-  sunrise: Sunrise;
+  sunrise: DaySunrise;
   /** There were backups to come, and the system no longer holds them. */
   backupsCancelled: boolean;
   streak: number | null;
@@ -31,7 +31,7 @@ interface Props extends PropsWithChildren {
 export function ResultView({
   firstRingAt,
   upAt,
-  sunrise,
+  sunrise: { sunrise, zone: sunriseZone },
   backupsCancelled,
   streak,
   nextRingAt,
@@ -74,9 +74,8 @@ export function ResultView({
         stats={[
           streakStat(locale, streak),
           {
-            icon: 'sunrise',
             name: t('sunrise.name'),
-            value: typeof sunrise === 'number' ? timeAt(sunrise, zone) : null,
+            value: typeof sunrise === 'number' ? timeAt(sunrise, sunriseZone) : null,
           },
         ]}
       />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius } from '@/constants/theme';
-import type { Sunrise } from '@/domain/sun/sunrise';
+import type { RecordedDay } from '@/domain/record/day';
 import { localTime } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { spoken, sunrisePhrase } from '@/locales/phrases';
@@ -10,36 +10,26 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-const NUMBER_COLORS = { confirmed: 'ink', missed: 'text', noAlarm: 'secondary' } as const;
+const NUMBER_COLORS = { confirmed: 'ink', missed: 'text' } as const;
 
 interface Props {
-  date: string;
-  outcome: keyof typeof NUMBER_COLORS;
-  today: string;
-  sunrise: Sunrise;
-  beforeSunrise: boolean;
-  /** The day that the list and the export are about. */
+  day: RecordedDay;
+  isToday: boolean;
+  /** It is over and has been read, so having no outcome means that it had no alarm. */
+  isSettled: boolean;
+  /** The day that was tapped, or else today. */
   marked: boolean;
-  zone: string;
   onPress(date: string): void;
 }
 
-export function CalendarDay({
-  date,
-  outcome,
-  today,
-  sunrise,
-  beforeSunrise,
-  marked,
-  zone,
-  onPress,
-}: Props) {
+export function CalendarDay({ day, isToday, isSettled, marked, onPress }: Props) {
   const locale = useLocale();
   const { t } = locale;
+  const { date, outcome, sunrise, beforeSunrise, zone } = day;
   const label = spoken(
-    date === today && t('time.today'),
+    isToday && t('time.today'),
     locale.longDay(date),
-    (date < today || outcome !== 'noAlarm') && t(`record.${outcome}`),
+    (outcome || isSettled) && t(`record.${outcome ?? 'noAlarm'}`),
     beforeSunrise && t('record.beforeSunrise'),
     sunrisePhrase(locale, sunrise, zone),
   );
@@ -52,23 +42,23 @@ export function CalendarDay({
       style={styles.day}
     >
       {marked && <View style={styles.marked} />}
-      <View style={[styles.disc, outcome !== 'noAlarm' && dayMarks[outcome]]}>
+      <View style={[styles.disc, outcome && dayMarks[outcome]]}>
         <AppText
           digits
           size="small"
-          maxScale={1.2}
-          weight={outcome === 'noAlarm' ? 'regular' : 'heavy'}
-          color={NUMBER_COLORS[outcome]}
+          maxScale={1.15}
+          weight={outcome ? 'heavy' : 'regular'}
+          color={outcome ? NUMBER_COLORS[outcome] : 'secondary'}
         >
           {Number(date.slice(8))}
         </AppText>
         {beforeSunrise && (
           <View style={styles.sun}>
-            <Icon name="sun" size={13} color="orange" />
+            <Icon name="sun" size={12} color="orange" />
           </View>
         )}
       </View>
-      <AppText digits size="tiny" color="secondary">
+      <AppText digits size="tiny" color="orange" style={styles.sunrise}>
         {typeof sunrise === 'number' ? locale.digits(localTime(sunrise, zone)) : '–'}
       </AppText>
     </Touchable>
@@ -83,24 +73,25 @@ export const dayMarks = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  day: { flex: 1, alignItems: 'center', paddingBottom: 5, borderRadius: radius.chip },
+  day: { alignItems: 'center', paddingBottom: 5, borderRadius: radius.chip },
   marked: {
     position: 'absolute',
-    width: 39,
-    height: 39,
-    borderRadius: 20,
+    width: 34,
+    height: 34,
+    borderRadius: 17,
     borderWidth: 1.5,
-    borderColor: colors.orange,
+    borderColor: colors.text,
   },
-  disc: { ...centered, width: 33, height: 33, margin: 3, borderRadius: 17 },
+  disc: { ...centered, width: 28, height: 28, marginTop: 3, marginBottom: 2, borderRadius: 14 },
+  sunrise: { opacity: 0.85 },
   sun: {
     ...centered,
     position: 'absolute',
-    top: -5,
-    right: -8,
-    width: 18,
-    height: 18,
-    borderRadius: 9,
+    top: -4,
+    right: -10,
+    width: 16,
+    height: 16,
+    borderRadius: 8,
     backgroundColor: colors.card,
   },
 });

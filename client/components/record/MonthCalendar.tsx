@@ -1,12 +1,10 @@
-import type { PropsWithChildren } from 'react';
+import { lazy, type PropsWithChildren, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/theme';
-import { addMonths, monthGrid } from '@/domain/calendar';
-import { dayOutcome, eventsByDate } from '@/domain/record/record';
-import type { Sunrise } from '@/domain/sun/sunrise';
+import { type ColorName, space } from '@/constants/theme';
+import { addMonths, datesOf, monthSpan } from '@/domain/calendar';
+import { type DaySource, recordedDay } from '@/domain/record/day';
 import { monthOf } from '@/domain/time';
-import type { WakeEvent } from '@/domain/record/wakeEvent';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';
@@ -14,123 +12,73 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
+import { MonthGrid } from '../MonthGrid';
 import { CalendarDay, dayMarks } from './CalendarDay';
+
+const SwipeArea = lazy(() => import('./SwipeArea'));
 
 interface Props {
   month: string;
-  today: string;
+  source: DaySource;
+  /** Null until the month has been read. */
+  tally: { up: number; days: number } | null;
   marked: string;
-  events: WakeEvent[];
-  zone: string;
-  sunriseOf(date: string): Sunrise;
-  /** Only a location reading is close enough to say who was up before the sun. */
-  located: boolean;
   onMonth(month: string): void;
   onDay(date: string): void;
 }
 
-const wasUpBefore = (sunrise: Sunrise, { confirmedAt }: WakeEvent) =>
-  confirmedAt !== null && typeof sunrise === 'number' && confirmedAt < sunrise;
+type KeyProps = PropsWithChildren<{ name: string; color?: ColorName }>;
 
-function Key({ name, children }: PropsWithChildren<{ name: string }>) {
+function Key({ name, color = 'secondary', children }: KeyProps) {
   return (
     <Row gap={5}>
       {children}
-      <AppText size="caption" color="secondary">
+      <AppText size="caption" color={color}>
         {name}
       </AppText>
     </Row>
   );
 }
 
-export function MonthCalendar({
-  month,
-  today,
-  marked,
-  events,
-  zone,
-  sunriseOf,
-  located,
-  onMonth,
-  onDay,
-}: Props) {
-  const locale = useLocale();
-  const { t } = locale;
-  const byDate = eventsByDate(events.filter(({ date }) => monthOf(date) === month));
-  const weeks = monthGrid(month, locale.firstWeekday).map((week) =>
-    week.map((date) =>
-      date === null ? null : { date, sunrise: sunriseOf(date), own: byDate.get(date) ?? [] },
-    ),
+export function MonthCalendar({ month, source, tally, marked, onMonth, onDay }: Props) {
+  const { t } = useLocale();
+  const { today, location } = source;
+  const days = datesOf(monthSpan(month)).map((date) => recordedDay(date, source));
+  const sunrises = days.map(({ sunrise }) => sunrise);
+  const noSunrise = sunrises.find((sunrise) => typeof sunrise === 'string');
+
+  function summary() {
+    if (!tally) return '–';
+    if (tally.days === 0) return t('record.noMornings');
+    return t('record.tally', { up: tally.up, count: tally.days });
+  }
+
+  const grid = (
+    <MonthGrid
+      month={month}
+      summary={summary()}
+      onMonth={onMonth}
+      renderDay={(date) => {
+        const day = days.find((one) => one.date === date);
+        return (
+          day && (
+            <CalendarDay
+              day={day}
+              isToday={date === today}
+              isSettled={date < today && tally !== null}
+              marked={date === marked}
+              onPress={onDay}
+            />
+          )
+        );
+      }}
+    />
   );
-  const noSunrise = weeks
-    .flat()
-    .map((day) => day?.sunrise)
-    .find((sunrise) => typeof sunrise === 'string');
   return (
     <Card style={styles.card}>
-      <Row spread>
-        <Button
-          iconOnly
-          repeatable
-          look="quiet"
-          icon="chevron-left"
-          label={t('record.previousMonth')}
-          onPress={() => onMonth(addMonths(month, -1))}
-        />
-        <AppText
-          center
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          weight="heavy"
-          maxScale={1.4}
-        >
-          {locale.month(month)}
-        </AppText>
-        <Button
-          iconOnly
-          repeatable
-          look="quiet"
-          icon="chevron-right"
-          label={t('record.nextMonth')}
-          onPress={() => onMonth(addMonths(month, 1))}
-        />
-      </Row>
-      <Row aria-hidden gap={0} style={styles.weekdays}>
-        {locale.week.map((weekday) => (
-          <AppText
-            key={weekday}
-            center
-            size="caption"
-            maxScale={1.3}
-            color="secondary"
-            style={styles.cell}
-          >
-            {locale.weekdayLetter(weekday)}
-          </AppText>
-        ))}
-      </Row>
-      {weeks.map((week, row) => (
-        <Row key={row} gap={0}>
-          {week.map((day, column) =>
-            day ? (
-              <CalendarDay
-                key={column}
-                date={day.date}
-                outcome={dayOutcome(day.own) ?? 'noAlarm'}
-                today={today}
-                sunrise={day.sunrise}
-                beforeSunrise={located && day.own.some((event) => wasUpBefore(day.sunrise, event))}
-                marked={day.date === marked}
-                zone={zone}
-                onPress={onDay}
-              />
-            ) : (
-              <View key={column} style={styles.cell} />
-            ),
-          )}
-        </Row>
-      ))}
+      <Suspense fallback={grid}>
+        <SwipeArea onSwipe={(step) => onMonth(addMonths(month, step))}>{grid}</SwipeArea>
+      </Suspense>
       <Row wrap gap={space.md} style={styles.legend}>
         <Key name={t('record.confirmed')}>
           <View style={[styles.dot, dayMarks.confirmed]} />
@@ -138,21 +86,34 @@ export function MonthCalendar({
         <Key name={t('record.missed')}>
           <View style={[styles.dot, dayMarks.missed]} />
         </Key>
-        {located && (
+        {location && (
           <Key name={t('record.beforeSunrise')}>
             <Icon name="sun" size={13} color="orange" />
           </Key>
         )}
-        {noSunrise && <Key name={`– ${t(`sunrise.${noSunrise}`)}`} />}
+        {sunrises.some((sunrise) => typeof sunrise === 'number') && (
+          <Key name={t('record.timesAreSunrise')} color="orange">
+            <Icon name="sunrise" size={13} color="orange" />
+          </Key>
+        )}
+        {noSunrise && <Key name={`– ${t(`sunrise.${noSunrise}`)}`} color="orange" />}
       </Row>
+      {month !== monthOf(today) && (
+        <Button
+          small
+          look="link"
+          label={t('record.backToToday')}
+          onPress={() => onMonth(monthOf(today))}
+          style={styles.today}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: space.xs, paddingHorizontal: space.sm, paddingBottom: 14 },
-  weekdays: { marginBottom: space.xs },
-  cell: { flex: 1 },
+  card: { gap: 0, paddingTop: space.sm, paddingHorizontal: space.sm, paddingBottom: space.md },
   legend: { justifyContent: 'center', marginTop: space.xs },
   dot: { width: 10, height: 10, borderRadius: 5 },
+  today: { alignSelf: 'center', marginBottom: -space.sm },
 });

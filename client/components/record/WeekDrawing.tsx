@@ -4,7 +4,6 @@ import Svg, {
   Defs,
   Line,
   LinearGradient,
-  Path,
   Polygon,
   Polyline,
   RadialGradient,
@@ -18,10 +17,9 @@ import type { WeekChart } from '@/domain/record/weekChart';
 import { CANVAS, COLUMN, columnX, minuteY, PLOT } from './weekCanvas';
 
 const BAR = 11;
-const SUN = 9;
 const CARD = { x: 14, y: 98, width: 332, height: 262, rx: 18 };
 
-/** The shapes of the week image: the dawn, the grid, and each morning from first ring to up. */
+/** The shapes of the week image: the sunrise line, the grid, and each morning from first ring to up. */
 export function WeekDrawing({ chart, unit }: { chart: WeekChart; unit: number }) {
   const y = (minute: number) => minuteY(chart, minute);
   const dawn = chart.days.flatMap(({ sunrise }, day) =>
@@ -96,13 +94,6 @@ export function WeekDrawing({ chart, unit }: { chart: WeekChart; unit: number })
           stroke={colors.orange}
           strokeWidth={2}
           strokeLinecap="round"
-        />
-      )}
-
-      {first && (
-        <Path
-          d={`M${first.x + COLUMN / 2 - SUN} ${first.y}a${SUN} ${SUN} 0 0 1 ${2 * SUN} 0z`}
-          fill={colors.orange}
         />
       )}
 

@@ -1,21 +1,22 @@
 import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, type Weight } from '@/constants/theme';
-import { localTime, SECOND, weekdayOf } from '@/domain/time';
+import { localTime, weekdayOf } from '@/domain/time';
+import { roundRise } from '@/domain/record/record';
 import type { WeekChart } from '@/domain/record/weekChart';
 import { useLocale } from '@/locales/locale';
-import { countdown } from '@/locales/timeFormats';
 
 import { AppText } from '../AppText';
 import { Row } from '../Layout';
 import { Mark } from '../Mark';
+import { streakStat } from '../Stats';
 import { CANVAS, COLUMN, columnX, minuteY, PLOT } from './weekCanvas';
 import { WeekDrawing } from './WeekDrawing';
 
 export interface WeekImageProps {
   chart: WeekChart;
   median: number | null;
-  streak: number;
+  streak: number | null;
 }
 
 /**
@@ -48,7 +49,8 @@ export function WeekImage({ chart, median, streak }: WeekImageProps) {
       {words(name, 8.5, 'secondary')}
     </Row>
   );
-  const dates = chart.days.map(({ date }) => date);
+  const rise = (seconds: number | null) =>
+    seconds === null ? '–' : locale.duration(roundRise(seconds));
   const hasSunrise = chart.days.some(({ sunrise }) => sunrise !== null);
   const spans = chart.days.flatMap((day) => day.spans);
   // Past noon the digits alone would not say which half of the day they are in.
@@ -59,11 +61,7 @@ export function WeekImage({ chart, median, streak }: WeekImageProps) {
       <WeekDrawing chart={chart} unit={unit} />
       <View style={at(22, 28, 262)}>
         {words(t('week.title'), 22, 'text', 'heavy')}
-        {words(
-          `${locale.monthDay(dates[0] ?? '')} – ${locale.monthDay(dates[6] ?? '')}`,
-          12,
-          'orange',
-        )}
+        {words(locale.fullRange(chart.week), 12, 'orange')}
       </View>
       <View style={[at(286, 28, 60), styles.centered]}>
         <Mark size={44 * unit} />
@@ -78,23 +76,25 @@ export function WeekImage({ chart, median, streak }: WeekImageProps) {
           )}
         </View>
       ))}
-      {chart.days.map(({ date, up }, day) => (
-        <View
-          key={date}
-          style={[at(columnX(day) - COLUMN, PLOT.bottom + 9, 2 * COLUMN), styles.centered]}
-        >
-          {words(locale.weekdayShort(weekdayOf(date)), 9, 'secondary')}
-          {words(
-            up ? locale.digits(localTime(up.closedAt, up.zone)) : '–',
-            11.5,
-            up ? 'text' : 'muted',
-            'heavy',
-          )}
-          {up && words(`+${countdown((up.timeToRiseSec ?? 0) * SECOND)}`, 8, 'green')}
-        </View>
-      ))}
+      {chart.days.map(({ date, up }, day) => {
+        const upAt = up && localTime(up.closedAt, up.zone);
+        const period = upAt && locale.period(upAt);
+        return (
+          <View
+            key={date}
+            style={[at(columnX(day) - COLUMN / 2, PLOT.bottom + 9, COLUMN), styles.centered]}
+          >
+            {words(locale.weekdayShort(weekdayOf(date)), 9, 'secondary')}
+            <View style={[styles.centered, locale.periodFirst && styles.reversed]}>
+              {words(upAt ? locale.digits(upAt) : '–', 11.5, up ? 'text' : 'muted', 'heavy')}
+              {period !== null && words(period, 7, 'text')}
+            </View>
+            {up?.date === date && words(rise(up.timeToRiseSec), 8, 'green')}
+          </View>
+        );
+      })}
       <Row gap={12 * unit} style={[at(14, 336, 332), styles.middle]}>
-        {spans.length === 0 && words(t('week.empty'), 8.5, 'secondary')}
+        {spans.length === 0 && words(t('record.noMornings'), 8.5, 'secondary')}
         {spans.some(({ to }) => to !== null) &&
           key(t('week.legend'), { backgroundColor: colors.green })}
         {spans.some(({ to }) => to === null) &&
@@ -107,12 +107,12 @@ export function WeekImage({ chart, median, streak }: WeekImageProps) {
           })}
       </Row>
       {[
-        { x: 24, name: t('week.median'), value: median === null ? '–' : locale.duration(median) },
-        { x: 212, name: t('record.streak'), value: t('record.days', { count: streak }) },
+        { x: 24, name: t('week.median'), value: rise(median) },
+        { x: 212, ...streakStat(locale, streak) },
       ].map(({ x, name, value }, index) => (
         <View key={x} style={at(x, 376, CANVAS.width - x)}>
           {words(name, 10.5, 'secondary')}
-          {words(value, 27, index === 0 ? 'orange' : 'text', 'heavy')}
+          {words(value ?? '–', 27, index === 0 ? 'orange' : 'text', 'heavy')}
         </View>
       ))}
     </View>
@@ -121,6 +121,7 @@ export function WeekImage({ chart, median, streak }: WeekImageProps) {
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
+  reversed: { flexDirection: 'column-reverse' },
   middle: { justifyContent: 'center' },
   end: { alignItems: 'flex-end' },
 });

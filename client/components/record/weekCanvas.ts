@@ -9,7 +9,7 @@ export const CANVAS = {
   pixelsPerUnit,
 };
 
-export const PLOT = { left: 58, right: 334, top: 120, bottom: 274 };
+export const PLOT = { left: 58, right: 334, top: 120, bottom: 266 };
 export const COLUMN = (PLOT.right - PLOT.left) / 7;
 
 export const columnX = (day: number) => PLOT.left + (day + 0.5) * COLUMN;

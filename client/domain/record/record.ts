@@ -1,9 +1,10 @@
 /** What the Record shows, all derived from wake events. */
+import { type DateSpan, weekOf } from '../calendar';
 import { addDays } from '../time';
 import { MORNING_SPAN } from '../waking/morning';
 import { isSuccess, type WakeEvent } from './wakeEvent';
 
-const MEDIAN_DAYS = 30;
+export const MEDIAN_DAYS = 30;
 
 /** Newest first, one event a morning. If a morning was lived again, the later listed stands. */
 export const mergeEvents = (events: WakeEvent[]) =>
@@ -15,8 +16,8 @@ export const mergeEvents = (events: WakeEvent[]) =>
 export const isAfterClock = (event: WakeEvent, now: number) =>
   isSuccess(event) ? event.firstRingAt > now + MORNING_SPAN : event.closedAt > now;
 
-function groupBy<Key>(events: WakeEvent[], keyOf: (event: WakeEvent) => Key) {
-  const groups = new Map<Key, WakeEvent[]>();
+function groupBy<Event>(events: Event[], keyOf: (event: Event) => string) {
+  const groups = new Map<string, Event[]>();
   for (const event of events) {
     const key = keyOf(event);
     groups.set(key, [...(groups.get(key) ?? []), event]);
@@ -24,7 +25,9 @@ function groupBy<Key>(events: WakeEvent[], keyOf: (event: WakeEvent) => Key) {
   return groups;
 }
 
-export const eventsByDate = (events: WakeEvent[]) => groupBy(events, ({ date }) => date);
+const eventsByDate = (events: WakeEvent[]) => groupBy(events, ({ date }) => date);
+
+const newestDateFirst = ([a]: [string, unknown], [b]: [string, unknown]) => (a < b ? 1 : -1);
 
 const earliest = (events: WakeEvent[]) =>
   events.reduce((a, b) => (b.firstRingAt < a.firstRingAt ? b : a));
@@ -56,23 +59,54 @@ export function dayOutcome(day: WakeEvent[]): 'confirmed' | 'missed' | null {
 
 /** Successful days since the last missed one. Until one is found, older events could add to it. */
 export function streakIn(events: WakeEvent[]): { days: number; reachedMiss: boolean } {
-  const newestFirst = [...eventsByDate(events)].sort(([a], [b]) => (a < b ? 1 : -1));
+  const newestFirst = [...eventsByDate(events)].sort(newestDateFirst);
   const miss = newestFirst.findIndex(([, day]) => dayOutcome(day) === 'missed');
   return { days: miss < 0 ? newestFirst.length : miss, reachedMiss: miss >= 0 };
 }
 
-/** In seconds, each waking counted once, or null with no success among the events. */
-export function medianTimeToRise(events: WakeEvent[]): number | null {
-  const times = wakingsIn(events)
-    .flatMap(({ timeToRiseSec }) => timeToRiseSec ?? [])
-    .sort((a, b) => a - b);
+/** In seconds, or null with no success among them. */
+export function medianTimeToRise(wakings: RecordedWaking[]): number | null {
+  const times = wakings.flatMap(({ timeToRiseSec }) => timeToRiseSec ?? []).sort((a, b) => a - b);
   const low = times[Math.ceil(times.length / 2) - 1];
   const high = times[Math.floor(times.length / 2)];
   return low === undefined || high === undefined ? null : Math.round((low + high) / 2);
 }
 
-export const eventsBetween = (events: WakeEvent[], first: string, last: string) =>
+/** The days that the median covers. */
+export const medianSpan = (today: string): DateSpan => ({
+  first: addDays(today, 1 - MEDIAN_DAYS),
+  last: today,
+});
+
+/** A time to rise as the Record gives it: past the first minute, to the nearest minute. */
+export const roundRise = (seconds: number) =>
+  seconds < 60 ? seconds : Math.round(seconds / 60) * 60;
+
+export const within = <Event extends WakeEvent>(events: Event[], { first, last }: DateSpan) =>
   events.filter(({ date }) => date >= first && date <= last);
 
-/** The first of the days that the median covers, today being the last. */
-export const medianStart = (today: string) => addDays(today, 1 - MEDIAN_DAYS);
+/** The dates whose events a span's wakings need, since a waking can run past midnight. */
+export const withDaysBeside = ({ first, last }: DateSpan): DateSpan => ({
+  first: addDays(first, -1),
+  last: addDays(last, 1),
+});
+
+/** A waking belongs to the date of its earliest ring. */
+export const wakingsWithin = (events: WakeEvent[], span: DateSpan) =>
+  within(wakingsIn(within(events, withDaysBeside(span))), span);
+
+export interface RecordedWeek extends DateSpan {
+  wakings: RecordedWaking[];
+}
+
+/** The span's wakings by week, newest first. A week with none is left out. */
+export const weeksWithin = (events: WakeEvent[], span: DateSpan): RecordedWeek[] =>
+  [...groupBy(wakingsWithin(events, span), ({ date }) => weekOf(date).first)]
+    .sort(newestDateFirst)
+    .map(([first, wakings]) => ({ ...weekOf(first), wakings }));
+
+/** How many of the span's days had an alarm, and how many of those were a success. */
+export function tallyDays(events: WakeEvent[], span: DateSpan) {
+  const days = [...eventsByDate(within(events, span)).values()];
+  return { days: days.length, up: days.filter((day) => dayOutcome(day) === 'confirmed').length };
+}

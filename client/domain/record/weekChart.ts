@@ -1,8 +1,8 @@
 /** A week's mornings on an axis of minutes since midnight. */
-import { wakingsIn } from './record';
-import type { Sunrise } from '../sun/sunrise';
+import { type DateSpan, datesOf } from '../calendar';
 import { localTime, MINUTE } from '../time';
-import { isSuccess, type WakeEvent } from './wakeEvent';
+import { type DaySource, type RecordedDay, recordedDay } from './day';
+import { wakingsWithin } from './record';
 
 /** In pixels. */
 export const WEEK_IMAGE = { width: 1080, height: 1350 };
@@ -13,13 +13,10 @@ const MARGIN = 10;
 const TICK_STEPS = [15, 30, 60, 120, 180, 240, 360];
 const MAX_TICKS = 6;
 
-export interface ChartDay {
-  date: string;
+interface ChartDay extends Pick<RecordedDay, 'date' | 'up'> {
   sunrise: number | null;
   /** From the first ring to the confirmation. A miss has no end. */
   spans: { id: string; from: number; to: number | null }[];
-  /** The day's first success. */
-  up: WakeEvent | null;
 }
 
 function minuteOfDay(instant: number, zone: string) {
@@ -27,17 +24,11 @@ function minuteOfDay(instant: number, zone: string) {
   return hour * 60 + minute + (instant % MINUTE) / MINUTE;
 }
 
-export function chartWeek(
-  dates: string[],
-  events: WakeEvent[],
-  sunriseOf: (date: string) => Sunrise,
-  zone: string,
-) {
-  const days = dates.map((date): ChartDay => {
-    const own = wakingsIn(events)
-      .filter((event) => event.date === date)
-      .sort((a, b) => a.closedAt - b.closedAt || a.firstRingAt - b.firstRingAt);
-    const sunrise = sunriseOf(date);
+export function chartWeek(week: DateSpan, source: DaySource) {
+  const wakings = wakingsWithin(source.events, week).reverse();
+  const days = datesOf(week).map((date): ChartDay => {
+    const own = wakings.filter((waking) => waking.date === date);
+    const { sunrise, zone, up } = recordedDay(date, source);
     return {
       date,
       sunrise: typeof sunrise === 'number' ? minuteOfDay(sunrise, zone) : null,
@@ -45,7 +36,7 @@ export function chartWeek(
         const from = minuteOfDay(firstRingAt, ownZone);
         return { id, from, to: timeToRiseSec === null ? null : from + timeToRiseSec / 60 };
       }),
-      up: own.find(isSuccess) ?? null,
+      up,
     };
   });
 
@@ -64,7 +55,7 @@ export function chartWeek(
   };
   const ticks =
     TICK_STEPS.map(ticksEvery).find(({ length }) => length <= MAX_TICKS) ?? ticksEvery(720);
-  return { days, ticks, from: Math.min(...ticks), to: Math.max(...ticks) };
+  return { week, days, ticks, from: Math.min(...ticks), to: Math.max(...ticks) };
 }
 
 export type WeekChart = ReturnType<typeof chartWeek>;

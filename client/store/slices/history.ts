@@ -3,24 +3,27 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { WakeEvent } from '@/domain/record/wakeEvent';
 
 import { monthFiled } from '../actions';
+import type { ReadProblem } from '../storage/documentStore';
 
 /** The stored record. A month is read only when something needs it. */
 interface History {
   months: Record<string, WakeEvent[]>;
   /** The stored months not read yet, newest first. */
   unread: string[];
+  /** The months that could not be read. Each resume tries them again. */
+  failed: Record<string, ReadProblem>;
   /** Months that lost a record, to be written again without it. */
   damaged: string[];
 }
 
 interface MonthReading {
   month: string;
-  /** Null when the month could not be read. */
-  events: WakeEvent[] | null;
+  events: WakeEvent[];
   damaged: boolean;
+  problem: ReadProblem | null;
 }
 
-const initialState: History = { months: {}, unread: [], damaged: [] };
+const initialState: History = { months: {}, unread: [], failed: {}, damaged: [] };
 
 const slice = createSlice({
   name: 'history',
@@ -33,8 +36,13 @@ const slice = createSlice({
       state.unread = state.unread.filter(
         (unread) => !payload.some(({ month }) => month === unread),
       );
-      for (const { month, events, damaged } of payload) {
-        if (events) state.months[month] = events;
+      for (const { month, events, damaged, problem } of payload) {
+        if (problem) {
+          state.failed[month] = problem;
+          continue;
+        }
+        delete state.failed[month];
+        state.months[month] = events;
         if (damaged) state.damaged.push(month);
       }
     },

@@ -14,8 +14,9 @@ const slice = createSlice({
   initialState: NO_PLACE,
   reducers: {
     placeChanged: (_, { payload }: PayloadAction<PlaceState>) => payload,
+    locationErased: () => NO_PLACE,
   },
 });
 
 export const placeReducer = slice.reducer;
-export const { placeChanged } = slice.actions;
+export const { placeChanged, locationErased } = slice.actions;

@@ -4,6 +4,7 @@ import type { LastChoices } from '@/domain/alarms/lastChoices';
 import { advanceTrialClock, type TrialClock } from '@/domain/trial';
 
 import { clockRead, ownershipLearned } from '../actions';
+import { locationErased } from './place';
 
 export interface Profile extends TrialClock {
   unlocked: boolean;
@@ -14,6 +15,8 @@ export interface Profile extends TrialClock {
   ratingAsked: boolean;
   lastChoices: LastChoices | null;
   rehearsalOffered: boolean;
+  /** Storage may still hold the sunrises of format 1, from which a location can be worked out. */
+  sunrisesStored: boolean;
 }
 
 export const NEW_PROFILE: Profile = {
@@ -26,6 +29,7 @@ export const NEW_PROFILE: Profile = {
   ratingAsked: false,
   lastChoices: null,
   rehearsalOffered: false,
+  sunrisesStored: false,
 };
 
 const slice = createSlice({
@@ -42,6 +46,9 @@ const slice = createSlice({
     rehearsalShown(state) {
       state.rehearsalOffered = true;
     },
+    sunrisesErased(state) {
+      state.sunrisesStored = false;
+    },
     ratingRequested(state) {
       state.ratingAsked = true;
     },
@@ -51,6 +58,10 @@ const slice = createSlice({
       .addCase(clockRead, (state, { payload }) => {
         Object.assign(state, advanceTrialClock(state, payload.now));
       })
+      // A damaged profile may have lost the flag, so storage is searched in any case.
+      .addCase(locationErased, (state) => {
+        state.sunrisesStored = true;
+      })
       .addCase(ownershipLearned, (state, { payload }) => {
         state.unlocked = payload.ownership === 'owned';
         state.lastReceiptCheck = payload.at;
@@ -58,5 +69,11 @@ const slice = createSlice({
 });
 
 export const profileReducer = slice.reducer;
-export const { profileLoaded, onboardingFinished, choicesSaved, rehearsalShown, ratingRequested } =
-  slice.actions;
+export const {
+  profileLoaded,
+  onboardingFinished,
+  choicesSaved,
+  rehearsalShown,
+  sunrisesErased,
+  ratingRequested,
+} = slice.actions;

@@ -1,7 +1,8 @@
 import type { Ports } from '@/ports';
 
-import { asideKey, type Document, partKey } from './documents';
+import { ASIDE, asideKey, type Document, isDocumentKey, partKey } from './documents';
 import { decode, encode, partsOf } from './format';
+import { withoutSunrises } from './upgrades';
 
 export type ReadProblem = 'unreadable' | 'newer';
 
@@ -22,6 +23,8 @@ export function createDocumentStore({
   const stored = new Map<string, { value: object; parts: string[]; damaged: boolean }>();
   const listed = new Set<string>();
   const failed = new Set<string>();
+  /** The keys known to hold no sunrise. */
+  const searched = new Set<string>();
 
   /** Every key that storage has shown in this run, or null if it cannot be asked. */
   async function keys() {
@@ -80,7 +83,38 @@ export function createDocumentStore({
     stored.set(key, { value, parts, damaged: false });
   }
 
-  return { keys, read, write };
+  /** Deletes a document of one part and its damaged copies, which takes no room to write. */
+  async function erase<T extends object>({ key, empty }: Document<T>) {
+    const copies = (await storage.keys()).filter((one) => one.startsWith(`${ASIDE}${key}/`));
+    for (const one of [...copies, key]) await storage.remove(one);
+    stored.set(key, { value: empty, parts: [], damaged: false });
+  }
+
+  /** False if it cannot be read. A damaged copy that cannot be rewritten is deleted. */
+  async function eraseSunrisesAt(key: string) {
+    const text = await storage.read(key).catch((error) => {
+      log.error('read', error);
+      failed.add(key);
+    });
+    if (text === undefined) return false;
+    if (text === null || withoutSunrises(text) === text) return true;
+    const written = storage.write(key, withoutSunrises(text));
+    await (key.startsWith(ASIDE) ? written.catch(() => storage.remove(key)) : written);
+    return true;
+  }
+
+  /** Takes the sunrises of format 1 out of every stored text. False if one could not be read. */
+  async function eraseSunrises() {
+    // Sorted, the damaged copies come first, and deleting them makes room for the rest.
+    const all = (await storage.keys()).filter(isDocumentKey).sort();
+    for (const key of all) {
+      if (!searched.has(key) && (await eraseSunrisesAt(key))) searched.add(key);
+    }
+    for (const old of stored.values()) old.parts = old.parts.map(withoutSunrises);
+    return all.every((key) => searched.has(key));
+  }
+
+  return { keys, read, write, erase, eraseSunrises };
 }
 
 export type DocumentStore = ReturnType<typeof createDocumentStore>;

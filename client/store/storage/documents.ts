@@ -55,6 +55,7 @@ export const profileDocument: Document<Profile> = {
     ratingAsked: v.boolean(),
     lastChoices: v.nullable(lastChoicesSchema),
     rehearsalOffered: v.boolean(),
+    sunrisesStored: v.boolean(),
   },
 };
 
@@ -80,7 +81,12 @@ export const monthsAmong = (keys: readonly string[]) =>
     .filter((key) => key.startsWith(EVENTS_PREFIX) && !key.includes('#'))
     .map((key) => key.slice(EVENTS_PREFIX.length));
 
-export const asideKey = (key: string, at: number) => `damaged/${key}/${at}`;
+/** The start of the keys under which damaged bytes are kept aside. */
+export const ASIDE = 'damaged/';
+
+export const asideKey = (key: string, at: number) => `${ASIDE}${key}/${at}`;
+
+export const isDocumentKey = (key: string) => key.includes('surerise/');
 
 /** In secure storage. */
 export const INSTALL_DATE_KEY = 'surerise.installAt';

@@ -88,6 +88,11 @@ function fromFormat1(records: StoredRecord[]): StoredRecord[] {
       case 'events':
       case 'unfiled':
         return as(v.looseObject({}), (event) => ({ ...event, snoozes: 0 }));
+      case 'installAt':
+        return [
+          [field, value],
+          ['sunrisesStored', true],
+        ];
       case 'dealt':
         return as(v.looseObject({}), (dealt) => ({ ...dealt, round: 0 }));
       case 'mornings':
@@ -126,6 +131,10 @@ function fromFormat1(records: StoredRecord[]): StoredRecord[] {
   }
   return upgraded;
 }
+
+/** Format 1 kept each event's sunrise to the millisecond. This also works on damaged text. */
+export const withoutSunrises = (text: string) =>
+  text.replace(/"sunriseAt":[\d.]+/g, '"sunriseAt":null');
 
 /** The first takes format 1 to 2, and so on. */
 export const UPGRADES = [fromFormat1];

@@ -1,5 +1,6 @@
 import { preferencesRead } from '../slices/session';
 import type { AsyncThunk } from '../state';
+import { retryFailedMonths } from './history';
 import { load } from './load';
 import { refreshOwnership } from './purchase';
 import { rebook } from './rebook';
@@ -11,5 +12,5 @@ export const open =
     dispatch(preferencesRead(device.preferences()));
     await dispatch(load());
     await dispatch(rebook('userArrived'));
-    await dispatch(refreshOwnership());
+    await Promise.all([dispatch(retryFailedMonths()), dispatch(refreshOwnership())]);
   };

@@ -26,13 +26,11 @@ const installDateSchema = v.fallback(
   Infinity,
 );
 
-/** Tells the user of whatever could not be read. */
-export const reportReadings =
+export const reportDamage =
   (readings: Reading<unknown>[]): Thunk =>
   (dispatch, _, { clock }) => {
-    for (const { damaged, problem } of readings) {
+    for (const { damaged } of readings) {
       if (damaged > 0) dispatch(damageFound({ count: damaged, at: clock.now() }));
-      if (problem) dispatch(readFailed(problem));
     }
   };
 
@@ -70,7 +68,9 @@ const readDocuments =
         onboardingDone: profile.value.onboardingDone || agenda.value.alarms.length > 0,
       }),
     );
-    dispatch(reportReadings([agenda, tasks, profile, place]));
+    dispatch(reportDamage([agenda, tasks, profile, place]));
+    const problem = tasks.problem ?? profile.problem ?? place.problem;
+    if (problem) dispatch(readFailed(problem));
     dispatch(syncClock());
     dispatch(statusChanged('loaded'));
 

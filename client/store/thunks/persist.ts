@@ -1,4 +1,5 @@
 import { selectIsLoaded } from '../selectors/session';
+import { sunrisesErased } from '../slices/profile';
 import { storingEnded } from '../slices/session';
 import type { AsyncThunk } from '../state';
 import {
@@ -11,6 +12,15 @@ import { fileEvents } from './fileEvents';
 
 /** More events than this are the misses of a long absence, which the journal can give again. */
 const MAX_UNFILED = 200;
+
+/** With location off, it is tried at each storing until it has worked, also after a relaunch. */
+const eraseSunrises =
+  (): AsyncThunk =>
+  async (dispatch, getState, { documents }) => {
+    const { place, profile } = getState();
+    if (place.location || !profile.sunrisesStored) return;
+    if (await documents.eraseSunrises()) dispatch(sunrisesErased());
+  };
 
 const writeDocuments =
   (): AsyncThunk<boolean> =>
@@ -30,7 +40,9 @@ const writeDocuments =
       documents.write(profileDocument, profile),
       documents.write(placeDocument, place),
     ]);
-    const failure = results.find((result) => result.status === 'rejected');
+    // It comes last, since the writes can set damaged bytes aside.
+    const erasing = await Promise.allSettled([dispatch(eraseSunrises())]);
+    const failure = [...results, ...erasing].find((result) => result.status === 'rejected');
     if (failure) log.error('write', failure.reason);
     dispatch(storingEnded({ stored: !failure }));
     return results[0].status === 'fulfilled';

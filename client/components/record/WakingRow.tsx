@@ -1,31 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
-import type { WakeEvent } from '@/domain/record/wakeEvent';
+import { type RecordedWaking, roundRise } from '@/domain/record/record';
 import { useLocale } from '@/locales/locale';
 import { dotted } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
-import { Card } from '../Card';
 import { Icon, IconTile } from '../Icon';
 import { Column, Row } from '../Layout';
 import { useRoom } from '../useRoom';
 
 interface Props {
-  event: WakeEvent;
+  waking: RecordedWaking;
   today: string;
 }
 
-export function EventRow({ event, today }: Props) {
+export function WakingRow({ waking, today }: Props) {
   const locale = useLocale();
   const { t } = locale;
   const { largeText } = useRoom();
-  const { date, outcome, backupsUsed, timeToRiseSec, zone } = event;
-  const day =
-    date.slice(0, 4) === today.slice(0, 4)
-      ? locale.relativeDay(date, today)
-      : locale.fullDate(date);
-  const time = locale.timeAt(event.confirmedAt ?? event.firstRingAt, zone);
+  const { date, label, otherAlarms, outcome, snoozes, backupsUsed, timeToRiseSec, zone } = waking;
+  const alarms = otherAlarms > 0 ? `${label || t('common.alarm')} +\u00A0${otherAlarms}` : label;
+  const time = locale.timeAt(waking.confirmedAt ?? waking.firstRingAt, zone);
   const mark =
     outcome === 'missed' ? (
       <View style={styles.missed}>
@@ -34,33 +30,32 @@ export function EventRow({ event, today }: Props) {
     ) : (
       <IconTile name={outcome === 'confirmed' ? 'check' : 'user-check'} accent="green" />
     );
+  const rise = timeToRiseSec !== null && (
+    <AppText weight="heavy" style={styles.rise}>
+      {locale.duration(roundRise(timeToRiseSec))}
+    </AppText>
+  );
   return (
-    <Card accessible testID="morning" style={styles.row}>
+    <Row accessible testID="morning" gap={space.md} style={styles.row}>
       {!largeText && mark}
       <Column fill>
-        <Row spread wrap={largeText}>
-          <AppText weight="semibold">{dotted(day, event.label)}</AppText>
-          {timeToRiseSec !== null && (
-            <AppText size="small" weight="heavy" style={styles.rise}>
-              {locale.duration(timeToRiseSec)}
-            </AppText>
-          )}
-        </Row>
-        <AppText size="caption" color="secondary">
+        <AppText weight="semibold">{dotted(locale.relativeDay(date, today), alarms)}</AppText>
+        <AppText size="small" color="secondary">
           {dotted(
             t(`record.${outcome}At`, { time }),
-            backupsUsed > 0
-              ? t('record.backupsUsed', { count: backupsUsed })
-              : t('record.noBackups'),
+            snoozes > 0 && t('record.snoozes', { count: snoozes }),
+            backupsUsed > 0 && t('record.backupsUsed', { count: backupsUsed }),
           )}
         </AppText>
+        {largeText && rise}
       </Column>
-    </Card>
+      {!largeText && rise}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  row: { paddingVertical: 10, paddingHorizontal: 14 },
   rise: { flexShrink: 0 },
   missed: {
     width: 40,

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+import type { RecordedWaking } from '@/domain/record/record';
+import { useLocale } from '@/locales/locale';
+
+import { AppText } from '../AppText';
+import { Button, type ButtonProps } from '../Button';
+import { CardList } from '../Card';
+import { Row } from '../Layout';
+import { Eyebrow } from '../Section';
+import { WakingRow } from './WakingRow';
+
+interface Props {
+  title: string;
+  action: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+  wakings: RecordedWaking[];
+  today: string;
+}
+
+/** The wakings of one week or day, under a heading with an action. */
+export function WakingList({ title, action, wakings, today }: Props) {
+  const { t } = useLocale();
+  return (
+    <View role="group" aria-label={title} style={styles.list}>
+      <Row spread wrap>
+        <Eyebrow>{title}</Eyebrow>
+        <Button small look="link" {...action} />
+      </Row>
+      {wakings.length === 0 ? (
+        <AppText color="secondary">{t('record.emptyDay')}</AppText>
+      ) : (
+        <CardList>
+          {wakings.map((waking) => (
+            <WakingRow key={waking.id} waking={waking} today={today} />
+          ))}
+        </CardList>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The action's touch target already leaves room above the heading.
+  list: { marginTop: -space.xs },
+});
