@@ -21,8 +21,9 @@ export function useLog() {
 
 /** Gives a function that reads the log as plain text, which is empty if the log is. */
 export function useLogText() {
-  const { log } = usePorts();
+  const { log, device } = usePorts();
+  const { platform } = device.about();
   const locale = useLocale();
   const zone = useZone();
-  return async () => logText(locale, logLines(await log.read()), zone);
+  return async () => logText(locale, logLines(await log.read()), { zone, platform });
 }

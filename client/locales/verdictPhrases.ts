@@ -1,12 +1,11 @@
 /** The verdict, its causes and an unconfirmed morning, in words. */
 import type { Notices } from '@/domain/agenda/agenda';
+import type { Platform } from '@/domain/rings/readiness';
 import type { Fault, Verdict } from '@/domain/rings/verdict';
 import { localTime } from '@/domain/time';
 
 import type { Locale } from './locale';
 import { dayAndTime, dotted, sentences } from './phrases';
-
-type Platform = 'ios' | 'android';
 
 /** More times than this are given as a range. */
 const MAX_TIMES_LISTED = 4;

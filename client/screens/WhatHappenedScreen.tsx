@@ -47,7 +47,7 @@ export default function WhatHappenedScreen({ navigation }: StackProps<'WhatHappe
             <DaySection date={item.date} today={dateAt(now, zone)}>
               <CardList>
                 {item.lines.map((line, index) => (
-                  <LogRow key={index} line={line} zone={zone} />
+                  <LogRow key={index} line={line} zone={zone} platform={platform} />
                 ))}
               </CardList>
             </DaySection>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
+import type { Platform } from '@/domain/rings/readiness';
 import { useLocale } from '@/locales/locale';
 import { sentences } from '@/locales/phrases';
 
@@ -28,7 +29,7 @@ function Spot({ icon, text, action }: { icon: IconName; text: string; action?: A
 }
 
 interface Props {
-  platform: 'ios' | 'android';
+  platform: Platform;
   /** How many rings would not follow a change of zone. */
   standIns: number;
   /** Opens the maker's own settings, on a phone that has such. */

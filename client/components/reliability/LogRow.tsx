@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { isFault, type LogLine } from '@/domain/log';
+import type { Platform } from '@/domain/rings/readiness';
 import { useLocale } from '@/locales/locale';
 import { logPhrases } from '@/locales/logPhrases';
 import { spoken } from '@/locales/phrases';
@@ -22,10 +23,16 @@ const ICONS: Partial<Record<LogLine['type'], IconName>> = {
   honestExit: 'check-circle',
 };
 
-export function LogRow({ line, zone }: { line: LogLine; zone: string }) {
+interface Props {
+  line: LogLine;
+  zone: string;
+  platform: Platform;
+}
+
+export function LogRow({ line, zone, platform }: Props) {
   const locale = useLocale();
   const { largeText } = useRoom();
-  const { title, detail } = logPhrases(locale, line);
+  const { title, detail } = logPhrases(locale, line, platform);
   const at = locale.timeAt(line.at, zone);
   const time = (
     <AppText size="small" weight="heavy" style={styles.time}>

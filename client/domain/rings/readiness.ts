@@ -1,3 +1,5 @@
+export type Platform = 'ios' | 'android';
+
 export type Permission = 'undetermined' | 'granted' | 'denied';
 
 /** Phone settings that can keep a booked ring, or its countdown, from being noticed. */

@@ -150,6 +150,7 @@ export const reliability = {
     emptyBody: 'Each ring, stop and fault is listed here from your first morning on.',
     entry: {
       rang: 'The alarm rang',
+      due: 'The alarm was due to ring',
       mayHaveRung: 'The alarm may have rung',
       stop: 'Stopped',
       snooze: 'Snoozed',

@@ -159,6 +159,7 @@ export const reliability: Translated<typeof source> = {
     emptyBody: 'Dalla prima sveglia in poi, qui trovi ogni squillo, interruzione ed errore.',
     entry: {
       rang: 'La sveglia ha suonato',
+      due: 'Era previsto uno squillo',
       mayHaveRung: 'La sveglia potrebbe aver suonato',
       stop: 'Interrotta',
       snooze: 'Posticipata',

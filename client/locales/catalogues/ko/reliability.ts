@@ -148,6 +148,7 @@ export const reliability: Translated<typeof source> = {
     emptyBody: '첫 알람부터 벨, 중단, 오류가 모두 여기에 표시됩니다.',
     entry: {
       rang: '벨이 울림',
+      due: '벨이 울릴 시각',
       mayHaveRung: '벨이 울렸을 수 있음',
       stop: '중단함',
       snooze: '다시 알림으로 미룸',

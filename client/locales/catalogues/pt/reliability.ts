@@ -158,6 +158,7 @@ export const reliability: Translated<typeof source> = {
     emptyBody: 'A partir do primeiro alarme, cada toque, parada e falha aparece aqui.',
     entry: {
       rang: 'O alarme tocou',
+      due: 'Havia um toque previsto',
       mayHaveRung: 'O alarme pode ter tocado',
       stop: 'Parado',
       snooze: 'Adiado',

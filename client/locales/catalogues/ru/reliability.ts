@@ -165,6 +165,7 @@ export const reliability: Translated<typeof source> = {
     emptyBody: 'С первого же утра здесь появятся все сигналы, остановки и сбои.',
     entry: {
       rang: 'Прозвучал сигнал',
+      due: 'Сигнал должен был прозвучать',
       mayHaveRung: 'Сигнал мог прозвучать',
       stop: 'Остановлен',
       snooze: 'Отложен',

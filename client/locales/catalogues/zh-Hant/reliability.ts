@@ -140,6 +140,7 @@ export const reliability: Translated<typeof source> = {
     emptyBody: '從第一個早晨起，每次響鈴、停止與異常都會列在這裡。',
     entry: {
       rang: '鬧鐘響起',
+      due: '到了響鈴時間',
       mayHaveRung: '鬧鐘可能響過',
       stop: '已停止',
       snooze: '已延後',
