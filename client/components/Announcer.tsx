@@ -1,16 +1,20 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
 
-/** iOS has no live regions, so there a text that appears or changes is spoken by request. */
+/**
+ * Has VoiceOver or TalkBack speak a text when it appears or changes. iOS has no live regions, and
+ * on Android `Text` ignores `aria-live`.
+ */
 export function useAnnouncement(message: string) {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
 
-/** Unseen text that a screen reader speaks whenever it changes. */
+/** Announces a text that is not on screen. A browser can do that only through a live region. */
 export function Announcer({ message }: { message: string }) {
   useAnnouncement(message);
+  if (Platform.OS !== 'web') return null;
   return (
     <Text aria-live="polite" style={styles.unseen}>
       {message}

@@ -1,6 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
+/** A browser has no native driver. */
+export const NATIVE_DRIVER = { useNativeDriver: Platform.OS !== 'web' };
+
 /**
  * Moves a value through its stops, or straight to the last with reduced motion. What the first screen
  * needs moves with this, since the navigators load `Animated` anyway and Reanimated is slow to load.
@@ -10,7 +13,7 @@ export async function ease(value: Animated.Value, stops: number[], duration: num
   const timing = {
     ...(reduced ? { duration: 0 } : { duration, delay }),
     easing: Easing.out(Easing.cubic),
-    useNativeDriver: Platform.OS !== 'web',
+    ...NATIVE_DRIVER,
   };
   const steps = stops
     .slice(reduced ? -1 : 0)

@@ -1,15 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { PracticeSettings } from '@/domain/checks/rehearsal';
 import type { CheckTask } from '@/domain/checks/task';
+import { resultClosesAt } from '@/domain/waking/result';
+import { selectAlarmsDueSoon, selectResult } from '@/store/selectors/result';
 import { selectConfirmedStillRings } from '@/store/selectors/rings';
 import { selectDealt, selectOpenCheck, selectWaking } from '@/store/selectors/waking';
+import { syncClock } from '@/store/thunks/syncClock';
 import {
   confirmAwake,
   endWaking,
   leaveWakeUp,
+  skipAlarmsDueSoon,
   stopRinging,
   takeCheckEarly,
+  takeRehearsal,
   updateTask,
 } from '@/store/thunks/wakeUp';
 
+import { usePorts } from './usePorts';
 import { useAppDispatch, useAppSelector } from './useStore';
 import { useDaySunrise } from './useSunrise';
 
@@ -35,41 +44,74 @@ export const useShownLabel = () =>
 export function useWaking() {
   const dispatch = useAppDispatch();
   const waking = useAppSelector(selectWaking);
+  const booking = useAppSelector(({ system }) => system.rebooking && !system.failure);
+  const canNotify = useAppSelector(
+    ({ system }) => !system.readiness?.warnings.includes('notifications'),
+  );
   return (
     waking && {
       waking,
+      booking,
+      canNotify,
       onStop: () => dispatch(stopRinging()),
       onCheckNow: () => dispatch(takeCheckEarly()),
     }
   );
 }
 
+export type LiveWaking = NonNullable<ReturnType<typeof useWaking>>;
+
 export function useOpenCheck() {
   const dispatch = useAppDispatch();
   const check = useAppSelector(selectOpenCheck);
   const dealt = useAppSelector(selectDealt);
-  const waking = useAppSelector(selectWaking);
-  if (!check || !dealt || !waking) return null;
+  if (!check || !dealt) return null;
   return {
     check,
-    label: waking.label,
     round: dealt.round,
     task: dealt.task,
-    nextRing: waking.toCome.find(({ booked }) => booked),
     update: (next: CheckTask) => dispatch(updateTask(dealt, next)),
     exitHonestly: () => dispatch(confirmAwake(check.id, 'honestExit')),
   };
 }
 
+/** The result on show. The store drops a stale one when it reads the clock, which this prompts. */
 export function useResult() {
-  const wakeUp = useAppSelector((state) => state.session.wakeUp);
+  const dispatch = useAppDispatch();
+  const { clock } = usePorts();
+  const result = useAppSelector(selectResult);
+  const lastRead = useAppSelector((state) => state.clock);
   const sunriseOf = useDaySunrise();
-  const stillRings = useAppSelector(selectConfirmedStillRings);
-  if (wakeUp?.view !== 'result') return null;
+  const ringsRemain = useAppSelector(
+    (state) => state.agenda.waking !== null || selectConfirmedStillRings(state),
+  );
+  useEffect(() => {
+    if (result) return clock.wakeAt(resultClosesAt(result), () => dispatch(syncClock()));
+  }, [clock, dispatch, result, lastRead]);
+  return (
+    result && {
+      result,
+      sunrise: sunriseOf(result.date),
+      backupsCancelled: result.hadRingsToCome && !ringsRemain,
+    }
+  );
+}
+
+export function useAlarmsDueSoon() {
+  const dispatch = useAppDispatch();
   return {
-    firstRingAt: wakeUp.firstRingAt,
-    upAt: wakeUp.upAt,
-    sunrise: sunriseOf(wakeUp.date),
-    backupsCancelled: wakeUp.hadRingsToCome && !stillRings,
+    times: useAppSelector(selectAlarmsDueSoon).map(({ ringsAt }) => ringsAt),
+    onSkip: () => dispatch(skipAlarmsDueSoon()),
   };
+}
+
+/** Calls back once for each stopped test ring that has a check to practise. */
+export function useOnRehearsal(handler: (settings: PracticeSettings) => void) {
+  const dispatch = useAppDispatch();
+  const due = useAppSelector((state) => state.session.rehearsal?.due);
+  const rehearse = useEffectEvent(handler);
+  useEffect(() => {
+    const settings = due && dispatch(takeRehearsal());
+    if (settings) rehearse(settings);
+  }, [dispatch, due]);
 }

@@ -11,7 +11,7 @@ import { Keyboard } from 'react-native';
 import { TapShield } from '@/components/doubleTap';
 import { colors } from '@/constants/theme';
 import { useIsFirstRun } from '@/hooks/usePermission';
-import { useWakeUpStage } from '@/hooks/useWakeUp';
+import { useOnRehearsal, useWakeUpStage } from '@/hooks/useWakeUp';
 import AlarmEditorScreen from '@/screens/AlarmEditorScreen';
 import PaywallScreen from '@/screens/PaywallScreen';
 import PracticeScreen from '@/screens/PracticeScreen';
@@ -41,6 +41,12 @@ export function AppNavigator() {
     else
       container.dispatch(container.canGoBack() ? StackActions.pop() : StackActions.replace(home));
   }, [container, wakingUp, home]);
+
+  useOnRehearsal((settings) => {
+    const practising = container.getCurrentRoute()?.name === 'Practice';
+    Keyboard.dismiss();
+    container.dispatch(StackActions[practising ? 'replace' : 'push']('Practice', settings));
+  });
 
   return (
     <NavigationContainer ref={container} theme={THEME} documentTitle={{ enabled: false }}>

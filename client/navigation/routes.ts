@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { AlarmSettings } from '@/domain/alarms/alarm';
+import type { PracticeSettings } from '@/domain/checks/rehearsal';
 
 export type TabRoutes = {
   Alarms: undefined;
@@ -16,7 +16,7 @@ export type StackRoutes = {
   Tabs: undefined;
   /** With no id it makes a new alarm. */
   AlarmEditor: { id?: string };
-  Practice: Pick<AlarmSettings, 'checkMethod' | 'rounds' | 'windowMin' | 'backupCount'>;
+  Practice: PracticeSettings;
   /** `blocked` is what the user was trying to do. */
   Paywall: { blocked: 'create' | 'switchOn' | null };
   WakeUp: undefined;

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { CheckView } from '@/components/checks/CheckView';
 import { LapsedView } from '@/components/checks/LapsedView';
 import { Passed } from '@/components/checks/Passed';
-import { dealTask, isComplete } from '@/domain/checks/task';
+import { dealTask, handIn, type Progress } from '@/domain/checks/task';
 import { MINUTE, SECOND } from '@/domain/time';
 import { useMoment } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
@@ -16,19 +16,22 @@ import type { StackProps } from '@/navigation/routes';
  * nothing.
  */
 export default function PracticeScreen({ navigation, route }: StackProps<'Practice'>) {
-  const { checkMethod, windowMin } = route.params;
+  const { checkMethod, rounds, windowMin, backupCount } = route.params;
   const { t, language } = useLocale();
   const { motion, random, clock } = usePorts();
-  const [deadline] = useState(() => clock.now() + windowMin * MINUTE);
-  const [task, setTask] = useState(() =>
-    dealTask(checkMethod, { language, lastSentence: null, random: random.fraction }),
-  );
-  const [passed, setPassed] = useState(false);
+  const dealing = { language, lastSentence: null, random: random.fraction };
+  const [startedAt] = useState(() => clock.now());
+  /** Null once passed. */
+  const [progress, setProgress] = useState<Progress | null>(() => ({
+    round: 0,
+    task: dealTask(checkMethod, dealing),
+  }));
+  const deadline = startedAt + windowMin * MINUTE;
   const { now } = useMoment(SECOND, deadline);
 
   // Under a real check it must not take the shakes or the keyboard.
   if (!useIsFocused()) return null;
-  if (passed)
+  if (!progress)
     return (
       <Passed
         title={t('check.practiceDone')}
@@ -42,20 +45,25 @@ export default function PracticeScreen({ navigation, route }: StackProps<'Practi
         label={t('check.practice')}
         icon="clock"
         title={t('check.timeUp')}
-        body={t('check.practiceOver')}
+        body={t(backupCount > 0 ? 'check.practiceOver' : 'check.practiceOverNoBackup')}
         onClose={navigation.goBack}
       />
     );
   }
   return (
     <CheckView
-      label={t('check.practice')}
-      leftMs={deadline - now}
-      totalMs={windowMin * MINUTE}
-      after={{ text: t('check.practiceNote') }}
+      countdown={{
+        title: t('check.title'),
+        label: t('check.practice'),
+        leftMs: deadline - now,
+        totalMs: deadline - startedAt,
+        after: { text: t('check.practiceNote') },
+      }}
+      startedAt={startedAt}
       method={checkMethod}
-      task={task}
-      onChange={(next) => (isComplete(next) ? setPassed(true) : setTask(next))}
+      rounds={rounds}
+      {...progress}
+      onChange={(task) => setProgress(handIn({ ...progress, task }, rounds, dealing))}
       exit={{ label: t('check.endPractice'), onPress: navigation.goBack }}
       sensor={motion}
       random={random.fraction}

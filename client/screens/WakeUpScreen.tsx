@@ -1,10 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { WakingCard } from '@/components/checks/WakingCard';
+import { AlarmsDueSoon } from '@/components/checks/AlarmsDueSoon';
 import { CheckView } from '@/components/checks/CheckView';
 import { LapsedView } from '@/components/checks/LapsedView';
 import { ResultView } from '@/components/checks/ResultView';
+import { WakingCard } from '@/components/checks/WakingCard';
 import { HonestExitDialog } from '@/components/HonestExitDialog';
 import { Notices } from '@/components/Notice';
 import { SECOND } from '@/domain/time';
@@ -14,28 +14,33 @@ import { usePorts } from '@/hooks/usePorts';
 import { useStreak } from '@/hooks/useRecord';
 import { useTrouble } from '@/hooks/useTrouble';
 import {
-  useOpenCheck,
+  type LiveWaking,
+  useAlarmsDueSoon,
   useLeaveWakeUp,
-  useWaking,
+  useOpenCheck,
   useResult,
-  useWakeUpStage,
   useShownLabel,
+  useWakeUpStage,
+  useWaking,
 } from '@/hooks/useWakeUp';
-import { useLocale } from '@/locales/locale';
+import { type Locale, useLocale } from '@/locales/locale';
+import { useBackOverride } from '@/navigation/useBackOverride';
 
-function Check({
-  check,
-  label,
-  round,
-  task,
-  nextRing,
-  update,
-  exitHonestly,
-}: NonNullable<ReturnType<typeof useOpenCheck>>) {
-  const { t, timeAt } = useLocale();
+/** What to say when the system holds no ring to come. */
+function noRingText({ t }: Locale, { waking, booking }: LiveWaking) {
+  if (waking.toCome.length === 0) return t('check.noBackup');
+  return booking ? '' : t('check.backupNotBooked');
+}
+
+type CheckProps = NonNullable<ReturnType<typeof useOpenCheck>> & { live: LiveWaking };
+
+function Check({ check, round, task, update, exitHonestly, live }: CheckProps) {
+  const locale = useLocale();
+  const { t, timeAt } = locale;
   const { motion, random } = usePorts();
   const { now, zone } = useMoment(SECOND, check.deadline);
   const [asking, setAsking] = useState(false);
+  const { label, nextRing, secondCheckAt, secondCheckFollows } = live.waking;
 
   const after = nextRing && {
     text:
@@ -47,11 +52,16 @@ function Check({
   return (
     <>
       <CheckView
-        key={round}
-        label={label}
-        leftMs={check.deadline - now}
-        totalMs={check.deadline - check.startedAt}
-        after={after ?? { text: t('check.noBackup') }}
+        countdown={{
+          title: t(secondCheckAt === null ? 'check.title' : 'check.second'),
+          label,
+          leftMs: check.deadline - now,
+          totalMs: check.deadline - check.startedAt,
+          after: after ?? { text: noRingText(locale, live) },
+        }}
+        startedAt={check.startedAt}
+        round={round}
+        rounds={check.rounds}
         method={check.method}
         task={task}
         onChange={update}
@@ -59,47 +69,66 @@ function Check({
         sensor={motion}
         random={random.fraction}
       />
-      {asking && <HonestExitDialog onConfirm={exitHonestly} onClose={() => setAsking(false)} />}
+      {asking && (
+        <HonestExitDialog
+          secondCheckFollows={secondCheckFollows}
+          onConfirm={exitHonestly}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }
 
-function Lapsed() {
-  const { t } = useLocale();
-  const live = useWaking();
+function Lapsed({ live }: { live: LiveWaking | null }) {
+  const locale = useLocale();
+  const { t, timeAt } = locale;
   const moment = useMoment();
   const frame = { label: useShownLabel(), onClose: useLeaveWakeUp() };
-  if (!live)
+  if (!live) {
     return (
-      <LapsedView {...frame} icon="moon" title={t('check.overTitle')} body={t('check.overBody')} />
+      <LapsedView
+        {...frame}
+        icon="bell-off"
+        title={t('check.overTitle')}
+        body={t('check.overBody')}
+      />
     );
-  const ringing = live.waking.phase === 'ringing';
+  }
+  const { phase, nextRing } = live.waking;
+  const ringing = phase === 'ringing';
+  const comesNext = nextRing
+    ? t('check.ringsAgain', { time: timeAt(nextRing.fireAt, moment.zone) })
+    : noRingText(locale, live);
   return (
     <LapsedView
       {...frame}
       icon={ringing ? 'bell' : 'clock'}
       title={t(ringing ? 'check.ringingTitle' : 'check.timeUp')}
-      body={t('check.timeUpBody')}
+      body={ringing ? t('check.ringingBody') : comesNext}
     >
       <WakingCard {...live} moment={moment} />
     </LapsedView>
   );
 }
 
-function Result() {
+function Result({ live }: { live: LiveWaking | null }) {
   const result = useResult();
-  const figures = {
-    streak: useStreak(),
-    nextRingAt: useNextMorning()?.firstRingAt ?? null,
-    zone: useZone(),
-  };
+  const zone = useZone();
+  const figures = { streak: useStreak(), next: useNextMorning(), zone };
   const notices = useTrouble();
+  const dueSoon = useAlarmsDueSoon();
   const leave = useLeaveWakeUp();
   return (
     result && (
-      <ResultView {...result} {...figures} onDone={leave}>
-        <Notices notices={notices} />
-      </ResultView>
+      <ResultView
+        {...result}
+        {...figures}
+        open={live?.waking.phase === 'beforeSecondCheck' ? live : null}
+        notices={<Notices notices={notices} />}
+        dueSoon={<AlarmsDueSoon {...dueSoon} zone={zone} />}
+        onDone={leave}
+      />
     )
   );
 }
@@ -107,11 +136,12 @@ function Result() {
 /** From a stopped ring to the result. The store opens and closes it; Back cannot leave a check. */
 export default function WakeUpScreen() {
   const stage = useWakeUpStage();
-  const active = useOpenCheck();
+  const open = useOpenCheck();
+  const live = useWaking();
   const leave = useLeaveWakeUp();
-  usePreventRemove(stage !== null, () => stage !== 'check' && leave());
+  useBackOverride(stage !== null, () => stage !== 'check' && leave());
 
-  if (active) return <Check key={active.check.id} {...active} />;
-  if (stage === 'waking') return <Lapsed />;
-  return stage === 'result' && <Result />;
+  if (open && live) return <Check key={open.check.id} {...open} live={live} />;
+  if (stage === 'waking') return <Lapsed live={live} />;
+  return stage === 'result' && <Result live={live} />;
 }

@@ -5,6 +5,7 @@ import type { Observation } from '@/domain/agenda/observe';
 import type { Success, WakeEvent } from '@/domain/record/wakeEvent';
 import type { Readiness } from '@/domain/rings/readiness';
 import type { Moment } from '@/domain/time';
+import type { Result } from '@/domain/waking/result';
 import type { Ownership } from '@/ports/billing';
 
 export const clockRead = createAction<Moment>('clockRead');
@@ -12,18 +13,6 @@ export const clockRead = createAction<Moment>('clockRead');
 export const systemObserved = createAction<Observation & { readiness: Readiness }>(
   'systemObserved',
 );
-
-/** What the result screen shows. */
-export interface Result {
-  outcome: Success;
-  upAt: number;
-  /** The waking's earliest morning. */
-  firstRingAt: number;
-  date: string;
-  zone: string;
-  /** The system held rings that the success does away with. */
-  hadRingsToCome: boolean;
-}
 
 export const wakeConfirmed = createAction<{
   moment: Moment;

@@ -50,7 +50,8 @@ test('No confirmation rings again', async ({ phone, page }) => {
   await phone.answerNextRing();
   await expect(phone.heading('Solve all three')).toBeVisible();
   await page.clock.fastForward('05:00');
-  await expect(phone.heading('Time is up')).toBeVisible();
+  await expect(phone.heading('Not confirmed')).toBeVisible();
+  await expect(phone.text('Rings again at 7:06 AM.')).toBeVisible();
   const tone = page.waitForRequest(/glass_normal/);
   await page.clock.fastForward('01:00');
   await expect(phone.ringing).toContainText('Backup 1');

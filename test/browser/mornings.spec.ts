@@ -73,13 +73,13 @@ test('a check opens over a half-edited alarm and gives it back', async ({ phone,
   await expect(phone.button(/^7:00 AM, Dentist/)).toBeVisible();
 });
 
-test('the last check running out says that the morning is over', async ({ phone }) => {
+test('the last check running out says that no ring follows', async ({ phone }) => {
   await phone.install();
   await phone.addAlarm('0700', '0');
   await phone.answerNextRing();
-  await expect(phone.text('No backup follows')).toBeVisible();
+  await expect(phone.text('Nothing rings after this')).toBeVisible();
   await phone.control('+5 min');
-  await expect(phone.heading('This morning is over')).toBeVisible();
+  await expect(phone.heading('That was the last ring')).toBeVisible();
   await phone.press('Close');
   await expect(phone.text('All alarms are off')).toBeVisible();
 });

@@ -9,29 +9,34 @@ const solve = ({ left, operator, right }: Problem) =>
   ({ '+': left + right, '−': left - right, '×': left * right })[operator];
 
 function expectFair(problems: Problem[]) {
-  expect(problems).toHaveLength(3);
+  const [sum, difference] = problems;
+  expect(problems.map(({ operator }) => operator)).toEqual([...'+−×']);
+  expect((sum.left % 10) + (sum.right % 10)).toBeGreaterThan(9);
+  expect(difference.left % 10).toBeLessThan(difference.right % 10);
   expect(new Set(problems.map(solve)).size).toBe(3);
   for (const problem of problems) {
     expect(`${problem.left}${problem.operator}${problem.right}`).toMatch(
-      /^(\d\d[+−]\d\d|[2-9]×[2-9])$/,
+      /^(\d\d[+−]\d\d|[6-9]×[6-9])$/,
     );
-    expect(solve(problem)).toBeGreaterThan(0);
+    expect(solve(problem)).toBeGreaterThan(10);
     expect(v.is(problemSchema, problem)).toBe(true);
     expect(problem.solved).toBe(false);
   }
 }
 
 describe('dealProblems', () => {
-  it('deals three different problems with no negative answer and no times 0 or 1', () => {
+  it('deals a sum with a carry, a difference with a borrow and a product of 6 to 9', () => {
     fc.assert(
       fc.property(randomSource, (random) => expectFair(dealProblems(random))),
       SEEDED,
     );
   });
 
-  it('uses all three operators', () => {
-    const dealt = fc.sample(randomSource, SEEDED).flatMap(dealProblems);
-    expect(new Set(dealt.map(({ operator }) => operator))).toEqual(new Set('+−×'));
+  it('deals every product, and a wide range of sums and differences', () => {
+    const rounds = fc.sample(randomSource, { ...SEEDED, numRuns: 300 }).map(dealProblems);
+    const kinds = (index) => new Set(rounds.map((round) => JSON.stringify(round[index]))).size;
+    expect(Math.min(kinds(0), kinds(1))).toBeGreaterThan(100);
+    expect(kinds(2)).toBe(16);
   });
 
   it.each([0, 0.5, 1])('still deals when random is stuck at %d', (value) => {
@@ -47,9 +52,12 @@ describe('submitAnswer', () => {
   ];
   const submit = (index: number, typed: string) => submitAnswer(problems, index, typed, () => 0.3);
 
-  it.each(['56', '056', ' 56 ', '５６', '\u3000５6\u00a0'])('takes "%s" for 56', (typed) => {
-    expect(submit(0, typed).verdict).toBe('right');
-  });
+  it.each(['56', '056', ' 56 ', '５６', '٥٦', '۵۶', '५६', '๕๖', '\u3000５6\u00a0'])(
+    'takes "%s" for 56',
+    (typed) => {
+      expect(submit(0, typed).verdict).toBe('right');
+    },
+  );
 
   it.each(['57', '560', '5 6', '56.0', '-56', '0x38', '5.6e1', '56a'])(
     'refuses "%s" for 56',
@@ -79,7 +87,7 @@ describe('submitAnswer', () => {
     );
   });
 
-  it('replaces a wrongly answered problem alone, with a different one', () => {
+  it('replaces a wrongly answered problem alone, with another of its kind', () => {
     fc.assert(
       fc.property(randomSource, fc.nat(2), (random, index) => {
         const dealt = dealProblems(random);

@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 
 import { sentencesIn } from '@/domain/checks/sentences';
-import { looksPasted, matchesSentence, typingProgress } from '@/domain/checks/typing';
+import {
+  beforeMistake,
+  lacksOnlyFinalMark,
+  looksPasted,
+  matchesSentence,
+  typingProgress,
+} from '@/domain/checks/typing';
 import { LANGUAGES } from '@/domain/preferences';
 
 import { SEEDED } from '../support/random';
@@ -151,4 +157,27 @@ describe('looksPasted', () => {
   ])('allows %s', (_, before, after) => {
     expect(looksPasted(before, after, ENGLISH)).toBe(false);
   });
+});
+
+test.each([
+  ['I stand up.', 'I  STxnd up', 'I  ST'],
+  ['I stand up.', 'i stand on', 'i stand '],
+  ['I stand up.', 'x stand', ''],
+  ['I stand up.', 'i stand up.!', 'i stand up.'],
+  ['O café quente.', 'o cafe\u0301x', 'o cafe\u0301'],
+  ['穿上襪子，出門。', '穿上 鞋子', '穿上'],
+  ['바로 일어납니다.', '바로 누워', '바로 '],
+])('copying "%s", "%s" is erased back to "%s"', (sentence, typed, kept) => {
+  expect(beforeMistake(typed, sentence)).toBe(kept);
+});
+
+test.each([
+  ['I stand up.', 'i stand up', true],
+  ['I stand up.', 'i stand up ', true],
+  ['穿上襪子，出門。', '穿上襪子，出門', true],
+  ['I stand up.', 'i stand u', false],
+  ['I stand up.', 'i stand up,', false],
+  ['Up, now.', 'up now', false],
+])('copying "%s", "%s" lacks only the final mark: %s', (sentence, typed, expected) => {
+  expect(lacksOnlyFinalMark(typed, sentence)).toBe(expected);
 });

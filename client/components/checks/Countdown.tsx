@@ -9,7 +9,6 @@ import { dotted } from '@/locales/phrases';
 import { countdown } from '@/locales/timeFormats';
 
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { IntensityBars } from '../IntensityBars';
 import { Column, Row } from '../Layout';
 import { Eyebrow } from '../Section';
@@ -18,6 +17,7 @@ import { useRoom } from '../useRoom';
 export const isUrgent = (leftMs: number) => leftMs <= 30 * SECOND;
 
 export interface CountdownProps {
+  title: string;
   /** The alarm's label, or that this is practice. */
   label: string;
   leftMs: number;
@@ -29,15 +29,18 @@ export interface CountdownProps {
 const shareLeft = ({ leftMs, totalMs }: CountdownProps) =>
   Math.min(1, Math.max(0, leftMs / totalMs));
 
-function After({ text, ring }: CountdownProps['after']) {
+function After({ text, ring, tight }: CountdownProps['after'] & { tight?: boolean }) {
+  const type = tight
+    ? ({ size: 'caption', maxScale: 1.1 } as const)
+    : ({ size: 'small', maxScale: 1.3 } as const);
   return (
     <>
-      <AppText size="small" maxScale={1.3} color="secondary" style={styles.right}>
+      <AppText {...type} color="secondary" style={styles.right}>
         {text}
       </AppText>
       {ring && (
         <Row>
-          <AppText size="small" maxScale={1.3} weight="heavy">
+          <AppText {...type} weight="heavy">
             {ring.time}
           </AppText>
           <IntensityBars intensity={ring.intensity} />
@@ -51,24 +54,32 @@ function After({ text, ring }: CountdownProps['after']) {
 export function CountdownBar(props: CountdownProps) {
   const urgent = isUrgent(props.leftMs);
   const { t } = useLocale();
-  const { short } = useRoom();
+  const { short, largeText } = useRoom();
   return (
     <View>
-      <Eyebrow maxScale={1.2}>{dotted(t('check.title'), !short && props.label)}</Eyebrow>
+      <Eyebrow maxScale={1.2}>{dotted(props.title, !short && props.label)}</Eyebrow>
       <Row spread>
-        <Row>
+        <Row accessible gap={6} style={styles.timeLeft}>
           <AppText
             role="timer"
             digits
             size={short ? 'hero' : 'numeral'}
+            maxScale={1}
             color={urgent ? 'redText' : 'text'}
           >
             {countdown(props.leftMs)}
           </AppText>
-          {urgent && <Icon name="alert-circle" size={22} color="redText" />}
+          <AppText
+            size="small"
+            maxScale={1.1}
+            weight={urgent ? 'heavy' : 'regular'}
+            color={urgent ? 'redText' : 'secondary'}
+          >
+            {t('check.leftShort')}
+          </AppText>
         </Row>
         <View accessible style={styles.after}>
-          <After {...props.after} />
+          <After {...props.after} tight={short || largeText} />
         </View>
       </Row>
       <View style={[styles.track, { marginTop: short ? space.xs : space.md }]}>
@@ -96,7 +107,7 @@ export function CountdownDial({ size, ...props }: CountdownProps & { size: numbe
   return (
     <Column center gap={size / 10}>
       <Eyebrow maxScale={1.2} center>
-        {dotted(t('check.title'), props.label)}
+        {dotted(props.title, props.label)}
       </Eyebrow>
       <View style={[styles.dial, { width: size, height: size }]}>
         <Svg aria-hidden viewBox="-50 -50 100 100" width={size} height={size} style={styles.ring}>
@@ -138,6 +149,7 @@ export function CountdownDial({ size, ...props }: CountdownProps & { size: numbe
 }
 
 const styles = StyleSheet.create({
+  timeLeft: { alignItems: 'baseline' },
   after: { flex: 1, alignItems: 'flex-end' },
   right: { textAlign: 'right' },
   track: { height: 8, borderRadius: 4, backgroundColor: colors.border },

@@ -9,16 +9,18 @@ import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';
 import { useRoom } from '../useRoom';
 
+const TALLEST_KEY = 56;
+
 interface Props {
   /** With a digit, 'erase' or 'submit'. */
   onKey(key: string): void;
 }
 
+/** Its keys grow into the height that the problems leave. */
 export function Keypad({ onKey }: Props) {
   const { t } = useLocale();
   const { gutter, short } = useRoom();
-  const gap = short ? 5 : space.sm;
-  const key = [styles.key, { height: short ? TOUCH_TARGET : 56 }];
+  const gap = short ? space.xs : space.sm;
   const digitKey = (digit: string) => (
     <Touchable
       key={digit}
@@ -26,7 +28,7 @@ export function Keypad({ onKey }: Props) {
       haptic="tick"
       repeatable
       onPress={() => onKey(digit)}
-      style={key}
+      style={styles.key}
     >
       <AppText digits size="title" maxScale={1.25}>
         {digit}
@@ -34,19 +36,22 @@ export function Keypad({ onKey }: Props) {
     </Touchable>
   );
   return (
-    <Column gap={gap} style={{ paddingHorizontal: gutter }}>
+    <Column
+      gap={gap}
+      style={{ flexGrow: 1, maxHeight: 4 * TALLEST_KEY + 3 * gap, paddingHorizontal: gutter }}
+    >
       {['123', '456', '789'].map((digits) => (
-        <Row key={digits} gap={gap}>
+        <Row key={digits} gap={gap} style={styles.row}>
           {[...digits].map(digitKey)}
         </Row>
       ))}
-      <Row gap={gap}>
+      <Row gap={gap} style={styles.row}>
         <Touchable
           label={t('math.erase')}
           haptic="tick"
           repeatable
           onPress={() => onKey('erase')}
-          style={key}
+          style={styles.key}
         >
           <Icon name="delete" size={22} color="text" />
         </Touchable>
@@ -55,7 +60,7 @@ export function Keypad({ onKey }: Props) {
           label={t('math.submit')}
           haptic={null}
           onPress={() => onKey('submit')}
-          style={[key, styles.submit]}
+          style={[styles.key, styles.submit]}
         >
           <Icon name="check" size={28} color="ink" />
         </Touchable>
@@ -65,8 +70,10 @@ export function Keypad({ onKey }: Props) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexGrow: 1, alignItems: 'stretch' },
   key: {
     flex: 1,
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

@@ -3,10 +3,10 @@ import type { ScrollView } from 'react-native';
 
 import type { Accent } from '@/constants/theme';
 import { submitAnswer } from '@/domain/checks/math';
+import { asciiDigits } from '@/domain/digits';
 import { useLocale } from '@/locales/locale';
 
 import { Announcer } from '../Announcer';
-import { AppText } from '../AppText';
 import { buzz } from '../haptics';
 import { Keypad } from './Keypad';
 import { problemInWords, ProblemRow } from './ProblemRow';
@@ -15,18 +15,24 @@ import { TaskBody, type TaskProps } from './TaskBody';
 /** Three for the largest answer, and one for a leading zero. */
 const MAX_DIGITS = 4;
 
+const WRONG_TYPE = { color: 'redText' } as const;
+const NOTICE_TYPE = { size: 'small', weight: 'semibold', maxScale: 1, color: 'orange' } as const;
+
 interface Props extends TaskProps<'math'> {
   notice: string | null;
   random(): number;
+  onInput(): void;
   onVerdict(accent: Accent): void;
 }
 
-export function MathTask({ task, notice, random, onChange, onVerdict }: Props) {
+export function MathTask(props: Props) {
+  const { task, round, rounds, notice, random, onChange, onInput, onVerdict } = props;
   const locale = useLocale();
   const [chosen, setChosen] = useState(0);
   const [drafts, setDrafts] = useState<Record<number, string>>({});
   const [presses, setPresses] = useState(0);
   const [said, setSaid] = useState(notice ?? '');
+  const [wasWrong, setWasWrong] = useState(false);
   const active = task.problems[chosen]?.solved
     ? task.problems.findIndex(({ solved }) => !solved)
     : chosen;
@@ -38,11 +44,10 @@ export function MathTask({ task, notice, random, onChange, onVerdict }: Props) {
     body.current?.scrollTo({ y: rowTops.current[active] ?? 0 });
   }, [active]);
 
-  const type = (text: string) =>
-    setDrafts({
-      ...drafts,
-      [active]: text.normalize('NFKC').replace(/\D/g, '').slice(0, MAX_DIGITS),
-    });
+  function type(text: string) {
+    onInput();
+    setDrafts({ ...drafts, [active]: asciiDigits(text).replace(/\D/g, '').slice(0, MAX_DIGITS) });
+  }
 
   function submit() {
     const { verdict, problems } = submitAnswer(task.problems, active, typed, random);
@@ -51,6 +56,7 @@ export function MathTask({ task, notice, random, onChange, onVerdict }: Props) {
     type('');
     onChange({ ...task, problems });
     if (!next) return;
+    setWasWrong(verdict === 'wrong');
     buzz(verdict === 'right' ? 'success' : 'error');
     onVerdict(verdict === 'right' ? 'green' : 'red');
     setSaid(locale.t(`math.${verdict}`, { problem: problemInWords(locale, next) }));
@@ -62,14 +68,15 @@ export function MathTask({ task, notice, random, onChange, onVerdict }: Props) {
     else type(key === 'erase' ? typed.slice(0, -1) : typed + key);
   }
 
+  // A message replaces the title, since a small phone has no room for another line.
+  function heading() {
+    if (wasWrong) return { title: locale.t('math.wrongTitle'), titleType: WRONG_TYPE };
+    return notice ? { title: notice, titleType: NOTICE_TYPE } : { title: locale.t('math.title') };
+  }
+
   return (
     <>
-      <TaskBody ref={body} title={locale.t('math.title')}>
-        {notice !== null && (
-          <AppText size="small" weight="semibold" maxScale={1.2} color="orange">
-            {notice}
-          </AppText>
-        )}
+      <TaskBody ref={body} round={round} rounds={rounds} {...heading()}>
         {task.problems.map((problem, index) => (
           <ProblemRow
             key={index}

@@ -44,7 +44,7 @@ export function Passed({ title, subtitle, onDone, children }: Props) {
           <Animated.View style={[styles.disc, { width: size, height: size }, reaction.style]}>
             <Icon name="check" size={size / 2} color="green" />
           </Animated.View>
-          <AppText center role="heading" aria-live="polite" size="hero">
+          <AppText center role="heading" size="hero">
             {title}
           </AppText>
           <AppText center color="secondary">

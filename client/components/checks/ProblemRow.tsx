@@ -62,6 +62,7 @@ export function ProblemRow({
   const type = { digits: true, size: short ? 'title' : 'hero', maxScale: 1.15 } as const;
   return (
     <Animated.View
+      testID="problem"
       onLayout={onLayout}
       style={[styles.row, short && styles.low, active && styles.active, reaction.style]}
     >
@@ -84,7 +85,7 @@ export function ProblemRow({
           onFocus={onFocus}
           onChangeText={onType}
           onSubmitEditing={onSubmit}
-          style={[styles.field, { height: short ? TOUCH_TARGET : 52 }]}
+          style={styles.field}
         />
         {solved && <Icon name="check" size={20} color="green" />}
       </Row>
@@ -97,16 +98,19 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    padding: 9,
+    flexGrow: 1,
+    maxHeight: 72,
+    paddingVertical: space.xs,
+    paddingRight: 10,
     paddingLeft: space.lg,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  low: { padding: 2, paddingLeft: space.lg, borderRadius: radius.control },
+  low: { maxHeight: 60, paddingVertical: 1, paddingRight: 3, borderRadius: radius.control },
   active: { borderColor: colors.orange },
   answer: { width: 112, borderRadius: radius.tile, backgroundColor: colors.recessed },
   solved: { paddingRight: space.lg, paddingLeft: space.xs, backgroundColor: tint('green', 0.12) },
-  field: { flex: 1, textAlign: 'center' },
+  field: { flex: 1, height: TOUCH_TARGET, textAlign: 'center' },
 });

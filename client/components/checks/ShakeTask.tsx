@@ -12,6 +12,7 @@ import { buzz } from '../haptics';
 import { Column } from '../Layout';
 import { useRoom } from '../useRoom';
 import { AfterFirstPaint } from './AfterFirstPaint';
+import { ShakingPhone } from './ShakingPhone';
 import { type Meter, StrengthMeter } from './StrengthMeter';
 import { TaskBody, type TaskProps } from './TaskBody';
 import { useReaction } from './useReaction';
@@ -26,7 +27,7 @@ interface Props extends TaskProps<'shake'> {
   onNoSensor(): void;
 }
 
-export function ShakeTask({ task, sensor, onChange, onNoSensor }: Props) {
+export function ShakeTask({ task, round, rounds, sensor, onChange, onNoSensor }: Props) {
   const { t } = useLocale();
   const { short } = useRoom();
   const [countAtStart] = useState(task.count);
@@ -36,17 +37,17 @@ export function ShakeTask({ task, sensor, onChange, onNoSensor }: Props) {
   useShakes(sensor, {
     onNoSensor,
     onCount(count) {
-      buzz('light');
+      buzz('heavy');
       reaction.pop();
       onChange({ ...task, count: Math.min(SHAKES_NEEDED, countAtStart + count) });
     },
     onStrength: (strength) => meter.current?.show(strength),
   });
 
-  const size = short ? 190 : 250;
+  const size = short ? 180 : 252;
   const total = t('shake.of', { total: SHAKES_NEEDED });
   return (
-    <TaskBody title={t('shake.title')}>
+    <TaskBody round={round} rounds={rounds} title={t('shake.title')}>
       <Column center gap={space.sm} style={styles.stage}>
         <View
           accessible
@@ -71,6 +72,11 @@ export function ShakeTask({ task, sensor, onChange, onNoSensor }: Props) {
               />
             ))}
           </Svg>
+          <View style={{ height: size / 6 }}>
+            <AfterFirstPaint>
+              <ShakingPhone size={size / 6} />
+            </AfterFirstPaint>
+          </View>
           <Animated.View style={reaction.style}>
             <AppText digits size={short ? 'display' : 'giant'}>
               {task.count}
@@ -85,6 +91,9 @@ export function ShakeTask({ task, sensor, onChange, onNoSensor }: Props) {
             <StrengthMeter ref={meter} />
           </AfterFirstPaint>
         </View>
+        <AppText center size="small" maxScale={1.3} color="secondary" style={styles.explanation}>
+          {t('shake.meter')}
+        </AppText>
       </Column>
       <Announcer message={task.count > 0 && task.count % 5 === 0 ? `${task.count} ${total}` : ''} />
     </TaskBody>
@@ -95,5 +104,6 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: 'center' },
   counter: { alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute' },
-  meter: { height: 64, alignItems: 'center', justifyContent: 'flex-end' },
+  explanation: { maxWidth: 296 },
+  meter: { height: 56, alignItems: 'center', justifyContent: 'flex-end' },
 });

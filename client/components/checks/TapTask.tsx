@@ -1,41 +1,101 @@
-import { StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
-import { colors, glow, radius, space } from '@/constants/theme';
+import { colors, glow, radius, space, tint } from '@/constants/theme';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { Column } from '../Layout';
+import { PageScroll } from '../Page';
 import { Touchable } from '../Touchable';
-import { useArmed } from '../useArmed';
 import { useRoom } from '../useRoom';
+import { CheckFrame, type Frame } from './CheckFrame';
+import { CountdownDial } from './Countdown';
+import { RoundMarker } from './RoundMarker';
 import type { TaskProps } from './TaskBody';
+import { TouchWatcher } from './TouchWatcher';
+import { useArming } from './useArming';
 
-export function TapTask({ task, onChange }: TaskProps<'tap'>) {
+interface Props extends TaskProps<'tap'> {
+  frame: Frame;
+}
+
+/** The button is at the bottom, then the top, then the middle, so each round needs a look. */
+export function TapTask({ task, round, rounds, frame, onChange }: Props) {
   const { t } = useLocale();
-  const { gutter, short } = useRoom();
-  return (
+  const { gutter, short, top } = useRoom();
+  const { armed, touched, progress, onTouch } = useArming();
+  const color = armed ? 'ink' : 'green';
+  const waiting = touched ? 'check.letGo' : 'check.oneMoment';
+  const button = (
     <Touchable
       label={t('check.awake')}
       haptic={null}
-      disabled={!useArmed()}
+      disabled={!armed}
       onPress={() => onChange(task)}
-      style={[styles.button, { marginHorizontal: gutter, minHeight: short ? 132 : 190 }]}
+      style={[
+        styles.button,
+        armed && styles.armed,
+        { marginHorizontal: gutter, height: short ? 120 : 180 },
+      ]}
     >
-      <Icon name="sun" size={46} color="ink" />
-      <AppText center size="hero" color="ink">
-        {t('check.awake')}
+      <View style={styles.track}>
+        <Animated.View
+          testID="tap-fill"
+          style={[styles.fill, { transform: [{ scaleX: progress }] }]}
+        />
+      </View>
+      <Icon name="sun" size={short ? 36 : 46} color={color} />
+      <AppText center size="hero" maxScale={1} color={color} selectable={false}>
+        {t(armed ? 'check.awake' : waiting)}
       </AppText>
     </Touchable>
+  );
+  const marker = rounds > 1 && (
+    <View style={styles.marker}>
+      <RoundMarker round={round} rounds={rounds} />
+    </View>
+  );
+
+  const dial = short ? 170 : 250;
+  return (
+    <TouchWatcher onTouch={onTouch}>
+      {round === 0 ? (
+        <CheckFrame {...frame} dialY={top + 40 + dial * 0.6}>
+          <PageScroll foot="footer">
+            <View style={!short && styles.dial}>
+              <CountdownDial size={dial} {...frame.countdown} />
+            </View>
+          </PageScroll>
+          {marker}
+          {button}
+        </CheckFrame>
+      ) : (
+        <CheckFrame {...frame}>
+          {marker}
+          <Column fill style={round > 1 && styles.middle}>
+            {button}
+          </Column>
+        </CheckFrame>
+      )}
+    </TouchWatcher>
   );
 }
 
 const styles = StyleSheet.create({
+  dial: { paddingTop: space.md },
+  marker: { alignSelf: 'center', paddingVertical: space.sm },
+  middle: { justifyContent: 'center', paddingTop: space.xxl },
   button: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
     borderRadius: radius.sheet,
-    backgroundColor: colors.green,
-    ...glow('green'),
+    borderWidth: 1,
+    borderColor: tint('green', 0.5),
+    backgroundColor: tint('green', 0.06),
   },
+  armed: { borderColor: colors.green, backgroundColor: colors.green, ...glow('green') },
+  track: { position: 'absolute', inset: 0, borderRadius: radius.sheet - 1, overflow: 'hidden' },
+  fill: { flex: 1, backgroundColor: tint('green', 0.18), transformOrigin: 'left' },
 });

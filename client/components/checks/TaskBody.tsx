@@ -4,25 +4,29 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import type { CheckTask } from '@/domain/checks/task';
 
-import { AppText } from '../AppText';
+import { AppText, type Typography } from '../AppText';
+import { Row } from '../Layout';
 import { useRoom } from '../useRoom';
+import { RoundMarker, type Rounds } from './RoundMarker';
 
-export interface TaskProps<Method extends CheckTask['method']> {
+export interface TaskProps<Method extends CheckTask['method']> extends Rounds {
   task: Extract<CheckTask, { method: Method }>;
   onChange(task: CheckTask): void;
 }
 
-interface Props extends PropsWithChildren {
+interface Props extends Rounds, PropsWithChildren {
   title: string;
+  /** For a message that takes the title's place. */
+  titleType?: Typography;
   /** Takes only the height it needs, so that what follows sits right under it. */
   snug?: boolean;
   ref?: Ref<ScrollView>;
 }
 
 /** The part of a task that scrolls when a keyboard or large text leaves it too little room. */
-export function TaskBody({ title, snug, ref, children }: Props) {
+export function TaskBody({ title, titleType, round, rounds, snug, ref, children }: Props) {
   const { gutter, short } = useRoom();
-  const spacing = short ? 6 : space.md;
+  const spacing = short ? space.xs : 10;
   return (
     <ScrollView
       ref={ref}
@@ -34,15 +38,19 @@ export function TaskBody({ title, snug, ref, children }: Props) {
         { paddingHorizontal: gutter, paddingVertical: spacing, gap: spacing },
       ]}
     >
-      <AppText
-        role="heading"
-        size={short ? 'body' : 'title'}
-        weight="heavy"
-        maxScale={1.2}
-        style={!short && styles.title}
-      >
-        {title}
-      </AppText>
+      <Row spread style={short ? styles.lowTitle : styles.title}>
+        <AppText
+          role="heading"
+          size={short ? 'body' : 'title'}
+          weight="heavy"
+          maxScale={short ? 1.2 : 1}
+          style={styles.words}
+          {...titleType}
+        >
+          {title}
+        </AppText>
+        {rounds > 1 && <RoundMarker brief round={round} rounds={rounds} />}
+      </Row>
       {children}
     </ScrollView>
   );
@@ -52,4 +60,6 @@ const styles = StyleSheet.create({
   snug: { flexGrow: 0 },
   content: { flexGrow: 1 },
   title: { marginTop: space.sm },
+  lowTitle: { minHeight: 26 },
+  words: { flex: 1 },
 });

@@ -2,19 +2,26 @@ import { useRef, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
 import { colors, radius, space, tint } from '@/constants/theme';
-import { looksPasted, typingProgress } from '@/domain/checks/typing';
+import {
+  beforeMistake,
+  lacksOnlyFinalMark,
+  looksPasted,
+  typingProgress,
+} from '@/domain/checks/typing';
 import { useLocale } from '@/locales/locale';
 
 import { Announcer } from '../Announcer';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { Field } from '../Field';
 import { buzz } from '../haptics';
+import { Row } from '../Layout';
 import { useRoom } from '../useRoom';
 import { TaskBody, type TaskProps } from './TaskBody';
 import { useReaction } from './useReaction';
 
-export function TypeTask({ task, onChange }: TaskProps<'type'>) {
+export function TypeTask({ task, round, rounds, onChange }: TaskProps<'type'>) {
   const { sentence, typed } = task;
   const { t } = useLocale();
   const { short } = useRoom();
@@ -27,20 +34,50 @@ export function TypeTask({ task, onChange }: TaskProps<'type'>) {
   const { matched, wrong } = typingProgress(typed, sentence);
   const expected = sentence.charAt(matched);
 
+  function accept(text: string) {
+    accepted.current = text;
+    setPasted(false);
+    onChange({ ...task, typed: text });
+  }
+
+  const restoreField = () =>
+    setField({ edition: field.edition + 1, text: accepted.current, fresh: true });
+
   function change(text: string) {
     const refused = looksPasted(accepted.current, text, sentence);
-    setPasted(refused);
     if (refused || (!wrong && typingProgress(text, sentence).wrong)) {
       buzz('error');
       reaction.wobble();
     }
-    if (refused)
-      return setField({ edition: field.edition + 1, text: accepted.current, fresh: true });
-    accepted.current = text;
-    onChange({ ...task, typed: text });
+    if (!refused) return accept(text);
+    setPasted(true);
+    restoreField();
   }
 
-  const problem = (pasted && t('typing.pasted')) || (wrong && t('typing.mistake'));
+  function eraseMistake() {
+    accept(beforeMistake(accepted.current, sentence));
+    restoreField();
+  }
+
+  function advice() {
+    if (pasted) return { text: t('typing.pasted'), color: 'redText' } as const;
+    if (wrong) return { text: t('typing.mistake'), color: 'redText' } as const;
+    if (!lacksOnlyFinalMark(typed, sentence)) return null;
+    return { text: t('typing.finalMark'), color: 'orange' } as const;
+  }
+
+  const note = advice();
+  // On a small phone it goes beside the field, since the keyboard covers what is below.
+  const erase = wrong && (
+    <Button
+      small
+      iconOnly={short}
+      look="tinted"
+      icon="delete"
+      label={t('typing.erase')}
+      onPress={eraseMistake}
+    />
+  );
   const type = {
     size: short ? 'heading' : 'title',
     weight: 'semibold',
@@ -48,7 +85,7 @@ export function TypeTask({ task, onChange }: TaskProps<'type'>) {
     selectable: false,
   } as const;
   return (
-    <TaskBody snug title={t('typing.title')}>
+    <TaskBody snug round={round} rounds={rounds} title={t('typing.title')}>
       <Card style={short ? styles.low : styles.tall}>
         <AppText {...type} testID="sentence">
           <AppText {...type} color="green">
@@ -60,41 +97,52 @@ export function TypeTask({ task, onChange }: TaskProps<'type'>) {
           {sentence.slice(matched + 1)}
         </AppText>
       </Card>
-      <Animated.View style={reaction.style}>
-        <Field
-          key={field.edition}
-          label={t('typing.field')}
-          typography={{ size: 'heading', weight: 'regular', maxScale: 1.3 }}
-          defaultValue={field.text}
-          selection={field.fresh ? { start: field.text.length, end: field.text.length } : undefined}
-          onLayout={() => setField((current) => ({ ...current, fresh: false }))}
-          onChangeText={change}
-          autoFocus
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
-          smartInsertDelete={false}
-          contextMenuHidden
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          style={[styles.field, { height: short ? 46 : 56 }, wrong && styles.wrongField]}
-        />
-      </Animated.View>
+      <Row>
+        <Animated.View style={[styles.entry, reaction.style]}>
+          <Field
+            key={field.edition}
+            label={t('typing.field')}
+            placeholder={t('typing.placeholder')}
+            typography={{ size: 'heading', weight: 'regular', maxScale: 1.3 }}
+            defaultValue={field.text}
+            selection={
+              field.fresh ? { start: field.text.length, end: field.text.length } : undefined
+            }
+            onLayout={() => setField((current) => ({ ...current, fresh: false }))}
+            onChangeText={change}
+            autoFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            spellCheck={false}
+            smartInsertDelete={false}
+            contextMenuHidden
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            style={[styles.field, { height: short ? 46 : 56 }, wrong && styles.wrongField]}
+          />
+        </Animated.View>
+        {short && erase}
+      </Row>
       <AppText
         size={short ? 'caption' : 'small'}
         maxScale={1.4}
-        color={problem ? 'redText' : 'secondary'}
+        weight={note ? 'semibold' : 'regular'}
+        color={note?.color ?? 'secondary'}
       >
-        {problem || t('typing.hint')}
+        {note?.text ?? t('typing.hint')}
       </AppText>
+      {!short && erase}
       <Announcer
-        message={wrong && !pasted ? t('typing.expected', { character: expected }) : problem || ''}
+        message={
+          wrong && !pasted ? t('typing.expected', { character: expected }) : (note?.text ?? '')
+        }
       />
     </TaskBody>
   );
 }
 
 const styles = StyleSheet.create({
+  entry: { flex: 1 },
   tall: { padding: 20 },
   low: { paddingVertical: space.sm },
   next: { textDecorationLine: 'underline', textDecorationColor: colors.orange },

@@ -3,51 +3,67 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { localTime, type Moment } from '@/domain/time';
 import type { WakingSummary } from '@/domain/waking/summary';
-import { useLocale } from '@/locales/locale';
+import { type Locale, useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { Chip } from '../Chip';
 import { ClockText } from '../ClockText';
+import { Row } from '../Layout';
 import { RingLadder } from '../RingLadder';
 import { Eyebrow } from '../Section';
+import { SecondCheckCard, type WakingStatus } from './SecondCheckCard';
 
-interface Props {
-  waking: WakingSummary;
+interface Props extends WakingStatus {
   moment: Moment;
   onStop(): void;
   onCheckNow(): void;
 }
 
-/** A waking under way: ringing, snoozed, or waiting for its backup. */
-export function WakingCard({
-  waking: { phase, label, lastRingAt, toCome },
-  moment,
-  onStop,
-  onCheckNow,
-}: Props) {
-  const { t } = useLocale();
-  const next = phase === 'ringing' ? undefined : toCome[0];
-  const heading = (() => {
-    if (!next) return t('alarms.ringing');
-    if (next.kind === 'main') return t('alarms.snoozedUntil');
-    return t('check.backupAt', { kind: t(`kind.${next.kind}`) });
-  })();
+/** The ring that the card leads with. */
+function headline({ t }: Locale, { phase, sounding, nextRing, lastRingAt }: WakingSummary) {
+  if (phase === 'ringing' || !nextRing) {
+    return { heading: t(sounding ? 'waking.ringing' : 'waking.rangAt'), at: lastRingAt };
+  }
+  const { kind, fireAt: at } = nextRing;
+  return kind === 'main'
+    ? { heading: t('waking.snoozedUntil'), at }
+    : { heading: t('check.backupAt', { kind: t(`kind.${kind}`) }), at };
+}
+
+/** A waking under way: ringing, snoozed, or waiting for a backup or the second check. */
+export function WakingCard({ moment: { zone }, onStop, onCheckNow, ...status }: Props) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { phase, label, sounding, toCome, snoozesLeft } = status.waking;
+  if (phase === 'beforeSecondCheck') return <SecondCheckCard {...status} zone={zone} />;
+
+  const { heading, at } = headline(locale, status.waking);
   return (
     <Card lead style={styles.card}>
       <View>
-        <Eyebrow>{heading}</Eyebrow>
-        <ClockText time={localTime(next?.fireAt ?? lastRingAt, moment.zone)} size="display" />
+        <Row spread wrap>
+          <Eyebrow>{heading}</Eyebrow>
+          {snoozesLeft === 0 && <Chip accent="orange" label={t('waking.noSnoozes')} />}
+          {!!snoozesLeft && <Chip label={t('waking.snoozesLeft', { count: snoozesLeft })} />}
+        </Row>
+        <ClockText time={localTime(at, zone)} size="display" />
         <AppText size="small" color="secondary">
           <AppText size="small" weight="semibold">
             {label || t('common.alarm')}
           </AppText>
-          {` · ${t('alarms.unconfirmed')}`}
+          {` · ${t('waking.unconfirmed')}`}
         </AppText>
       </View>
-      {toCome.length > 0 && <RingLadder steps={toCome.slice(0, 3)} zone={moment.zone} />}
-      {phase === 'ringing' && <Button icon="square" label={t('system.stop')} onPress={onStop} />}
-      {phase === 'snoozed' && <Button label={t('alarms.checkNow')} onPress={onCheckNow} />}
+      {toCome.length > 0 && <RingLadder steps={toCome.slice(0, 3)} zone={zone} />}
+      {phase === 'ringing' &&
+        (sounding ? (
+          <Button icon="square" label={t('system.stop')} onPress={onStop} />
+        ) : (
+          <Button label={t('waking.checkNow')} onPress={onStop} />
+        ))}
+      {phase === 'snoozed' && <Button label={t('waking.checkNow')} onPress={onCheckNow} />}
     </Card>
   );
 }

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
-import { wholeNumber } from '../fields';
+import { asciiDigits } from '../digits';
+import { type Range, wholeNumber } from '../fields';
 import { pick } from './pick';
 
-export const PROBLEM_COUNT = 3;
-
 const OPERATORS = ['+', '−', '×'] as const;
+export const PROBLEM_COUNT = OPERATORS.length;
+
 const operandField = wholeNumber({ min: 2, max: 99 });
 
 export const problemSchema = v.object({
@@ -18,47 +19,57 @@ export const problemSchema = v.object({
 export type Problem = v.InferOutput<typeof problemSchema>;
 export type Verdict = 'right' | 'wrong' | 'empty';
 
-const numbers = (min: number, max: number) =>
+const numbersIn = ({ min, max }: Range) =>
   Array.from({ length: max - min + 1 }, (_, index) => min + index);
 
 interface Operation {
-  lefts: () => number[];
-  /** Always more than `PROBLEM_COUNT` of them, so that one is left once repeats are ruled out. */
-  rights: (left: number) => number[];
-  apply: (left: number, right: number) => number;
+  operands: Range;
+  /** Whether the pair is hard enough. */
+  qualifies(left: number, right: number): boolean;
+  apply(left: number, right: number): number;
 }
 
-const twoDigits = () => numbers(10, 99);
-const factors = () => numbers(2, 9);
+const TWO_DIGITS = { min: 10, max: 99 };
 
+/** A sum with a carry, a two-digit difference with a borrow, and a product of 6 to 9. */
 const OPERATIONS: Record<Problem['operator'], Operation> = {
-  '+': { lefts: twoDigits, rights: twoDigits, apply: (left, right) => left + right },
+  '+': {
+    operands: TWO_DIGITS,
+    qualifies: (left, right) => (left % 10) + (right % 10) >= 10,
+    apply: (left, right) => left + right,
+  },
   '−': {
-    lefts: () => numbers(20, 99),
-    rights: (left) => numbers(10, left - 1),
+    operands: TWO_DIGITS,
+    qualifies: (left, right) => left % 10 < right % 10 && left - right > 10,
     apply: (left, right) => left - right,
   },
-  '×': { lefts: factors, rights: factors, apply: (left, right) => left * right },
+  '×': {
+    operands: { min: 6, max: 9 },
+    qualifies: () => true,
+    apply: (left, right) => left * right,
+  },
 };
 
 export const answerTo = ({ left, operator, right }: Problem) =>
   OPERATIONS[operator].apply(left, right);
 
-/** Its answer is none of the others', which also rules out 7 × 8 beside 8 × 7. */
-function dealProblem(others: readonly Problem[], random: () => number): Problem {
+/** Its answer is none of the others', so 7 × 8 is never replaced by 8 × 7. */
+function dealProblem(operator: Problem['operator'], others: Problem[], random: () => number) {
   const taken = others.map(answerTo);
-  const operator = pick(OPERATORS, random);
-  const { lefts, rights } = OPERATIONS[operator];
-  const left = pick(lefts(), random);
-  const fresh = rights(left)
-    .map((right) => ({ left, operator, right, solved: false }))
-    .filter((problem) => !taken.includes(answerTo(problem)));
-  return pick(fresh, random);
+  const { operands, qualifies, apply } = OPERATIONS[operator];
+  const fits = (left: number, right: number) =>
+    qualifies(left, right) && !taken.includes(apply(left, right));
+  const all = numbersIn(operands);
+  const lefts = all.filter((one) => all.some((other) => fits(one, other)));
+  const left = pick(lefts, random);
+  const rights = all.filter((other) => fits(left, other));
+  return { left, operator, right: pick(rights, random), solved: false };
 }
 
+/** One round: a problem for each operator. */
 export function dealProblems(random: () => number): Problem[] {
   const problems: Problem[] = [];
-  while (problems.length < PROBLEM_COUNT) problems.push(dealProblem(problems, random));
+  for (const operator of OPERATORS) problems.push(dealProblem(operator, problems, random));
   return problems;
 }
 
@@ -73,12 +84,13 @@ export function submitAnswer(
   random: () => number,
 ): { verdict: Verdict; problems: Problem[] } {
   const problem = problems[index];
-  // Chinese and Korean keyboards can be set to type full-width digits.
-  const answer = typed.normalize('NFKC').trim();
+  const answer = asciiDigits(typed).trim();
   if (!problem || problem.solved || answer === '') return { verdict: 'empty', problems };
 
   const right = /^\d+$/.test(answer) && Number(answer) === answerTo(problem);
-  const next = right ? { ...problem, solved: true } : dealProblem(problems, random);
+  const next = right
+    ? { ...problem, solved: true }
+    : dealProblem(problem.operator, problems, random);
   return {
     verdict: right ? 'right' : 'wrong',
     problems: problems.map((other, position) => (position === index ? next : other)),

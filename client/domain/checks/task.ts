@@ -52,7 +52,7 @@ export function dealTask(
   }
 }
 
-/** Whether handing in this task passes the check. Tap has no steps, so handing it in is enough. */
+/** Whether handing in this task ends its round. Tap has no steps, so handing it in is enough. */
 export function isComplete(task: CheckTask): boolean {
   switch (task.method) {
     case 'tap':
@@ -64,4 +64,25 @@ export function isComplete(task: CheckTask): boolean {
     case 'shake':
       return task.count >= SHAKES_NEEDED;
   }
+}
+
+export interface Progress {
+  /** From 0. */
+  round: number;
+  task: CheckTask;
+}
+
+/**
+ * What follows handing in a task: more of it, the next round, or null for a passed check. A Shake
+ * check that became Math for lack of a sensor stays Math.
+ */
+export function handIn(
+  { round, task }: Progress,
+  rounds: number,
+  options: Omit<DealOptions, 'lastSentence'>,
+): Progress | null {
+  if (!isComplete(task)) return { round, task };
+  if (round + 1 >= rounds) return null;
+  const lastSentence = task.method === 'type' ? task.sentence : null;
+  return { round: round + 1, task: dealTask(task.method, { ...options, lastSentence }) };
 }

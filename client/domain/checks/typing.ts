@@ -19,14 +19,19 @@ export interface TypingProgress {
   wrong: boolean;
 }
 
-export function typingProgress(typed: string, sentence: string): TypingProgress {
-  if (matchesSentence(typed, sentence)) return { matched: sentence.length, wrong: false };
-
+/** The letters of both texts, and how many agree from the start. */
+function compare(typed: string, sentence: string) {
   const given = lettersOf(typed);
   const wanted = lettersOf(sentence);
   let right = 0;
   while (right < given.length && given[right]?.plain === wanted[right]?.plain) right += 1;
+  return { given, wanted, right };
+}
 
+export function typingProgress(typed: string, sentence: string): TypingProgress {
+  if (matchesSentence(typed, sentence)) return { matched: sentence.length, wrong: false };
+
+  const { given, wanted, right } = compare(typed, sentence);
   const pending = spell(given.slice(right));
   const composing = isComposing(pending, spell(wanted.slice(right)));
   // 아 stays lit while it holds the first consonant of 침 as 앛, or the light would flicker.
@@ -37,6 +42,15 @@ export function typingProgress(typed: string, sentence: string): TypingProgress 
     wrong: pending !== '' && !composing,
   };
 }
+
+/** What was typed before the first mistake, as it was typed. */
+export function beforeMistake(typed: string, sentence: string): string {
+  const { given, right } = compare(typed, sentence);
+  return typed.slice(0, given[right - 1]?.end ?? 0);
+}
+
+export const lacksOnlyFinalMark = (typed: string, sentence: string) =>
+  matchesSentence(typed, sentence.slice(0, -1));
 
 /** What a change put into the text. Lengths alone would miss a paste that replaces a selection. */
 function insertion(before: string, after: string): string {

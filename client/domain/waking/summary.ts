@@ -3,6 +3,7 @@ import { type ListedStep, listStep } from '../alarms/alarmList';
 import { soundOf } from '../rings/ladder';
 import type { Firing, PendingRing } from '../rings/ring';
 import { isAmong, snoozesLeft } from './morning';
+import { startSecondCheck } from './transitions';
 import { latestRing, type Phase, phaseOf, queueOf, type Waking } from './waking';
 
 export interface WakingSummary {
@@ -12,8 +13,14 @@ export interface WakingSummary {
   lastRingAt: number;
   sounding: boolean;
   toCome: ListedStep[];
-  /** Of the next ring's morning. Null is unlimited. */
+  /** The first ring to come that the system holds. No other may be promised. */
+  nextRing: ListedStep | null;
+  /** Of the ring that sounds or is snoozed. Null if there is no limit, or it is a backup. */
   snoozesLeft: number | null;
+  /** When the second check opens, once a first success is waiting for it. */
+  secondCheckAt: number | null;
+  /** A success now would leave the waking open. */
+  secondCheckFollows: boolean;
 }
 
 /** Null for a waking that has not rung and has no ring to come. */
@@ -24,16 +31,23 @@ export function summarize(
   const queue = queueOf(waking, phone.now);
   const lead = latestRing(waking) ?? queue[0];
   if (!lead) return null;
-  const phase = phaseOf(waking, phone.now);
+  const byClock = phaseOf(waking, phone.now);
   const sounding = phone.sounding.some((firing) => isAmong(firing, waking.mornings));
+  const phase = sounding && (byClock === 'waiting' || byClock === 'snoozed') ? 'ringing' : byClock;
+  const toCome = queue.map(({ morning, step: { kind, fireAt } }) =>
+    listStep({ kind, fireAt, ...soundOf(morning.settings, kind) }, morning.alarmId, phone.rings),
+  );
+  const current = phase === 'ringing' ? lead : queue[0];
+  const { check, secondCheck } = waking;
   return {
-    phase: sounding && (phase === 'waiting' || phase === 'snoozed') ? 'ringing' : phase,
+    phase,
     label: lead.morning.settings.label,
     lastRingAt: lead.step.fireAt,
     sounding,
-    toCome: queue.map(({ morning, step: { kind, fireAt } }) =>
-      listStep({ kind, fireAt, ...soundOf(morning.settings, kind) }, morning.alarmId, phone.rings),
-    ),
-    snoozesLeft: snoozesLeft((queue[0] ?? lead).morning),
+    toCome,
+    nextRing: toCome.find(({ booked }) => booked) ?? null,
+    snoozesLeft: current?.step.kind === 'main' ? snoozesLeft(current.morning) : null,
+    secondCheckAt: check && secondCheck.state === 'pending' ? check.startedAt : null,
+    secondCheckFollows: startSecondCheck(waking, 'confirmed', phone.now) !== null,
   };
 }

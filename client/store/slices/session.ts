@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { stoppedTestRing } from '@/domain/checks/rehearsal';
 import type { Preferences } from '@/domain/preferences';
+import { isResultStale, type Result } from '@/domain/waking/result';
 
-import { type Result, wakeConfirmed } from '../actions';
+import { clockRead, systemObserved, wakeConfirmed } from '../actions';
 import type { ReadProblem } from '../storage/documentStore';
 
 /** What holds for this run of the app only. */
@@ -15,7 +17,9 @@ interface Session {
   /** The last attempt to store failed. */
   unsaved: boolean;
   /** What the wake-up screen is about. It stays up after its waking has ended. */
-  wakeUp: { view: 'waking'; label: string } | ({ view: 'result'; shownAt: number } & Result) | null;
+  wakeUp: { view: 'waking'; label: string } | ({ view: 'result' } & Result) | null;
+  /** The test ring stopped last, and whether its practice check is still to be opened. */
+  rehearsal: { fireAt: number; due: boolean } | null;
 }
 
 const initialState: Session = {
@@ -24,6 +28,7 @@ const initialState: Session = {
   readProblem: null,
   unsaved: false,
   wakeUp: null,
+  rehearsal: null,
 };
 
 const slice = createSlice({
@@ -50,13 +55,33 @@ const slice = createSlice({
     wakeUpLeft(state) {
       state.wakeUp = null;
     },
+    rehearsalHandled({ rehearsal }) {
+      if (rehearsal) rehearsal.due = false;
+    },
   },
   extraReducers: (builder) =>
-    builder.addCase(wakeConfirmed, (state, { payload }) => {
-      state.wakeUp = { view: 'result', shownAt: payload.moment.now, ...payload.result };
-    }),
+    builder
+      .addCase(wakeConfirmed, (state, { payload }) => {
+        state.wakeUp = { view: 'result', ...payload.result };
+      })
+      .addCase(clockRead, (state, { payload: { now } }) => {
+        if (state.wakeUp?.view === 'result' && isResultStale(state.wakeUp, now))
+          state.wakeUp = null;
+      })
+      .addCase(systemObserved, (state, { payload }) => {
+        const ring = stoppedTestRing(payload.journal, payload.moment.now);
+        if (ring && ring.fireAt !== state.rehearsal?.fireAt)
+          state.rehearsal = { fireAt: ring.fireAt, due: true };
+      }),
 });
 
 export const sessionReducer = slice.reducer;
-export const { statusChanged, preferencesRead, readFailed, storingEnded, wakingShown, wakeUpLeft } =
-  slice.actions;
+export const {
+  statusChanged,
+  preferencesRead,
+  readFailed,
+  storingEnded,
+  wakingShown,
+  wakeUpLeft,
+  rehearsalHandled,
+} = slice.actions;

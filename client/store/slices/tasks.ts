@@ -1,12 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { CheckTask } from '@/domain/checks/task';
+import type { Progress } from '@/domain/checks/task';
 
-interface DealtTask {
+interface DealtTask extends Progress {
   checkId: string;
-  /** From 0. */
-  round: number;
-  task: CheckTask;
 }
 
 /** The check's task with its progress, stored apart from the agenda since each key changes it. */

@@ -1,20 +1,26 @@
-import { type CheckTask, isComplete } from '@/domain/checks/task';
+import { repeats } from '@/domain/alarms/alarm';
+import type { PracticeSettings } from '@/domain/checks/rehearsal';
+import { type CheckTask, handIn } from '@/domain/checks/task';
 import { wakingsIn } from '@/domain/record/record';
 import { isSuccess, type Success } from '@/domain/record/wakeEvent';
-import { earliestMorning } from '@/domain/waking/waking';
+import { resultOf } from '@/domain/waking/result';
 
 import { wakeConfirmed, wakingEnded } from '../actions';
+import { selectNextAlarm } from '../selectors/alarms';
 import { selectEvents } from '../selectors/record';
+import { selectAlarmsDueSoon } from '../selectors/result';
+import { selectLocale } from '../selectors/session';
 import { selectDealt, selectOpenCheck, selectWaking } from '../selectors/waking';
 import { checkTakenEarly } from '../slices/agenda';
 import { ratingRequested } from '../slices/profile';
-import { wakeUpLeft } from '../slices/session';
+import { rehearsalHandled, wakeUpLeft } from '../slices/session';
 import { stopFailed } from '../slices/system';
 import { taskChanged } from '../slices/tasks';
-import type { AsyncThunk, RootState } from '../state';
+import type { AsyncThunk, RootState, Thunk } from '../state';
+import { skipNext, switchOff } from './alarms';
 import { commit } from './commit';
 import { readBackUntil } from './history';
-import { dealRound, presentWaking } from './presentWaking';
+import { presentWaking } from './presentWaking';
 import { rebook } from './rebook';
 import { syncClock } from './syncClock';
 
@@ -50,18 +56,8 @@ export const confirmAwake =
       await dispatch(rebook('command'));
       return;
     }
-    const { secondCheck } = waking;
-    const counted = secondCheck.state === 'pending' ? secondCheck : { outcome, at: moment.now };
-    const { firstRingAt, date, zone } = earliestMorning(waking);
-    const hadRingsToCome = selectWaking(getState())?.toCome.some(({ booked }) => booked) ?? false;
-    const result = {
-      outcome: counted.outcome,
-      upAt: counted.at,
-      firstRingAt,
-      date,
-      zone,
-      hadRingsToCome,
-    };
+    const hadRingsToCome = Boolean(selectWaking(getState())?.nextRing);
+    const result = resultOf(waking, { outcome, at: moment.now }, hadRingsToCome);
     log.add([{ at: moment.now, type: outcome }]);
     await dispatch(commit(wakeConfirmed({ moment, checkId, outcome, result })));
   };
@@ -79,14 +75,34 @@ export const endWaking =
 /** Keeps the user's progress in a round. Completing the last round passes the check. */
 export const updateTask =
   ({ checkId, round }: { checkId: string; round: number }, task: CheckTask): AsyncThunk =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { random }) => {
     const check = selectOpenCheck(getState());
     if (check?.id !== checkId || selectDealt(getState())?.round !== round) return;
-    if (!isComplete(task)) dispatch(taskChanged({ checkId, round, task }));
-    // A Shake check that became Math for want of a sensor stays Math.
-    else if (round + 1 < check.rounds) dispatch(dealRound({ ...check, ...task }, round + 1));
+    const { language } = selectLocale(getState());
+    const next = handIn({ round, task }, check.rounds, { language, random: random.fraction });
+    if (next) dispatch(taskChanged({ checkId, ...next }));
     else await dispatch(confirmAwake(checkId, 'confirmed'));
   };
+
+/** Skips the other alarms due within the hour. For a one-time alarm that means switching it off. */
+export const skipAlarmsDueSoon = (): AsyncThunk => async (dispatch, getState) => {
+  dispatch(syncClock());
+  const skips = selectAlarmsDueSoon(getState()).map(({ alarm }) =>
+    dispatch(repeats(alarm) ? skipNext(alarm.id) : switchOff(alarm.id)),
+  );
+  await Promise.all(skips);
+};
+
+/** The check to practise after a test ring. There is none during a waking, or with no alarm on. */
+export const takeRehearsal = (): Thunk<PracticeSettings | null> => (dispatch, getState) => {
+  const state = getState();
+  const { session, agenda } = state;
+  dispatch(rehearsalHandled());
+  const alarm = selectNextAlarm(state)?.alarm;
+  if (!alarm || !session.rehearsal?.due || agenda.waking || session.wakeUp) return null;
+  const { checkMethod, rounds, windowMin, backupCount } = alarm;
+  return { checkMethod, rounds, windowMin, backupCount };
+};
 
 /** Leaves the result, or a check that ran out. */
 export const leaveWakeUp =

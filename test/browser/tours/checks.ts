@@ -9,7 +9,7 @@ export async function checks({ phone, page, t, press, stop, open, inDialog, edit
 
   await open('sample');
   await phone.answerNextRing(t('system.snooze'));
-  await stop('snoozed', t('alarms.checkNow'));
+  await stop('snoozed', t('waking.checkNow'));
 
   await open('check-tap');
   await stop('tap', t('check.awake'));
@@ -17,7 +17,7 @@ export async function checks({ phone, page, t, press, stop, open, inDialog, edit
   await stop('really-up', t('check.reallyUpTitle'));
   await inDialog(t('check.notYet'));
   await phone.control('+5 min');
-  await stop('time-up', t('check.timeUpBody'));
+  await stop('time-up', t('check.timeUp'));
   await phone.answerNextRing(t('system.stop'));
   await phone.answerNextRing(t('system.stop'));
   await page.clock.fastForward(40_000);

@@ -1,4 +1,4 @@
-/** The Type check's sentences: calm, 6 to 10 words, and no marks but commas and a full stop. */
+/** Sentences about getting up, of 6 to 10 words, with no marks but commas and a full stop. */
 import type { Language } from '../../preferences';
 import { en } from './en';
 import { it } from './it';

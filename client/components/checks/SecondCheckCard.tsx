@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { localTime } from '@/domain/time';
+import type { WakingSummary } from '@/domain/waking/summary';
+import { useLocale } from '@/locales/locale';
+import { sentences } from '@/locales/phrases';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ClockText } from '../ClockText';
+import { Eyebrow } from '../Section';
+
+export interface WakingStatus {
+  waking: WakingSummary;
+  /** Rings are being handed to the system, so one that it lacks is no fault yet. */
+  booking: boolean;
+  canNotify: boolean;
+}
+
+interface Props extends WakingStatus {
+  zone: string;
+}
+
+/** When the second check comes, and what rings without it. */
+export function SecondCheckCard({ waking, booking, canNotify, zone }: Props) {
+  const { t, timeAt } = useLocale();
+  const { secondCheckAt, nextRing: ring } = waking;
+  if (secondCheckAt === null) return null;
+  const otherwise = ring
+    ? t('waking.otherwise', { kind: t(`kind.${ring.kind}`), time: timeAt(ring.fireAt, zone) })
+    : !booking && t('check.backupNotBooked');
+  return (
+    <Card lead>
+      <View>
+        <Eyebrow>{t('check.second')}</Eyebrow>
+        <ClockText time={localTime(secondCheckAt, zone)} size="display" />
+      </View>
+      <AppText color="secondary">
+        {sentences(t(canNotify ? 'waking.quietNotice' : 'waking.noNotice'), otherwise)}
+      </AppText>
+    </Card>
+  );
+}

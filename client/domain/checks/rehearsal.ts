@@ -1,0 +1,19 @@
+/** A rehearsal is a test ring followed by the next alarm's check, as practice. */
+import type { AlarmSettings } from '../alarms/alarm';
+import type { JournalEntry } from '../rings/ring';
+import { MINUTE } from '../time';
+
+/** Someone who opens the app later than this after the stop has come for something else. */
+const RECENT = 2 * MINUTE;
+
+export type PracticeSettings = Pick<
+  AlarmSettings,
+  'checkMethod' | 'rounds' | 'windowMin' | 'backupCount'
+>;
+
+/** The test ring that was stopped a moment ago, if any. */
+export const stoppedTestRing = (journal: JournalEntry[], now: number) =>
+  journal.findLast(
+    ({ type, at, firing }) =>
+      type === 'stop' && firing.kind === 'test' && Math.abs(now - at) < RECENT,
+  )?.firing;
