@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { selectReport, selectTally } from '@/store/selectors/rings';
+import { selectReport, selectTally, selectTestRingBooked } from '@/store/selectors/rings';
 import { bookTestRing, rescheduleAll, watchSystem } from '@/store/thunks/reliability';
 
 import { useBusy } from './useBusy';
@@ -35,9 +35,7 @@ export function useTestRing() {
   const dispatch = useAppDispatch();
   const [busy, run] = useBusy();
   const [failed, setFailed] = useState(false);
-  const booked = useAppSelector(({ system }) =>
-    system.rings.some(({ kind, next }) => kind === 'test' && next !== undefined),
-  );
+  const booked = useAppSelector(selectTestRingBooked);
   const book = () => run(async () => setFailed(!(await dispatch(bookTestRing()))));
   return { book, busy, booked, failed };
 }

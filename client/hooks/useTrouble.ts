@@ -9,7 +9,7 @@ import { acceptDamage } from '@/store/thunks/reliability';
 import { useZone } from './useMoment';
 import { usePorts } from './usePorts';
 import { useAppDispatch, useAppSelector } from './useStore';
-import { useRemedy, useVerdict } from './useVerdict';
+import { useFaults, useRemedy } from './useVerdict';
 
 /** A rebooking pass is under way. */
 export const useIsBooking = () => useAppSelector((state) => state.system.rebooking);
@@ -65,20 +65,18 @@ export function useDamageTrouble() {
 /** What has gone wrong with storing and reading. */
 export function useStorageTrouble() {
   const noticeFor = useFaultNotice();
-  const unsaved = useVerdict().faults.filter(({ cause }) => cause === 'unsaved');
+  const unsaved = useFaults(({ cause }) => cause === 'unsaved');
   return present([...unsaved.map(noticeFor), ...useDamageTrouble()]);
 }
 
 /** The faults that cannot wait for a visit to Reliability, and damaged data. */
 export function useTrouble() {
   const noticeFor = useFaultNotice();
-  const faults = useVerdict()
-    .faults.filter(({ urgent }) => urgent)
-    .map((fault) => {
-      const notice = noticeFor(fault);
-      const banner = { text: notice.title, onPress: notice.action?.onPress };
-      return fault.cause === 'permission' ? banner : notice;
-    });
+  const faults = useFaults(({ urgent }) => urgent).map((fault) => {
+    const notice = noticeFor(fault);
+    const banner = { text: notice.title, onPress: notice.action?.onPress };
+    return fault.cause === 'permission' ? banner : notice;
+  });
   return present([...faults, ...useDamageTrouble()]);
 }
 

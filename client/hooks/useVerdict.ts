@@ -1,4 +1,4 @@
-import type { Remedy } from '@/domain/rings/verdict';
+import type { Fault, Remedy } from '@/domain/rings/verdict';
 import { sameValue } from '@/domain/sameValue';
 import { useLocale } from '@/locales/locale';
 import { selectPermission } from '@/store/selectors/rings';
@@ -9,6 +9,10 @@ import { fixPermission, openSettings } from '@/store/thunks/reliability';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 export const useVerdict = () => useAppSelector(selectVerdict, sameValue);
+
+/** Some of the verdict's faults, for a screen that need not render when the rest of it changes. */
+export const useFaults = (isWanted: (fault: Fault) => boolean) =>
+  useAppSelector((state) => selectVerdict(state).faults.filter(isWanted), sameValue);
 
 /** Null for an alarm with no morning ahead. */
 export const useAlarmVerdict = (alarmId: string) =>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlatList } from 'react-native';
 
+import { useAnnouncement } from '@/components/Announcer';
 import { CardList } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
@@ -16,6 +17,7 @@ import { space } from '@/constants/theme';
 import type { ReportedMorning } from '@/domain/rings/report';
 import { type Cause, isAllClear, isAtRisk, type Verdict } from '@/domain/rings/verdict';
 import { dateAt } from '@/domain/time';
+import { useBusy } from '@/hooks/useBusy';
 import { useMoment, useZone } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
 import {
@@ -45,14 +47,23 @@ function Summary({ verdict, navigation }: Props) {
   const buttonFor = useRemedy();
   const noticeFor = useFaultNotice();
   const damage = useDamageTrouble();
-  const [worst, ...others] = verdict.faults;
+  const [fixing, runFix] = useBusy();
+  const [worst, ...rest] = verdict.faults;
+  const others = rest.filter(({ cause }) => cause !== 'checking' && cause !== 'nothingOn');
+  const rescheduled =
+    reschedule.done && tally.wrong + tally.repaired === 0
+      ? t('reliability.rescheduled')
+      : undefined;
+  useAnnouncement(rescheduled ?? '');
   const has = (cause: Cause) => verdict.faults.some((fault) => fault.cause === cause);
 
   function remedy() {
     if (worst?.remedy === 'alarms') {
       return { label: t('reliability.showAlarms'), onPress: () => navigation.navigate('Alarms') };
     }
-    return worst && worst.cause !== 'checking' ? buttonFor(worst.remedy) : undefined;
+    if (!worst || worst.cause === 'checking') return undefined;
+    const { label, onPress } = buttonFor(worst.remedy);
+    return { label, busy: fixing, onPress: () => runFix(onPress) };
   }
 
   // The page keeps looking, so what it shows is old only while the looks fail.
@@ -72,14 +83,7 @@ function Summary({ verdict, navigation }: Props) {
         remedy={remedy()}
         test={has('permission') ? undefined : test}
       />
-      <Notices
-        notices={[
-          ...others
-            .filter(({ cause }) => cause !== 'checking' && cause !== 'nothingOn')
-            .map(noticeFor),
-          ...damage,
-        ]}
-      />
+      <Notices notices={[...others.map(noticeFor), ...damage]} />
       {lostAt !== undefined && tally.repaired > 0 && (
         <Notice
           accent="orange"
@@ -93,11 +97,7 @@ function Summary({ verdict, navigation }: Props) {
         <ListRow
           icon="refresh-cw"
           title={t('reliability.reschedule')}
-          detail={
-            reschedule.done && tally.wrong + tally.repaired === 0
-              ? t('reliability.rescheduled')
-              : undefined
-          }
+          detail={rescheduled}
           busy={reschedule.busy}
           onPress={reschedule.start}
         />

@@ -35,8 +35,8 @@ export default function WhatHappenedScreen({ navigation }: StackProps<'WhatHappe
           initialNumToRender={4}
           windowSize={3}
           contentContainerStyle={content}
-          ListHeaderComponent={
-            <AppText size="small" color="secondary">
+          ListFooterComponent={
+            <AppText center size="caption" color="secondary">
               {sentences(platform === 'ios' && t('log.presumed'), t('log.kept'))}
             </AppText>
           }

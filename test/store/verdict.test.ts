@@ -40,7 +40,14 @@ describe('the verdict', () => {
     await save(phone, 'Work', { hour: 8 });
     holdUp(phone, 'scheduler.apply');
     await phone.resume();
-    expect(summary()).toEqual(['wontRing', 'wrongTime', 'backup']);
+    expect(summary()).toEqual(['wontRing', 'wrongTime']);
+  });
+
+  it('blames only the permission for rings refused without it', async () => {
+    phone.system.update({ permission: 'denied', failBooking: true });
+    phone.system.drop();
+    await phone.resume();
+    expect(summary()).toEqual(['wontRing', 'permission']);
   });
 
   it('calls no ring missing when the scheduler has never answered', async () => {

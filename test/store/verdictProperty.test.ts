@@ -36,6 +36,8 @@ const step = fc.record({
     vendorHint: fc.boolean(),
   }),
   dropEvery: seldom(fc.integer({ min: 1, max: 5 }), null),
+  /** The place of one ring that the phone drops and will not take back. */
+  refuses: seldom(fc.nat(5), null),
   failing: seldom(fc.constantFrom(...CALLS), null),
   command: fc.constantFrom('save', 'save', 'skip', 'switchOff', 'none'),
   label,
@@ -64,20 +66,16 @@ function checkVerdicts(phone, failing) {
   const held = bookings.slice(0, capacity).filter(({ status }) => status === 'held');
   const unsure = permission !== 'granted' || session.unsaved || /^scheduler/.test(failing);
   const silenced = warnings.includes('doNotDisturb') || warnings.includes('battery');
-  const holds = (alarm, at) =>
-    held.some(
-      ({ ring, next }) =>
-        ring.alarmId === alarm.id &&
-        next.fireAt === at &&
-        (ring.kind !== 'main' || ring.toneId === alarm.toneId),
-    );
-  const holdsAny = (alarm, at) =>
-    held.some(({ next }) => next.alarmId === alarm.id && next.fireAt === at);
+  const heldAt = (alarm, at) =>
+    held.filter(({ next }) => next.alarmId === alarm.id && next.fireAt === at);
+  const isHeld = ([alarm, at]) => heldAt(alarm, at).length > 0;
+  const isRight = ([alarm, at]) =>
+    heldAt(alarm, at).some(({ ring }) => ring.kind !== 'main' || ring.toneId === alarm.toneId);
 
   function check(verdict, rings) {
-    const obstructed = unsure || warnings.length > 0 || !rings.every((ring) => holds(...ring));
+    const obstructed = unsure || warnings.length > 0 || !rings.every(isRight);
     if (obstructed) expect(isAllClear(verdict)).toBe(false);
-    if (unsure || silenced || !rings.every((ring) => holdsAny(...ring))) {
+    if (unsure || silenced || !rings.every(isHeld)) {
       expect(isAtRisk(verdict)).toBe(true);
     }
     return obstructed;
@@ -97,8 +95,7 @@ function checkVerdicts(phone, failing) {
   );
   const verdict = selectVerdict(phone.state);
   const healthy = !check(verdict, all) && all.length > 0 && bookings.length === all.length;
-  if (!healthy || !phone.state.system.failure) expect(isAllClear(verdict)).toBe(healthy);
-  else expect(isAllClear(verdict)).toBe(false);
+  expect(isAllClear(verdict)).toBe(healthy && !phone.state.system.failure);
   return verdict;
 }
 
@@ -111,9 +108,13 @@ test('no state with a known obstacle is green, and every other one is', async ()
       async (first, steps) => {
         const phone = await openTestPhone(Date.parse(SUNDAY) + DAY - MINUTE, 'UTC', 'fake');
         await save(phone, 'A', first);
-        for (const { system, dropEvery, failing, command, ...on } of steps) {
+        for (const { system, dropEvery, refuses, failing, command, ...on } of steps) {
           phone.system.update(system);
           if (dropEvery) phone.system.drop(dropEvery);
+          if (phone.system.state.bookings[refuses]) {
+            phone.system.state.bookings[refuses].status = 'dropped';
+            phone.system.update({ failBooking: true });
+          }
           const repair = failing && fail(phone, failing);
           await phone.resume();
           const id = alarmNamed(phone, on.label)?.id;

@@ -10,14 +10,16 @@ import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
-import { Section } from '../Section';
+import { Eyebrow } from '../Section';
+import { useRoom } from '../useRoom';
 
 type Action = Pick<ButtonProps, 'label' | 'onPress'>;
 
 function Spot({ icon, text, action }: { icon: IconName; text: string; action?: Action }) {
+  const { largeText } = useRoom();
   return (
     <Row gap={space.md} style={styles.spot}>
-      <Icon name={icon} />
+      {!largeText && <Icon name={icon} />}
       <Column fill gap={space.sm}>
         <AppText size="small" color="secondary">
           {text}
@@ -40,27 +42,25 @@ interface Props {
 export function BlindSpots({ platform, standIns, vendorSettings }: Props) {
   const { t } = useLocale();
   return (
-    <Section title={t('cannotSee.title')}>
-      <Card style={styles.card}>
-        {vendorSettings && (
-          <Spot icon="smartphone" text={t('cannotSee.vendor')} action={vendorSettings} />
-        )}
-        {platform === 'ios' ? (
-          <Spot icon="volume-2" text={t('cannotSee.volume')} />
-        ) : (
-          <Spot
-            icon="x-octagon"
-            text={sentences(t('cannotSee.forceStop'), !vendorSettings && t('cannotSee.swiping'))}
-          />
-        )}
-        {standIns > 0 && <Spot icon="globe" text={t('cannotSee.standIns', { n: standIns })} />}
-      </Card>
-    </Section>
+    <Card>
+      <Eyebrow>{t('cannotSee.title')}</Eyebrow>
+      {vendorSettings && (
+        <Spot icon="smartphone" text={t('cannotSee.vendor')} action={vendorSettings} />
+      )}
+      {platform === 'ios' ? (
+        <Spot icon="volume-2" text={t('cannotSee.volume')} />
+      ) : (
+        <Spot
+          icon="x-octagon"
+          text={sentences(t('cannotSee.forceStop'), !vendorSettings && t('cannotSee.swiping'))}
+        />
+      )}
+      {standIns > 0 && <Spot icon="globe" text={t('cannotSee.standIns', { n: standIns })} />}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
   spot: { alignItems: 'flex-start' },
   action: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -47,6 +47,15 @@ const QUIET: Cause[] = [
   'liveActivities',
 ];
 
+/** A cause is left out when a worse one, listed here, already accounts for it. */
+const EXPLAINED_BY: Partial<Record<Cause, Cause[]>> = {
+  missing: ['permission'],
+  wrongTime: ['permission'],
+  backup: ['permission', 'missing', 'wrongTime'],
+  outdated: ['permission', 'missing', 'wrongTime', 'backup'],
+  cancel: ['notSkipped'],
+};
+
 export interface Fault {
   cause: Cause;
   outlook: Outlook;
@@ -127,7 +136,7 @@ export function judge(slots: Slot[], strays: StrayRing[], conditions: Conditions
   strays.forEach((stray) => noteRing(stray.paused ? 'notSkipped' : 'cancel', stray));
 
   const faults = (Object.keys(CAUSES) as Cause[])
-    .filter((cause) => found.has(cause))
+    .filter((cause) => found.has(cause) && !EXPLAINED_BY[cause]?.some((worse) => found.has(worse)))
     .map((cause) => ({
       cause,
       ...CAUSES[cause],

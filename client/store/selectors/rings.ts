@@ -3,7 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { compareRings } from '@/domain/rings/difference';
 import { planRings } from '@/domain/rings/plan';
 import { reportMornings, statusOf, tally } from '@/domain/rings/report';
-import type { RingKind } from '@/domain/rings/ring';
+import { isHeld, type RingKind } from '@/domain/rings/ring';
 import { wholeMinute } from '@/domain/time';
 import { isAmong } from '@/domain/waking/morning';
 import { ringTexts } from '@/locales/ringTexts';
@@ -59,6 +59,9 @@ export const selectConfirmedStillRings = ({ system, agenda }: RootState) =>
   [...system.sounding, ...system.rings.flatMap(({ next }) => next ?? [])].some((firing) =>
     isAmong(firing, agenda.confirmed),
   );
+
+export const selectTestRingBooked = ({ system }: RootState) =>
+  system.rings.some((ring) => ring.kind === 'test' && ring.next !== undefined && isHeld(ring));
 
 /** The alarms with a ring that is missing, wrong or left over. */
 export const selectAlarmsAmiss = createSelector([selectDifference], ({ slots, surplus }) => {

@@ -7,7 +7,7 @@ import { dateAt, SECOND } from '@/domain/time';
 import { ringTexts } from '@/locales/ringTexts';
 
 import { selectNextAlarm } from '../selectors/alarms';
-import { selectPermission } from '../selectors/rings';
+import { selectPermission, selectTestRingBooked } from '../selectors/rings';
 import { selectLocale } from '../selectors/session';
 import { damageAccepted, lostRingsCleared } from '../slices/agenda';
 import { onboardingFinished } from '../slices/profile';
@@ -96,7 +96,7 @@ export const bookTestRing =
       selectNextAlarm(getState())?.alarm ?? DEFAULT_SETTINGS;
     const { now, zone } = dispatch(syncClock());
     const fireAt = now + TEST_RING_DELAY;
-    const result = await scheduler
+    await scheduler
       .schedule({
         systemId: random.uuid(),
         alarmId: 'test',
@@ -112,5 +112,5 @@ export const bookTestRing =
       })
       .catch((error) => log.error('scheduler', error));
     await dispatch(rebook('command'));
-    return result === 'done';
+    return selectTestRingBooked(getState());
   };

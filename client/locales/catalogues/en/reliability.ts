@@ -83,7 +83,7 @@ export const reliability = {
   },
   advice: {
     permission: {
-      android: 'Surerise needs both notifications and "Alarms & reminders".',
+      android: 'Allow both notifications and "Alarms & reminders" for Surerise.',
       ios: 'Allow Surerise to set alarms.',
     },
     nothingOn: 'Add an alarm, or switch one on.',
@@ -103,7 +103,7 @@ export const reliability = {
     notSkipped: 'Your phone has not carried out the change.',
     cancel: 'It may still sound.',
     outdated: 'It will sound as it did before your change.',
-    ringChannel: 'A ring sounds, but shows no screen with Stop. Let them pop on screen.',
+    ringChannel: 'A ring sounds, but shows no screen with Stop. Allow them to pop on screen.',
     fullScreen: 'A ring sounds, but does not light up the screen.',
     notifications: {
       android: "The check's countdown and the second check's notice cannot show.",

@@ -103,8 +103,8 @@ export const reliability: Translated<typeof source> = {
     ringChannel: '벨은 울리지만 중단 화면이 나타나지 않습니다. 팝업으로 표시되도록 설정하세요.',
     fullScreen: '벨은 울리지만 화면이 켜지지 않습니다.',
     notifications: {
-      android: '카운트다운과 2차 확인 알림이 표시되지 않습니다.',
-      ios: '2차 확인 알림이 표시되지 않아 대신 예비 벨이 울립니다.',
+      android: '카운트다운과 두 번째 확인 알림이 표시되지 않습니다.',
+      ios: '두 번째 확인 알림이 표시되지 않아 대신 예비 벨이 울립니다.',
     },
     liveActivities: '잠금 화면에 카운트다운이 표시되지 않습니다.',
   },

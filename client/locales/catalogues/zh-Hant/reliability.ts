@@ -98,8 +98,8 @@ export const reliability: Translated<typeof source> = {
     ringChannel: '鈴聲會響，但不會出現可停止的畫面。請允許在螢幕上彈出。',
     fullScreen: '鈴聲會響，但螢幕不會亮起。',
     notifications: {
-      android: '無法顯示倒數計時和再次確認的通知。',
-      ios: '無法顯示再次確認的通知，因此會改由備用響鈴提醒。',
+      android: '無法顯示倒數計時和第二次確認的通知。',
+      ios: '無法顯示第二次確認的通知，因此會改由備用響鈴提醒。',
     },
     liveActivities: '鎖定畫面不會顯示倒數計時。',
   },
