@@ -34,9 +34,10 @@ function applyRing(before: Agenda, { type, at }: JournalEntry, firing: Firing): 
   if (!agenda.waking || !morning) return agenda;
 
   const sounded = type === 'mayHaveRung' ? 'maybe' : 'yes';
-  const waking = ring(agenda.waking, morning, { kind, fireAt, sounded });
-  if (type === 'stop') return { ...agenda, waking: stop(waking, morning, at) };
-  return { ...agenda, waking: type === 'snooze' ? snooze(waking, morning, at) : waking };
+  const heard = { morning, step: { kind, fireAt, sounded } } as const;
+  const waking = ring(agenda.waking, heard);
+  if (type === 'stop') return { ...agenda, waking: stop(waking, heard, at) };
+  return { ...agenda, waking: type === 'snooze' ? snooze(waking, heard, at) : waking };
 }
 
 function applyEntry(agenda: Agenda, entry: JournalEntry, horizon: number): Agenda {
@@ -50,6 +51,8 @@ function applyEntry(agenda: Agenda, entry: JournalEntry, horizon: number): Agend
     case 'clock':
     case 'restart':
       return passTime(rewind(agenda, at), moment, horizon, entry.type);
+    case 'mayHaveRung':
+      return applyRing(passTime(agenda, moment, horizon), entry, entry.firing);
     default:
       return applyRing(passTime(noteRelived(agenda, at), moment, horizon), entry, entry.firing);
   }
@@ -91,7 +94,7 @@ function inferStop(agenda: Agenda, observation: Observation): Agenda {
     ({ fireAt }) => fireAt === latest.step.fireAt && moment.now < fireAt + RING_DURATION,
   );
   return userArrived || wasCutShort
-    ? { ...agenda, waking: stop(waking, latest.morning, moment.now) }
+    ? { ...agenda, waking: stop(waking, latest, moment.now) }
     : agenda;
 }
 

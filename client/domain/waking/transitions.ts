@@ -6,16 +6,21 @@ import {
   mayHaveSounded,
   type Morning,
   morningId,
+  type MorningKey,
   newStep,
   sameMorning,
   type Step,
   withRing,
 } from './morning';
-import { type Check, openCheck, phaseOf, queueOf, type Waking } from './waking';
+import { type Check, openCheck, phaseOf, type QueuedRing, queueOf, type Waking } from './waking';
 
-const withMorning = (waking: Waking, changed: Morning): Waking => ({
+const withMorning = (
+  waking: Waking,
+  key: MorningKey,
+  change: (morning: Morning) => Morning,
+): Waking => ({
   ...waking,
-  mornings: waking.mornings.map((one) => (sameMorning(one, changed) ? changed : one)),
+  mornings: waking.mornings.map((one) => (sameMorning(one, key) ? change(one) : one)),
 });
 
 /** What the stopped ring's alarm asks, except that Tap never closes a morning that asks more. */
@@ -47,9 +52,9 @@ export function join(waking: Waking | null, morning: Morning): Waking {
 }
 
 /** A ring sounded. If a second check was pending, the waking now goes on as any other. */
-export function ring(waking: Waking, morning: Morning, step: Step): Waking {
+export function ring(waking: Waking, { morning, step }: QueuedRing): Waking {
   const { check, secondCheck } = waking;
-  const noted = withMorning(waking, withRing(morning, step));
+  const noted = withMorning(waking, morning, (one) => withRing(one, step));
   if (secondCheck.state !== 'pending' || !check) return noted;
 
   const isFirstRing = !morning.steps.some(mayHaveSounded);
@@ -59,7 +64,14 @@ export function ring(waking: Waking, morning: Morning, step: Step): Waking {
 }
 
 /** Lines the rings still to come up behind the anchor, so that none falls inside a check. */
-function trail(waking: Waking, at: number, anchor: number, windowMin: number): Waking {
+function trail(before: Waking, answered: QueuedRing, at: number, anchor: number): Waking {
+  const { windowMin } = answered.morning.settings;
+  // After the clock was set back, a copy of the ring just answered can still lie ahead.
+  const isRepeat = ({ kind, fireAt }: Step) => kind === answered.step.kind && fireAt > at;
+  const waking = withMorning(before, answered.morning, (morning) => ({
+    ...morning,
+    steps: morning.steps.filter((step) => !isRepeat(step)),
+  }));
   const queue = queueOf(waking, at).map(({ step }) => step);
   const move = (step: Step) => {
     const place = queue.indexOf(step) + 1;
@@ -70,28 +82,26 @@ function trail(waking: Waking, at: number, anchor: number, windowMin: number): W
 }
 
 /** A stop during a check moves its deadline and keeps its task. */
-export function stop(waking: Waking, morning: Morning, at: number): Waking {
+export function stop(waking: Waking, answered: QueuedRing, at: number): Waking {
   if (waking.secondCheck.state === 'pending') return waking;
-  const { windowMin } = morning.settings;
-  const deadline = at + windowMin * MINUTE;
+  const { morning } = answered;
+  const deadline = at + morning.settings.windowMin * MINUTE;
   const open = openCheck(waking, at);
   return {
-    ...trail(waking, at, at, windowMin),
+    ...trail(waking, answered, at, at),
     check: open ? { ...open, startedAt: at, deadline } : newCheck(waking, morning, at, deadline),
   };
 }
 
-export function snooze(waking: Waking, morning: Morning, at: number): Waking {
+export function snooze(waking: Waking, answered: QueuedRing, at: number): Waking {
   if (waking.secondCheck.state === 'pending') return waking;
-  const { snoozeMin, windowMin } = morning.settings;
-  const step = newStep({ kind: 'main', fireAt: at + snoozeMin * MINUTE });
-  const trailed = trail(waking, at, step.fireAt, windowMin);
-  const mornings = trailed.mornings.map((one) =>
-    sameMorning(one, morning)
-      ? { ...one, steps: [...one.steps, step], snoozes: one.snoozes + 1 }
-      : one,
-  );
-  return { ...trailed, mornings, check: null };
+  const step = newStep({ kind: 'main', fireAt: at + answered.morning.settings.snoozeMin * MINUTE });
+  const trailed = { ...trail(waking, answered, at, step.fireAt), check: null };
+  return withMorning(trailed, answered.morning, (morning) => ({
+    ...morning,
+    steps: [...morning.steps, step],
+    snoozes: morning.snoozes + 1,
+  }));
 }
 
 /** Takes the check before the snoozed ring, its deadline. Every ring stays until it is passed. */
