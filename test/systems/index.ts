@@ -1,8 +1,10 @@
+import { createAndroidSystem } from './android';
 import { createFakeSystem } from './fake';
+import { createIosSystem } from './ios';
 
 export type { HeardRing } from './heard';
 
-const SYSTEMS = { fake: createFakeSystem };
+const SYSTEMS = { fake: createFakeSystem, android: createAndroidSystem, ios: createIosSystem };
 
 /** What stands behind the store. */
 export const PHONE = process.env.PHONE ?? 'fake';
