@@ -8,12 +8,24 @@ import { permissionTexts } from './client/locales/permissionTexts';
 import { version } from './package.json';
 
 /** All that belongs to whoever publishes the app. These are examples: see docs/phones.md. */
-const publisher = {
+export const publisher = {
   bundleId: 'com.example.surerise',
   appleTeamId: 'ABCDE12345',
   productId: 'com.example.surerise.unlock',
   supportAddress: 'support@surerise.example',
+  /** Where publishing/privacy.html is published. */
+  privacyUrl: 'https://surerise.example/privacy',
 };
+
+const isStoreBuild = process.env.APP_VARIANT === 'store';
+
+const examples = Object.entries(publisher).filter(([, value]) =>
+  /\bexample\b|^ABCDE12345$/.test(value),
+);
+if (isStoreBuild && examples.length > 0) {
+  const names = examples.map(([name]) => `publisher.${name}`).join(', ');
+  throw new Error(`A store build needs your own values. In app.config.ts, replace ${names}.`);
+}
 
 /** Both stores want a higher one with each upload. */
 const buildNumber = 1;
@@ -64,6 +76,11 @@ const config: ExpoConfig = {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
           NSPrivacyAccessedAPITypeReasons: ['CA92.1'],
         },
+        {
+          // The alarm module reads it to tell whether the phone was off when a ring was due.
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
+          NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
+        },
       ],
     },
   },
@@ -80,6 +97,9 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withoutPush.ts',
+    './plugins/withSingleTop.ts',
+    ['./plugins/withStorageLimit.ts', { megabytes: 256 }],
+    ...(isStoreBuild ? ['./plugins/withoutLocalNetwork.ts'] : []),
     './modules/surerise-alarm/plugin/ios.ts',
     './modules/surerise-alarm/plugin/android.ts',
     '@bacons/apple-targets',
@@ -89,7 +109,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
+    // All our languages run left to right, so a right-to-left phone must not mirror the layout.
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     [
       'expo-location',
       { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false },

@@ -1,44 +1,103 @@
-/** Redraws the pictures that the README shows. */
-import { test } from '@playwright/test';
+/** Redraws the README's pictures, and draws the stores' into a folder that git ignores. */
+import { type Page, test } from '@playwright/test';
 
-const FOLDER = 'docs/images';
+import { type Language, LANGUAGES } from '@/domain/preferences';
+import { createTranslate } from '@/locales/translate';
+
+import { type Listing, readListing } from './publishing/listing';
+import { captionedScreen, featureGraphic } from './publishing/storePicture';
+
+const README_FOLDER = 'docs/images';
+const STORE_FOLDER = 'build/store-pictures';
+
+/** In pixels. */
+const STORE_SIZES = {
+  'app-store': { width: 1320, height: 2868 },
+  'google-play': { width: 1080, height: 1920 },
+};
+const FEATURE_GRAPHIC = { width: 1024, height: 500 };
 
 test.use({ reducedMotion: 'reduce' });
 test.beforeEach(({ page }) => page.clock.install({ time: new Date('2027-03-18T22:42:00+01:00') }));
 
-test.describe(() => {
-  test.use({ deviceScaleFactor: 1.5 });
+async function shoot(page: Page, path?: string) {
+  await page.locator('html[data-calls="0"]').waitFor();
+  await page.waitForTimeout(800);
+  return page.screenshot({ path, style: '.handle span { color: #000 }' });
+}
 
-  test('screens', async ({ page }) => {
-    const shoot = async (name: string) => {
-      await page.waitForTimeout(800);
-      await page.screenshot({
-        path: `${FOLDER}/${name}.png`,
-        style: '.handle span { color: #000 }',
-      });
-    };
+type Screen = keyof Listing['captions'];
+
+/** `query` is added to the address of each scene. */
+async function visitScreens(
+  page: Page,
+  { language, query = '' }: { language: Language; query?: string },
+  visit: (screen: Screen) => Promise<unknown>,
+) {
+  const t = createTranslate(language);
+  const tab = (name: 'alarms' | 'record' | 'reliability' | 'settings') =>
+    page.getByRole('tab', { name: t(`tabs.${name}`) }).click();
+
+  await page.goto(`/?scene=sample${query}`);
+  await page.getByRole('switch').first().waitFor();
+  await visit('alarms');
+  await tab('reliability');
+  await visit('reliability');
+  await tab('settings');
+  await page.getByRole('switch').click();
+  await tab('record');
+  await visit('record');
+  await tab('alarms');
+  await page.getByRole('button', { name: /6:30/ }).first().click();
+  await visit('editor');
+  await page.goto(`/?scene=check-math${query}`);
+  await page.getByRole('button', { name: t('check.reallyUp') }).waitFor();
+  await page.clock.fastForward(27_000);
+  await visit('check');
+}
+
+test.describe('README', () => {
+  test('simulated phone', async ({ page }) => {
+    await page.setViewportSize({ width: 1000, height: 892 });
     await page.goto('/?scene=sample');
-    await page.getByText('3 rings booked').waitFor();
-    await shoot('alarms');
-    await page.getByRole('tab', { name: 'Settings' }).click();
-    await page.getByRole('switch').click();
-    await page.getByRole('tab', { name: 'Record' }).click();
-    await shoot('record');
-    await page.getByRole('tab', { name: 'Alarms' }).click();
-    await page.getByRole('button', { name: 'Work' }).click();
-    await shoot('editor');
-    await page.goto('/?scene=check-math');
-    await page.getByText('Solve all three').waitFor();
-    await page.clock.fastForward(27_000);
-    await shoot('check');
+    await page.getByRole('tab', { name: 'Reliability' }).click();
+    await shoot(page, `${README_FOLDER}/simulated-phone.png`);
+  });
+
+  test.describe(() => {
+    test.use({ deviceScaleFactor: 1.5 });
+
+    test('screens', ({ page }) =>
+      visitScreens(page, { language: 'en' }, async (screen) => {
+        if (screen !== 'reliability') await shoot(page, `${README_FOLDER}/${screen}.png`);
+      }));
   });
 });
 
-test('simulated phone', async ({ page }) => {
-  await page.setViewportSize({ width: 1000, height: 892 });
-  await page.goto('/?scene=sample');
-  await page.getByRole('tab', { name: 'Reliability' }).click();
-  await page.getByText('18 of 18').waitFor();
-  await page.waitForTimeout(800);
-  await page.screenshot({ path: `${FOLDER}/simulated-phone.png` });
-});
+for (const language of LANGUAGES) {
+  const { locale, subtitle, captions, alarmLabel } = readListing(language);
+
+  test.describe('stores', () => {
+    test.use({ locale, deviceScaleFactor: 3 });
+
+    test(locale, async ({ page, browser }) => {
+      const canvas = await browser.newPage({ deviceScaleFactor: 1 });
+      async function draw(file: string, size: typeof FEATURE_GRAPHIC, html: string) {
+        await canvas.setViewportSize(size);
+        await canvas.setContent(html);
+        // The stores refuse an alpha channel, which a JPEG cannot have.
+        await canvas.screenshot({ path: `${STORE_FOLDER}/${locale}/${file}.jpg`, quality: 95 });
+      }
+
+      await visitScreens(page, { language, query: `&label=${alarmLabel}` }, async (screen) => {
+        const html = captionedScreen(locale, captions[screen], await shoot(page));
+        const place = Object.keys(captions).indexOf(screen) + 1;
+        for (const [store, size] of Object.entries(STORE_SIZES)) {
+          await draw(`${store}/${place}-${screen}`, size, html);
+        }
+      });
+      await draw('google-play/feature-graphic', FEATURE_GRAPHIC, featureGraphic(locale, subtitle));
+      await canvas.close();
+    });
+  });
+}

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 export const appConfig = v.parse(
   v.object({
     version: v.string(),
-    extra: v.object({ productId: v.string(), supportAddress: v.string() }),
+    extra: v.object({ productId: v.string(), supportAddress: v.string(), privacyUrl: v.string() }),
   }),
   Constants.expoConfig,
 );

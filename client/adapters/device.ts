@@ -12,6 +12,7 @@ export const device: Device = {
     systemVersion: Platform.OS === 'android' ? Platform.constants.Release : `${Platform.Version}`,
     appVersion: appConfig.version,
     supportAddress: appConfig.extra.supportAddress,
+    privacyUrl: appConfig.extra.privacyUrl,
   }),
   preferences() {
     const [{ uses24hourClock, firstWeekday }] = getCalendars();

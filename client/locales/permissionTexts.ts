@@ -1,7 +1,10 @@
 import type { Language } from '@/domain/preferences';
 
 type PermissionTexts = Record<
-  'NSAlarmKitUsageDescription' | 'NSLocationWhenInUseUsageDescription' | 'NSMotionUsageDescription',
+  | 'NSAlarmKitUsageDescription'
+  | 'NSLocationWhenInUseUsageDescription'
+  | 'NSMotionUsageDescription'
+  | 'NSPhotoLibraryAddUsageDescription',
   string
 >;
 
@@ -16,6 +19,8 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
     NSLocationWhenInUseUsageDescription:
       'Your approximate location is read once to work out sunrise. It stays on this phone.',
     NSMotionUsageDescription: 'Motion is used to count your shakes during a Wake-Up Check.',
+    NSPhotoLibraryAddUsageDescription:
+      'Surerise adds the image of your week to your photos when you choose to save it.',
   },
   'zh-Hant': {
     NSAlarmKitUsageDescription:
@@ -23,6 +28,7 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
     NSLocationWhenInUseUsageDescription:
       '只會讀取一次你的大致位置來計算日出時間。位置只會留在這支手機上。',
     NSMotionUsageDescription: '動作資料用於在起床確認時計算搖動次數。',
+    NSPhotoLibraryAddUsageDescription: '當你選擇儲存時，Surerise 會將一週紀錄的圖片加入你的照片。',
   },
   ko: {
     NSAlarmKitUsageDescription:
@@ -30,6 +36,8 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
     NSLocationWhenInUseUsageDescription:
       '일출 시각을 계산하기 위해 대략적인 위치를 한 번만 확인합니다. 위치는 이 휴대폰에만 저장됩니다.',
     NSMotionUsageDescription: '기상 확인 중 흔든 횟수를 세는 데 동작 데이터를 사용합니다.',
+    NSPhotoLibraryAddUsageDescription:
+      '저장을 선택하면 Surerise가 주간 기록 이미지를 사진에 추가합니다.',
   },
   it: {
     NSAlarmKitUsageDescription:
@@ -38,6 +46,8 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
       'La tua posizione approssimativa viene letta una sola volta per calcolare l’alba. Resta su questo telefono.',
     NSMotionUsageDescription:
       'Il movimento serve a contare quante volte scuoti il telefono durante la Verifica del risveglio.',
+    NSPhotoLibraryAddUsageDescription:
+      'Surerise aggiunge alle tue foto l’immagine della settimana quando scegli di salvarla.',
   },
   pt: {
     NSAlarmKitUsageDescription:
@@ -46,6 +56,8 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
       'Sua localização aproximada é lida uma única vez para calcular o nascer do sol. Ela fica apenas neste telefone.',
     NSMotionUsageDescription:
       'O movimento é usado para contar quantas vezes você agita o telefone na Confirmação ao acordar.',
+    NSPhotoLibraryAddUsageDescription:
+      'O Surerise adiciona a imagem da semana às suas fotos quando você escolhe salvá-la.',
   },
   ru: {
     NSAlarmKitUsageDescription:
@@ -54,5 +66,7 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
       'Примерная геопозиция определяется один раз, чтобы рассчитать время восхода. Она остаётся на этом телефоне.',
     NSMotionUsageDescription:
       'Данные о движении нужны, чтобы считать встряхивания во время проверки пробуждения.',
+    NSPhotoLibraryAddUsageDescription:
+      'Surerise добавляет изображение недели в ваши фото, когда вы решаете его сохранить.',
   },
 };

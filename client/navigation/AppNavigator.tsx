@@ -13,8 +13,10 @@ import { colors } from '@/constants/theme';
 import { useIsFirstRun } from '@/hooks/usePermission';
 import { useOnRehearsal, useWakeUpStage } from '@/hooks/useWakeUp';
 import AlarmEditorScreen from '@/screens/AlarmEditorScreen';
+import LicencesScreen from '@/screens/LicencesScreen';
 import PaywallScreen from '@/screens/PaywallScreen';
 import PracticeScreen from '@/screens/PracticeScreen';
+import PrivacyScreen from '@/screens/PrivacyScreen';
 import WakeUpScreen from '@/screens/WakeUpScreen';
 import WelcomeScreen from '@/screens/WelcomeScreen';
 import WhatHappenedScreen from '@/screens/WhatHappenedScreen';
@@ -64,6 +66,8 @@ export function AppNavigator() {
         <Stack.Screen name="AlarmEditor" getComponent={() => AlarmEditorScreen} />
         <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
         <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
         <Stack.Screen name="WhatHappened" getComponent={() => WhatHappenedScreen} />
         <Stack.Screen
           name="WakeUp"

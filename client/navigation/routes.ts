@@ -19,6 +19,8 @@ export type StackRoutes = {
   Practice: PracticeSettings;
   /** `blocked` is what the user was trying to do. */
   Paywall: { blocked: 'create' | 'switchOn' | null };
+  Privacy: undefined;
+  Licences: undefined;
   WakeUp: undefined;
   WhatHappened: undefined;
 };

@@ -23,6 +23,7 @@ export interface About {
   systemVersion: string;
   appVersion: string;
   supportAddress: string;
+  privacyUrl: string;
 }
 
 export interface Device {

@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { CardList } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
+import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Page, PageScroll } from '@/components/Page';
@@ -10,8 +13,10 @@ import { Section } from '@/components/Section';
 import { TrialCard } from '@/components/settings/TrialCard';
 import { Switch } from '@/components/Switch';
 import { TitleBar } from '@/components/TitleBar';
+import { space } from '@/constants/theme';
 import { appliesIn, cityForZone } from '@/domain/sun/sunrise';
 import { dateAt } from '@/domain/time';
+import { useLogText } from '@/hooks/useLog';
 import { useZone } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
 import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
@@ -56,6 +61,8 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
   const { t } = useLocale();
   const { unlocked, unsettled, daysLeft, checkLockedOut } = useTrial();
   const { busy, answer, restore, forgetAnswer } = usePurchase();
+  const price = usePrice();
+  const readLogText = useLogText();
   const { device, sharing } = usePorts();
   const { platform, systemVersion, appVersion, supportAddress } = device.about();
   const version = `${t('common.appName')} ${appVersion}`;
@@ -63,7 +70,8 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
   useOnFocus(checkLockedOut);
 
   async function contactSupport() {
-    const body = `\n\n${version}\n${SYSTEM_NAMES[platform]} ${systemVersion}`;
+    const system = `${SYSTEM_NAMES[platform]} ${systemVersion}`;
+    const body = `\n\n${version}\n${system}\n\n${await readLogText()}`.trimEnd();
     const mail = { to: supportAddress, subject: t('settings.supportSubject'), body };
     setNoMail(!(await sharing.composeMail(mail).catch(() => false)));
   }
@@ -74,18 +82,18 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
         <TrialCard
           unlocked={unlocked}
           unsettled={unsettled}
-          price={usePrice()}
+          price={price}
           daysLeft={daysLeft}
           onUnlock={() => navigation.navigate('Paywall', { blocked: null })}
         />
         <SunriseSection />
-        <Section title={t('settings.app')}>
-          <CardList>
-            <ListRow
-              icon="globe"
-              title={t('settings.language')}
-              value={t('settings.followsSystem')}
-            />
+        <CardList>
+          <ListRow
+            icon="globe"
+            title={t('settings.language')}
+            value={t('settings.followsSystem')}
+          />
+          {!unlocked && (
             <ListRow
               icon="refresh-cw"
               title={t('paywall.restore')}
@@ -93,12 +101,31 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
               busy={busy}
               onPress={restore}
             />
-            <ListRow icon="mail" title={t('settings.support')} onPress={contactSupport} />
-          </CardList>
-        </Section>
-        <AppText center size="caption" color="secondary">
-          {`${t('settings.promise')}\n${version}`}
-        </AppText>
+          )}
+          <ListRow icon="mail" title={t('settings.support')} onPress={contactSupport} />
+        </CardList>
+        <Column>
+          <AppText center size="caption" color="secondary">
+            {t('settings.promise')}
+          </AppText>
+          <Row wrap gap={space.md} style={styles.links}>
+            <Button
+              small
+              look="quietLink"
+              label={t('settings.privacy')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+            <Button
+              small
+              look="quietLink"
+              label={t('settings.licences')}
+              onPress={() => navigation.navigate('Licences')}
+            />
+            <AppText size="small" maxScale={1.25} color="secondary">
+              {version}
+            </AppText>
+          </Row>
+        </Column>
       </PageScroll>
 
       {answer && answer !== 'error' && (
@@ -127,3 +154,7 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'center' },
+});

@@ -84,6 +84,7 @@ export function createSimulatedPhone(state: PhoneState) {
         systemVersion: '(simulated)',
         appVersion: version,
         supportAddress: 'support@surerise.example',
+        privacyUrl: 'https://surerise.example/privacy',
       }),
       preferences: () => preferencesOf(settings),
       onResume: resumed.subscribe,

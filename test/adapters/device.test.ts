@@ -11,7 +11,11 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-constants', () => ({
   expoConfig: {
     version: '1.2.3',
-    extra: { productId: 'unlock', supportAddress: 'help@surerise.example' },
+    extra: {
+      productId: 'unlock',
+      supportAddress: 'help@surerise.example',
+      privacyUrl: 'https://surerise.example/privacy',
+    },
   },
 }));
 
@@ -56,6 +60,7 @@ test('an iPhone is described with the app’s version and support address', () =
     systemVersion: '26.1',
     appVersion: '1.2.3',
     supportAddress: 'help@surerise.example',
+    privacyUrl: 'https://surerise.example/privacy',
   });
 });
 

@@ -37,7 +37,7 @@ const INTERNATIONAL = [
   'tone.sonar',
 ];
 const SAME_AS_ENGLISH: Partial<Record<Language, string[]>> = {
-  it: INTERNATIONAL,
+  it: [...INTERNATIONAL, 'settings.privacy'],
   pt: [...INTERNATIONAL, 'time.days', 'intensity.normal'],
 };
 

@@ -5,6 +5,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 
+import licences from '../../assets/licences.json';
 import { ROOT, runExpo, temporaryFolder } from './expo';
 
 const output = temporaryFolder();
@@ -35,6 +36,17 @@ for (const platform of ['ios', 'android']) {
           `${start} is missing`,
         );
       }
+    });
+
+    it('holds no package that the Licences screen leaves out', () => {
+      const listed = new Set(licences.packages.map(({ name }) => name));
+      const bundled = sources.flatMap(
+        (source) => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? [],
+      );
+      assert.deepEqual(
+        [...new Set(bundled)].filter((name) => !listed.has(name)),
+        [],
+      );
     });
 
     it('holds nothing from dev/ or test/', () => {

@@ -13,11 +13,17 @@ export function temporaryFolder(): string {
 }
 
 /** Runs one of Expo's programs offline and returns what it printed. A failure throws. */
-export function runExpo(program: 'cli' | 'autolinking', args: string[], cwd: string): string {
+export function runExpo(
+  program: 'cli' | 'autolinking',
+  args: string[],
+  cwd: string,
+  env = {},
+): string {
   const envFile = `--env-file=${path.join(ROOT, 'dev/expo.env')}`;
   const script = path.join(ROOT, 'node_modules/expo/bin', program);
   return execFileSync(process.execPath, [envFile, script, ...args], {
     cwd,
+    env: { ...process.env, ...env },
     encoding: 'utf8',
     stdio: 'pipe',
   });

@@ -1,4 +1,4 @@
-import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { IOSConfig } from 'expo/config-plugins';
@@ -17,12 +17,13 @@ const INPUTS = [
 ];
 
 /** Prebuild replaces ios/ and android/, so it runs on a copy and a maintainer's own are safe. */
-export function generateProjects() {
+export function generateProjects({ env = {}, editConfig = (text: string) => text } = {}) {
   const root = temporaryFolder();
   const at = (file: string) => path.join(root, file);
   for (const input of INPUTS) cpSync(path.join(ROOT, input), at(input), { recursive: true });
   symlinkSync(path.join(ROOT, 'node_modules'), at('node_modules'), 'junction');
-  runExpo('cli', ['prebuild', '--no-install'], root);
+  writeFileSync(at('app.config.ts'), editConfig(readFileSync(at('app.config.ts'), 'utf8')));
+  runExpo('cli', ['prebuild', '--no-install'], root, env);
 
   return {
     root,

@@ -95,10 +95,27 @@ describe('the iOS project', () => {
   it('has no entitlement, no background mode and no permission beyond its own', () => {
     assert.doesNotMatch(read('ios/Surerise/Surerise.entitlements'), /<key>/);
     assert.doesNotMatch(plist, /UIBackgroundModes/);
-    // The development launcher takes its local network key out of release builds.
+    // The local network key is the development launcher's, and a store build drops it.
     assert.deepEqual(
       plist.match(/\w+UsageDescription/g)?.sort(),
       [...Object.keys(permissionTexts.en), 'NSLocalNetworkUsageDescription'].sort(),
+    );
+  });
+
+  it('may save the week image to the photo library', () => {
+    assertHas(plist, '<key>NSPhotoLibraryAddUsageDescription</key>');
+  });
+
+  it('keeps its layout left to right', () => {
+    assertHas(plist, '<key>ExpoLocalization_supportsRTL</key><false/>');
+  });
+
+  it('gives a reason for reading the user defaults and the boot time', () => {
+    const manifest = read('ios/Surerise/PrivacyInfo.xcprivacy').replace(/<[^>]+>|\s/g, '');
+    assertHas(
+      manifest,
+      'UserDefaultsNSPrivacyAccessedAPITypeReasonsCA92.1',
+      'SystemBootTimeNSPrivacyAccessedAPITypeReasons35F9.1',
     );
   });
 
@@ -217,6 +234,23 @@ describe('the Android project', () => {
     assertHas((await readManifest('android/app/src/release')).removed, 'INTERNET');
   });
 
+  it('keeps a purchase open while the user is in a banking app', async () => {
+    const { application } = await readManifest(MAIN);
+    const main = application?.activity?.find(({ $ }) => $['android:name'] === '.MainActivity');
+    assert.equal(main?.$['android:launchMode'], 'singleTop');
+  });
+
+  it('keeps its layout left to right', () => {
+    assert.match(
+      read(`${MAIN}/res/values/strings.xml`),
+      /"ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
+  });
+
+  it('lets the stored record grow past 6 MB', () => {
+    assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=256$/m);
+  });
+
   it('stays out of cloud backup', async () => {
     const { application } = await readManifest(MAIN);
     const rules = 'xml/surerise_data_extraction_rules';
@@ -228,5 +262,27 @@ describe('the Android project', () => {
   it('offers every language in the per-app language setting', () => {
     const tags = LANGUAGES.map((language) => `"${language}"`);
     assertHas(read(`${MAIN}/res/xml/locales_config.xml`), ...tags);
+  });
+});
+
+describe('a store build', () => {
+  const env = { APP_VARIANT: 'store' };
+
+  it('refuses the example publisher values, and names them', () => {
+    assert.throws(
+      () => generateProjects({ env }),
+      /replace publisher.bundleId, .*appleTeamId, .*productId, .*supportAddress, .*privacyUrl/,
+    );
+  });
+
+  it('has none of the development launcher’s local network keys', () => {
+    const editConfig = (text: string) =>
+      text.replaceAll('.example', '.acme').replace("'ABCDE12345'", "'A1B2C3D4E5'");
+    const plist = generateProjects({ env, editConfig }).read('ios/Surerise/Info.plist');
+    assert.deepEqual(
+      plist.match(/\w+UsageDescription/g)?.sort(),
+      Object.keys(permissionTexts.en).sort(),
+    );
+    assert.doesNotMatch(plist, /NSBonjourServices/);
   });
 });

@@ -19,7 +19,7 @@ export function WeekCapture({ onDrawn, ...image }: Props) {
   }
   return (
     <View aria-hidden style={styles.offstage}>
-      <View ref={view} collapsable={false} onLayout={report}>
+      <View ref={view} testID="week-image" collapsable={false} onLayout={report}>
         <WeekImage {...image} />
       </View>
     </View>

@@ -14,7 +14,6 @@ export const settings = {
     purchase: 'Purchase',
     unlocked: 'Unlocked',
     unlockedBody: 'Surerise is yours for good. Thank you.',
-    app: 'App',
     language: 'Language',
     followsSystem: 'Follows the system',
     support: 'Contact support',
@@ -22,6 +21,9 @@ export const settings = {
     noMailTitle: 'No mail account on this phone',
     noMailBody: 'Write to us from anywhere. A person reads every message.',
     promise: 'No account, no ads, no tracking.',
+    privacy: 'Privacy',
+    licences: 'Licences',
+    licencesBody: 'Surerise is built with this open-source software.',
   },
   paywall: {
     title: 'Keep Surerise',

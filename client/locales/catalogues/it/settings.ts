@@ -17,7 +17,6 @@ export const settings: Translated<typeof source> = {
     purchase: 'Acquisto',
     unlocked: 'App sbloccata',
     unlockedBody: 'Puoi usare Surerise per sempre. Grazie.',
-    app: 'App',
     language: 'Lingua',
     followsSystem: 'Come il sistema',
     support: 'Contatta l’assistenza',
@@ -25,6 +24,9 @@ export const settings: Translated<typeof source> = {
     noMailTitle: 'Nessun account email sul telefono',
     noMailBody: 'Scrivici da dove preferisci. Ogni messaggio viene letto da una persona.',
     promise: 'Senza account, pubblicità né tracciamento.',
+    privacy: 'Privacy',
+    licences: 'Licenze',
+    licencesBody: 'Surerise è realizzato con questo software open source.',
   },
   paywall: {
     title: 'Continua con Surerise',

@@ -14,7 +14,6 @@ export const settings: Translated<typeof source> = {
     purchase: '구매',
     unlocked: '잠금 해제됨',
     unlockedBody: '이제 Surerise를 기간 제한 없이 사용할 수 있습니다. 감사합니다.',
-    app: '앱',
     language: '언어',
     followsSystem: '시스템 설정 사용',
     support: '문의하기',
@@ -22,6 +21,9 @@ export const settings: Translated<typeof source> = {
     noMailTitle: '휴대폰에 메일 계정이 없습니다',
     noMailBody: '편한 곳에서 메일을 보내 주세요. 모든 메일은 담당자가 직접 읽습니다.',
     promise: '계정도, 광고도, 추적도 없습니다.',
+    privacy: '개인정보 보호',
+    licences: '라이선스',
+    licencesBody: 'Surerise는 다음 오픈 소스 소프트웨어로 만들었습니다.',
   },
   paywall: {
     title: 'Surerise 계속 사용하기',

@@ -17,7 +17,6 @@ export const settings: Translated<typeof source> = {
     purchase: 'Compra',
     unlocked: 'Desbloqueado',
     unlockedBody: 'O Surerise é seu para sempre. Agradecemos a compra.',
-    app: 'App',
     language: 'Idioma',
     followsSystem: 'Segue o sistema',
     support: 'Falar com o suporte',
@@ -25,6 +24,9 @@ export const settings: Translated<typeof source> = {
     noMailTitle: 'Sem conta de e-mail neste telefone',
     noMailBody: 'Escreva para nós de onde preferir. Cada mensagem é lida por uma pessoa.',
     promise: 'Sem conta, sem anúncios, sem rastreamento.',
+    privacy: 'Privacidade',
+    licences: 'Licenças',
+    licencesBody: 'O Surerise é feito com estes programas de código aberto.',
   },
   paywall: {
     title: 'Fique com o Surerise',

@@ -24,7 +24,6 @@ export const settings: Translated<typeof source> = {
     purchase: 'Покупка',
     unlocked: 'Полная версия',
     unlockedBody: 'Surerise с вами навсегда. Спасибо.',
-    app: 'Приложение',
     language: 'Язык',
     followsSystem: 'Как в системе',
     support: 'Написать в поддержку',
@@ -32,6 +31,9 @@ export const settings: Translated<typeof source> = {
     noMailTitle: 'На телефоне не настроена почта',
     noMailBody: 'Напишите нам с любого устройства. Каждое письмо читает человек.',
     promise: 'Без аккаунта, рекламы и отслеживания.',
+    privacy: 'Приватность',
+    licences: 'Лицензии',
+    licencesBody: 'Surerise создан с помощью этих программ с открытым кодом.',
   },
   paywall: {
     title: 'Surerise навсегда',

@@ -14,7 +14,6 @@ export const settings: Translated<typeof source> = {
     purchase: '購買項目',
     unlocked: '已解鎖',
     unlockedBody: '你可以永久使用 Surerise，謝謝支持。',
-    app: '一般',
     language: '語言',
     followsSystem: '依系統設定',
     support: '聯絡客服',
@@ -22,6 +21,9 @@ export const settings: Translated<typeof source> = {
     noMailTitle: '這支手機尚未設定郵件帳號',
     noMailBody: '你可以用任何信箱寫信給我們，每封信都有專人閱讀。',
     promise: '免帳號、無廣告、不追蹤。',
+    privacy: '隱私權',
+    licences: '開源授權',
+    licencesBody: 'Surerise 使用了下列開放原始碼軟體。',
   },
   paywall: {
     title: '繼續使用 Surerise',

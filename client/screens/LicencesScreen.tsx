@@ -1,0 +1,16 @@
+import { lazy } from 'react';
+
+import { ClosablePage } from '@/components/ClosablePage';
+import { useLocale } from '@/locales/locale';
+import type { StackProps } from '@/navigation/routes';
+
+const LicenceList = lazy(() => import('@/components/settings/LicenceList'));
+
+export default function LicencesScreen({ navigation }: StackProps<'Licences'>) {
+  const { t } = useLocale();
+  return (
+    <ClosablePage icon="file-text" title={t('settings.licences')} onClose={navigation.goBack}>
+      <LicenceList />
+    </ClosablePage>
+  );
+}

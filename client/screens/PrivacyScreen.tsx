@@ -1,0 +1,18 @@
+import { lazy } from 'react';
+
+import { ClosablePage } from '@/components/ClosablePage';
+import { usePorts } from '@/hooks/usePorts';
+import { useLocale } from '@/locales/locale';
+import type { StackProps } from '@/navigation/routes';
+
+const PrivacyText = lazy(() => import('@/components/settings/PrivacyText'));
+
+export default function PrivacyScreen({ navigation }: StackProps<'Privacy'>) {
+  const { t } = useLocale();
+  const { supportAddress, privacyUrl } = usePorts().device.about();
+  return (
+    <ClosablePage icon="eye-off" title={t('settings.privacy')} onClose={navigation.goBack}>
+      <PrivacyText supportAddress={supportAddress} privacyUrl={privacyUrl} />
+    </ClosablePage>
+  );
+}
