@@ -15,14 +15,19 @@ interface Props {
   icon?: IconName;
   detail?: string;
   value?: string;
+  /** What a screen reader calls a row that can be pressed, if not its title and value. */
+  label?: string;
   strong?: boolean;
   busy?: boolean;
   onPress?(): void;
+  /** Pressing it opens nothing, so it has no chevron. */
+  inPlace?: boolean;
   /** A control at the end of the row. */
   children?: ReactNode;
 }
 
-export function ListRow({ title, icon, detail, value, strong, busy, onPress, children }: Props) {
+export function ListRow(props: Props) {
+  const { title, icon, detail, value, label, strong, busy, onPress, inPlace, children } = props;
   const { largeText } = useRoom();
   const content = (
     <>
@@ -47,14 +52,14 @@ export function ListRow({ title, icon, detail, value, strong, busy, onPress, chi
   );
   return onPress ? (
     <Touchable
-      label={spoken(title, value)}
+      label={label ?? spoken(title, value)}
       onPress={onPress}
       disabled={busy}
       aria-busy={busy}
       style={styles.row}
     >
       {content}
-      <Icon name="chevron-right" />
+      {!inPlace && <Icon name="chevron-right" />}
     </Touchable>
   ) : (
     <View style={[styles.row, !icon && styles.slim]}>{content}</View>

@@ -6,7 +6,7 @@ import { colors, space } from '@/constants/theme';
 import { Backdrop, type BackdropProps } from './Backdrop';
 import { useRoom } from './useRoom';
 
-const TAB_BAR_CLEARANCE = 88;
+export const TAB_BAR_CLEARANCE = 88;
 /** How far content slides under a title bar before it is cut off, which hides the cut. */
 const TUCK = 24;
 
@@ -26,7 +26,8 @@ export function Page({ backdrop, header, footer, children }: PageProps) {
         <Backdrop {...backdrop} />
       </View>
       {header && (
-        <View style={[styles.edge, !footer && styles.overContent, { paddingHorizontal: gutter }]}>
+        <View style={[styles.edge, !footer && styles.overContent, { marginHorizontal: gutter }]}>
+          {!footer && <View style={styles.fadeUnderBar} />}
           {header}
         </View>
       )}
@@ -74,6 +75,15 @@ const styles = StyleSheet.create({
   behind: { position: 'absolute', inset: 0, overflow: 'hidden' },
   edge: { gap: space.sm },
   fade: { height: 1, boxShadow: `0 0 12px 12px ${colors.page}` },
+  fadeUnderBar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: TUCK,
+    backgroundColor: colors.page,
+    boxShadow: `0 4px 14px 5px ${colors.page}`,
+  },
   overContent: { zIndex: 1, marginBottom: -TUCK },
   underBar: { paddingTop: TUCK + space.md },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.md },

@@ -4,8 +4,8 @@ import { space } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { CardList } from './Card';
-import type { IconName } from './Icon';
-import { Column } from './Layout';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
 import { ListRow } from './ListRow';
 import { Mark } from './Mark';
 import { Rise } from './Rise';
@@ -17,14 +17,41 @@ interface Props {
   points: { icon: IconName; title: string; detail: string }[];
 }
 
-/** The mark, a headline and three points: how the app introduces itself. */
+/** The points in one card and smaller type, for a short screen. */
+function CompactPoints({ points }: Pick<Props, 'points'>) {
+  const { largeText } = useRoom();
+  return (
+    <CardList>
+      {points.map(({ icon, title, detail }) => (
+        <Row key={icon} gap={space.md} style={styles.point}>
+          {!largeText && <Icon name={icon} size={20} color="orange" />}
+          <Column fill>
+            <AppText size="small" weight="heavy">
+              {title}
+            </AppText>
+            <AppText size="caption" color="secondary">
+              {detail}
+            </AppText>
+          </Column>
+        </Row>
+      ))}
+    </CardList>
+  );
+}
+
+/** The mark, a headline and three points. */
 export function Pitch({ title, subtitle, points }: Props) {
   const { short } = useRoom();
   return (
-    <Column gap={space.md} style={styles.pitch}>
-      <Column center gap={space.sm} style={short ? null : styles.roomy}>
-        <Mark size={short ? 64 : 88} />
-        <AppText center role="heading" size={short ? 'title' : 'hero'} style={styles.title}>
+    <Column gap={space.md} style={[styles.pitch, short && styles.centered]}>
+      <Column center gap={space.sm} style={!short && styles.roomy}>
+        <Mark size={short ? 48 : 88} />
+        <AppText
+          center
+          role="heading"
+          size={short ? 'title' : 'hero'}
+          style={!short && styles.title}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -33,19 +60,25 @@ export function Pitch({ title, subtitle, points }: Props) {
           </AppText>
         )}
       </Column>
-      {points.map((point, index) => (
-        <Rise key={point.icon} order={index}>
-          <CardList>
-            <ListRow strong {...point} />
-          </CardList>
-        </Rise>
-      ))}
+      {short ? (
+        <CompactPoints points={points} />
+      ) : (
+        points.map((point, index) => (
+          <Rise key={point.icon} order={index}>
+            <CardList>
+              <ListRow strong {...point} />
+            </CardList>
+          </Rise>
+        ))
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   pitch: { flexGrow: 1 },
+  centered: { justifyContent: 'center' },
   roomy: { paddingTop: space.xl, paddingBottom: space.md, paddingHorizontal: space.lg },
   title: { marginTop: space.sm },
+  point: { paddingVertical: space.sm, paddingHorizontal: space.md },
 });

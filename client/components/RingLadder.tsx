@@ -24,11 +24,11 @@ export function RingLadder({ steps, zone }: Props) {
   return (
     <View style={[styles.ladder, !largeText && styles.across, narrow && styles.close]}>
       {steps.map(({ kind, fireAt, intensity, booked = true }) => {
-        const name = kind === 'main' ? t('common.alarm') : t(`kind.${kind}`);
+        const name = t(`kind.${kind}`);
         const label = spoken(
           name,
           timeAt(fireAt, zone),
-          booked ? t(`intensity.${intensity}`) : t('alarms.notBooked'),
+          booked ? t(`intensity.${intensity}`) : t('verdict.wontRing'),
         );
         return (
           <View
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   across: { flexDirection: 'row' },
   close: { gap: 6 },
   step: {
-    paddingVertical: 10,
+    paddingVertical: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.tile,
     backgroundColor: colors.border,

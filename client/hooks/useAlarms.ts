@@ -1,15 +1,19 @@
 import { shallowEqual } from 'react-redux';
 
 import { findAlarm } from '@/domain/agenda/agenda';
-import type { AlarmSettings } from '@/domain/alarms/alarm';
+import { type AlarmDraft, alarmFrom } from '@/domain/agenda/edits';
+import type { Pause } from '@/domain/alarms/alarm';
+import type { Moment } from '@/domain/time';
 import { selectAlarmList, selectNextAlarm } from '@/store/selectors/alarms';
 import {
   deleteAlarm,
-  saveAlarm,
+  endPause,
+  pauseAlarm,
+  saveDraft,
+  setPause,
   skipNext,
   switchOff,
   switchOn,
-  endPause,
 } from '@/store/thunks/alarms';
 
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -18,9 +22,19 @@ export type { SaveResult } from '@/store/thunks/alarms';
 
 export const useAlarmList = () => useAppSelector(selectAlarmList);
 
+export const useNextAlarm = () => useAppSelector(selectNextAlarm);
+
 export const useNextMorning = () => useAppSelector((state) => selectNextAlarm(state)?.next ?? null);
 
 export const useAlarm = (id: string) => useAppSelector((state) => findAlarm(state.agenda, id));
+
+export const useLastChoices = () => useAppSelector((state) => state.profile.lastChoices);
+
+/** The alarm as it would be if the draft were saved now. */
+export function useDraftedAlarm(draft: AlarmDraft, moment: Moment) {
+  const agenda = useAppSelector((state) => state.agenda);
+  return alarmFrom(agenda, draft, moment);
+}
 
 /** The ids of the alarms that have a morning under way. */
 export const useLiveAlarmIds = () =>
@@ -32,11 +46,13 @@ export const useLiveAlarmIds = () =>
 export function useAlarmCommands() {
   const dispatch = useAppDispatch();
   return {
-    save: (id: string, settings: AlarmSettings) => dispatch(saveAlarm(id, settings)),
+    save: (draft: AlarmDraft) => dispatch(saveDraft(draft)),
     switchOn: (id: string) => dispatch(switchOn(id)),
     switchOff: (id: string) => dispatch(switchOff(id)),
     remove: (id: string) => dispatch(deleteAlarm(id)),
     skipNext: (id: string) => dispatch(skipNext(id)),
+    pause: (id: string, until: string) => dispatch(pauseAlarm(id, until)),
+    setPause: (id: string, pause: Pause | null) => dispatch(setPause(id, pause)),
     endPause: (id: string) => dispatch(endPause(id)),
   };
 }

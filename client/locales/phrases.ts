@@ -1,8 +1,16 @@
 /** Wording that several screens put together from the domain's values. */
-import { TONE_NAMES, type ToneId } from '@/domain/alarms/alarm';
+import {
+  type Alarm,
+  type AlarmSettings,
+  type Pause,
+  TONE_NAMES,
+  type ToneId,
+} from '@/domain/alarms/alarm';
+import { dateBack, morningsOff } from '@/domain/alarms/pause';
 import { presetOf } from '@/domain/alarms/repeatPresets';
+import { stepsAsked } from '@/domain/alarms/stepsAsked';
 import type { Sunrise } from '@/domain/sun/sunrise';
-import { dateAt } from '@/domain/time';
+import { dateAt, type Moment } from '@/domain/time';
 
 import type { Locale } from './locale';
 
@@ -22,6 +30,21 @@ export function repeatName({ t, week, weekdayShort }: Locale, days: number[]): s
   const preset = presetOf(days);
   const chosen = week.filter((day) => days.includes(day));
   return preset ? t(`repeat.${preset}`) : chosen.map(weekdayShort).join(' ');
+}
+
+/** "Solve 6 problems" */
+export const taskPhrase = ({ t }: Locale, check: Pick<AlarmSettings, 'checkMethod' | 'rounds'>) =>
+  t(`task.${check.checkMethod}`, { count: stepsAsked(check) });
+
+/** "6 mornings off. Rings again Mon, Mar 29." A single morning is named. */
+export function pausePhrase({ t, day }: Locale, alarm: Alarm, pause: Pause, moment: Moment) {
+  const [first = pause.from, ...more] = morningsOff(alarm, pause, moment);
+  return sentences(
+    more.length > 0
+      ? t('pause.morningsOff', { count: more.length + 1 })
+      : t('pause.skipped', { day: day(first) }),
+    t('pause.ringsAgain', { day: day(dateBack(alarm, pause)) }),
+  );
 }
 
 /** Sat, Mar 20 at 8:15 AM */

@@ -1,6 +1,11 @@
-import { localTime, MINUTE, SECOND, type TimeOfDay, twoDigits } from '@/domain/time';
+import { HOUR, localTime, MINUTE, SECOND, type TimeOfDay, twoDigits } from '@/domain/time';
 
 import type { Translate } from './catalogue';
+
+interface Amount {
+  key: `time.${'days' | 'hours' | 'minutes' | 'seconds'}`;
+  n: number;
+}
 
 /** 4:32. It rounds up, so it shows 0:00 only when the time has run out. */
 export function countdown(ms: number): string {
@@ -22,6 +27,9 @@ export function createTimeFormats(uses24Hours: boolean, t: Translate) {
     return name ? t('time.withPeriod', { time: digits(of), period: name }) : digits(of);
   }
 
+  const inUnits = (amounts: Amount[]) =>
+    amounts.flatMap(({ key, n }) => (n > 0 ? t(key, { n }) : [])).join(' ');
+
   /** The two largest units: 7 h 48 min, 1 min 12 s. */
   function duration(seconds: number) {
     const units = [
@@ -31,15 +39,17 @@ export function createTimeFormats(uses24Hours: boolean, t: Translate) {
       { key: 'time.seconds', n: seconds % 60 },
     ] as const;
     const first = units.findIndex(({ n }) => n > 0);
-    if (first < 0) return t('time.seconds', { n: 0 });
-    const shown = units.slice(first, first + 2).filter(({ n }) => n > 0);
-    return shown.map(({ key, n }) => t(key, { n })).join(' ');
+    return first < 0 ? t('time.seconds', { n: 0 }) : inUnits(units.slice(first, first + 2));
   }
 
-  /** Rounded up to the last unit shown, so it never reads less than there is. */
+  /** Rounded up to the minute and, from two days on, to the nearest hour. */
   function timeLeft(ms: number) {
     const minutes = Math.max(1, Math.ceil(ms / MINUTE));
-    return duration(60 * (minutes > 24 * 60 ? Math.ceil(minutes / 60) * 60 : minutes));
+    if (minutes >= 48 * 60) return duration(3600 * Math.round(ms / HOUR));
+    return inUnits([
+      { key: 'time.hours', n: Math.floor(minutes / 60) },
+      { key: 'time.minutes', n: minutes % 60 },
+    ]);
   }
 
   return {

@@ -5,21 +5,37 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { AlarmForm } from '@/components/editor/AlarmForm';
 import { DeleteAlarm } from '@/components/editor/DeleteAlarm';
-import { SkipNext } from '@/components/editor/SkipNext';
 import { buzz } from '@/components/haptics';
 import { Notice } from '@/components/Notice';
 import { Page, PageScroll } from '@/components/Page';
 import { TitleBar } from '@/components/TitleBar';
-import { DEFAULT_SETTINGS, nextOccurrence, sameSettings, settingsOf } from '@/domain/alarms/alarm';
-import { armAlarm } from '@/domain/alarms/arm';
+import {
+  type AlarmSettings,
+  DEFAULT_SETTINGS,
+  nextOccurrence,
+  type Pause,
+  sameSettings,
+  settingsOf,
+} from '@/domain/alarms/alarm';
 import { tidyLabel } from '@/domain/alarms/label';
-import { type SaveResult, useAlarm, useAlarmCommands, useLiveAlarmIds } from '@/hooks/useAlarms';
+import { unspentPause } from '@/domain/alarms/pause';
+import { sameValue } from '@/domain/sameValue';
+import { dateAt } from '@/domain/time';
+import {
+  type SaveResult,
+  useAlarm,
+  useAlarmCommands,
+  useDraftedAlarm,
+  useLastChoices,
+  useLiveAlarmIds,
+} from '@/hooks/useAlarms';
 import { useBusy } from '@/hooks/useBusy';
 import { useMoment } from '@/hooks/useMoment';
 import { usePermission } from '@/hooks/usePermission';
 import { usePorts } from '@/hooks/usePorts';
 import { useTrial } from '@/hooks/usePurchase';
 import { useLocationOnce, useSunrise } from '@/hooks/useSunrise';
+import { useTonePreview } from '@/hooks/useTonePreview';
 import { useLocale } from '@/locales/locale';
 import type { StackProps } from '@/navigation/routes';
 import { useUnlockGate } from '@/navigation/useUnlockGate';
@@ -49,8 +65,11 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
   // A new alarm gets its id here, so that saving again after a failure edits it.
   const [id] = useState(() => route.params.id ?? random.uuid());
   const alarm = useAlarm(id);
-  const saved = alarm ?? DEFAULT_SETTINGS;
-  const [draft, setDraft] = useState(() => settingsOf(saved));
+  const lastChoices = useLastChoices();
+  const saved = alarm ?? { ...DEFAULT_SETTINGS, ...lastChoices };
+  const [settings, setSettings] = useState(() => settingsOf(saved));
+  const [pause, setPause] = useState<Pause | null>();
+  const draft = { id, settings, pause };
 
   const commands = useAlarmCommands();
   const permission = usePermission();
@@ -59,17 +78,19 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
   const live = useLiveAlarmIds().includes(id);
   const moment = useMoment();
   const { sunriseOf } = useSunrise();
-  const next = nextOccurrence(
-    armAlarm(alarm ?? { id, createdAt: 0, pause: null }, draft, moment),
-    moment,
-  );
+  const preview = useTonePreview();
+  const drafted = useDraftedAlarm(draft, moment);
+  const next = nextOccurrence(drafted, moment);
+  const date = next?.date ?? dateAt(moment.now, moment.zone);
 
   const [saving, run] = useBusy();
   const [refusal, setRefusal] = useState<Exclude<SaveResult, 'saved' | 'lockedOut'> | null>(null);
   const [finished, setFinished] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  const changed = !sameSettings({ ...draft, label: tidyLabel(draft.label) }, saved);
+  const changed =
+    !sameSettings({ ...settings, label: tidyLabel(settings.label) }, saved) ||
+    !sameValue(drafted.pause, alarm ? unspentPause(alarm, moment) : null);
   usePreventRemove(changed && !finished, ({ data }) => setLeaving(data.action));
   const focused = useIsFocused();
   useEffect(() => {
@@ -78,16 +99,28 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
 
   const save = () =>
     run(async () => {
-      const result = await commands.save(id, draft);
+      const result = await commands.save(draft);
       buzz(result === 'saved' ? 'success' : 'error');
       if (result === 'saved') setFinished(true);
       else if (result !== 'lockedOut') setRefusal(result);
     });
 
+  function change(values: Partial<AlarmSettings>) {
+    setRefusal(null);
+    setSettings((current) => ({ ...current, ...values }));
+  }
+
+  function practise() {
+    const { checkMethod, rounds, windowMin, backupCount } = settings;
+    navigation.navigate('Practice', { checkMethod, rounds, windowMin, backupCount });
+  }
+
   const problem = permission.granted ? refusal : 'noPermission';
-  const remedies = {
+  const retry = { label: t('common.retry'), onPress: save };
+  const remedies: Partial<Record<SaveResult, typeof retry>> = {
     noPermission: { label: t('common.openSettings'), onPress: permission.fix },
-    notBooked: { label: t('common.retry'), onPress: save },
+    notBooked: retry,
+    notCancelled: retry,
   };
   return (
     <Page
@@ -108,59 +141,35 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
               />
             }
           />
-          {problem && (
-            <Notice
-              text={t(`save.${problem}`)}
-              action={
-                problem === 'noPermission' || problem === 'notBooked'
-                  ? remedies[problem]
-                  : undefined
-              }
-            />
-          )}
+          {problem && <Notice text={t(`save.${problem}`)} action={remedies[problem]} />}
         </>
       }
     >
       <PageScroll foot="screenEdge">
-        {next && (
-          <AlarmForm
-            draft={draft}
-            next={next}
-            moment={moment}
-            sunrise={sunriseOf(next.date)}
-            onChange={(change) => {
-              setRefusal(null);
-              setDraft((current) => ({ ...current, ...change }));
-            }}
-            onTry={() =>
-              navigation.navigate('Practice', {
-                checkMethod: draft.checkMethod,
-                rounds: draft.rounds,
-                windowMin: draft.windowMin,
-                backupCount: draft.backupCount,
-              })
-            }
-          >
-            {sunriseOf(next.date) === 'unknown' && <LocationOffer />}
-          </AlarmForm>
-        )}
+        <AlarmForm
+          settings={settings}
+          alarm={drafted}
+          next={next}
+          date={date}
+          moment={moment}
+          sunrise={sunriseOf(date)}
+          offersNaps={route.params.id === undefined}
+          preview={preview}
+          onChange={change}
+          onPause={setPause}
+          onTry={practise}
+        >
+          {sunriseOf(date) === 'unknown' && <LocationOffer />}
+        </AlarmForm>
         {alarm && route.params.id !== undefined && (
-          <>
-            <SkipNext
-              alarm={alarm}
-              moment={moment}
-              onSkip={() => commands.skipNext(id)}
-              onUndo={() => commands.endPause(id)}
-            />
-            <DeleteAlarm
-              live={live}
-              lockedOut={lockedOut}
-              onDelete={() => {
-                setFinished(true);
-                void commands.remove(id);
-              }}
-            />
-          </>
+          <DeleteAlarm
+            live={live}
+            lockedOut={lockedOut}
+            onDelete={() => {
+              setFinished(true);
+              void commands.remove(id);
+            }}
+          />
         )}
       </PageScroll>
       {leaving && (

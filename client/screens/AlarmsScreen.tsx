@@ -1,70 +1,139 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AlarmRow } from '@/components/alarms/AlarmRow';
-import { WakingCard } from '@/components/checks/WakingCard';
+import { AlarmRow, type AlarmRowProps } from '@/components/alarms/AlarmRow';
+import { AllOffCard } from '@/components/alarms/AllOffCard';
+import { ButtonPair } from '@/components/alarms/ButtonPair';
 import { NextRingCard } from '@/components/alarms/NextRingCard';
+import { RehearsalOffer } from '@/components/alarms/RehearsalOffer';
+import { SkipAndPause } from '@/components/alarms/SkipAndPause';
+import { SwitchOffDialog } from '@/components/alarms/SwitchOffDialog';
+import { UNDO_BAR_ROOM, UndoBar, type UndoBarProps } from '@/components/alarms/UndoBar';
 import { Button } from '@/components/Button';
-import { CardList } from '@/components/Card';
+import { WakingCard } from '@/components/checks/WakingCard';
 import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
-import { HonestExitDialog } from '@/components/HonestExitDialog';
-import { Column } from '@/components/Layout';
-import { ListRow } from '@/components/ListRow';
 import { Notices } from '@/components/Notice';
 import { Page, PageScroll, usePageContent } from '@/components/Page';
 import { TrialLine } from '@/components/settings/TrialLine';
 import { TitleBar } from '@/components/TitleBar';
 import { space } from '@/constants/theme';
-import { type Alarm, MAX_ALARMS } from '@/domain/alarms/alarm';
-import { useAlarmCommands, useAlarmList, useLiveAlarmIds, useNextMorning } from '@/hooks/useAlarms';
+import { type Alarm, MAX_ALARMS, repeats } from '@/domain/alarms/alarm';
+import { type ListedAlarm, type NextMorning, sink, spentIds } from '@/domain/alarms/alarmList';
+import { dateAt } from '@/domain/time';
+import { useAlarmCommands, useAlarmList, useLiveAlarmIds, useNextAlarm } from '@/hooks/useAlarms';
 import { useMoment } from '@/hooks/useMoment';
-import { usePermission } from '@/hooks/usePermission';
+import { useAfterPermission, usePermission } from '@/hooks/usePermission';
 import { useTrial } from '@/hooks/usePurchase';
+import { useRehearsalOffer } from '@/hooks/useRehearsalOffer';
+import { useSteadyHeight } from '@/hooks/useSteadyHeight';
 import { useSunrise } from '@/hooks/useSunrise';
-import { useIsBooking, useTrouble } from '@/hooks/useTrouble';
-import { useWaking } from '@/hooks/useWakeUp';
+import { useIsBooking, useListNotices } from '@/hooks/useTrouble';
+import { useAlarmVerdict, useStrayRing } from '@/hooks/useVerdict';
+import { useVisitState } from '@/hooks/useVisitState';
+import { useEndWaking, useWaking } from '@/hooks/useWakeUp';
 import { useLocale } from '@/locales/locale';
 import type { TabProps } from '@/navigation/routes';
 import { useUnlockGate } from '@/navigation/useUnlockGate';
 
-function LeadCard() {
+interface LeadActions extends Pick<AlarmRowProps, 'onOpen' | 'onSwitch'> {
+  /** Called with the alarm as it was before a skip or a pause. */
+  onDaysOff(before: Alarm): void;
+}
+
+function NextRing({ alarm, next, ...actions }: LeadActions & { alarm: Alarm; next: NextMorning }) {
   const { t } = useLocale();
   const moment = useMoment();
-  const live = useWaking();
-  const next = useNextMorning();
+  const commands = useAlarmCommands();
+  const verdict = useAlarmVerdict(alarm.id);
   const booking = useIsBooking();
-  const { sunriseOf } = useSunrise();
-  if (live) return <WakingCard {...live} moment={moment} />;
-  if (next)
-    return (
-      <NextRingCard next={next} moment={moment} sunrise={sunriseOf(next.date)} booking={booking} />
-    );
+  const sunrise = useSunrise().sunriseOf(next.date);
+  const undoably = (command: () => unknown) => {
+    actions.onDaysOff(alarm);
+    command();
+  };
   return (
-    <CardList>
-      <ListRow icon="bell-off" title={t('alarms.allOff')} />
-    </CardList>
+    <NextRingCard {...{ alarm, next, verdict, moment, sunrise, booking }}>
+      {repeats(alarm) ? (
+        <SkipAndPause
+          key={alarm.id}
+          alarm={alarm}
+          nextDate={next.date}
+          moment={moment}
+          onSkip={() => undoably(() => commands.skipNext(alarm.id))}
+          onPause={(until) => undoably(() => commands.pause(alarm.id, until))}
+          onEndPause={() => undoably(() => commands.endPause(alarm.id))}
+        />
+      ) : (
+        <ButtonPair
+          buttons={[
+            {
+              icon: 'bell-off',
+              label: t('alarms.switchOff'),
+              onPress: () => actions.onSwitch(alarm, false),
+            },
+            { icon: 'edit-3', label: t('alarms.edit'), onPress: () => actions.onOpen(alarm) },
+          ]}
+        />
+      )}
+    </NextRingCard>
   );
 }
 
-type Question = { about: 'limit' | 'permission' } | { about: 'live' | 'lockedOut'; id: string };
+function Lead(actions: LeadActions) {
+  const moment = useMoment();
+  const live = useWaking();
+  const upcoming = useNextAlarm();
+  if (live) return <WakingCard {...live} moment={moment} />;
+  return upcoming ? <NextRing {...upcoming} {...actions} /> : <AllOffCard />;
+}
+
+function RowWithVerdict(props: Omit<AlarmRowProps, 'verdict' | 'strayRingAt'>) {
+  const { id } = props.alarm;
+  return <AlarmRow {...props} verdict={useAlarmVerdict(id)} strayRingAt={useStrayRing(id)} />;
+}
+
+function UndoBarWithVerdict(props: Omit<UndoBarProps, 'strayRingAt'>) {
+  return <UndoBar {...props} strayRingAt={useStrayRing(props.alarm.id)} />;
+}
+
+type Question =
+  | { about: 'limit' }
+  | { about: 'permission'; alarm: Alarm }
+  | { about: 'switchOff'; alarm: Alarm; live: boolean };
 
 export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
   const { t } = useLocale();
+  const { now, zone } = useMoment();
+  const today = dateAt(now, zone);
   const list = useAlarmList();
+  // Rows keep their order during a visit, whatever is switched.
+  const [spent] = useVisitState(spentIds(list));
+  const { limits, measure, hold } = useSteadyHeight();
   const commands = useAlarmCommands();
+  const endWaking = useEndWaking();
   const liveIds = useLiveAlarmIds();
-  const booking = useIsBooking();
-  const permission = usePermission();
+  const { granted } = usePermission();
+  const afterPermission = useAfterPermission();
   const { lockedOut, checkLockedOut, ...trial } = useTrial();
+  const gate = useUnlockGate();
+  const rehearsal = useRehearsalOffer();
+  const notices = <Notices notices={useListNotices()} />;
   const trialLine = (
     <TrialLine {...trial} onUnlock={() => navigation.navigate('Paywall', { blocked: null })} />
   );
-  const gate = useUnlockGate();
-  const notices = <Notices notices={useTrouble()} />;
   const content = usePageContent('tabBar');
   const [question, setQuestion] = useState<Question | null>(null);
   const close = () => setQuestion(null);
+  const [undoTo, setUndoTo] = useVisitState<Alarm | null>(null);
+  const undoable = list.find(({ alarm }) => alarm.id === undoTo?.id);
+  const statusOf = ({ alarm, next, pause }: ListedAlarm) => ({
+    alarm,
+    nextDate: next?.date ?? null,
+    pausedFrom: pause?.from ?? null,
+    today,
+    zone,
+  });
 
   function add() {
     if (list.length >= MAX_ALARMS) setQuestion({ about: 'limit' });
@@ -72,13 +141,26 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
   }
 
   const open = ({ id }: Alarm) => navigation.navigate('AlarmEditor', { id });
+  const switchOn = ({ id }: Alarm) => gate('switchOn', () => commands.switchOn(id));
 
-  function flip({ id }: Alarm, on: boolean) {
-    if (on && !permission.granted) setQuestion({ about: 'permission' });
-    else if (on) gate('switchOn', () => commands.switchOn(id));
-    else if (liveIds.includes(id)) setQuestion({ about: 'live', id });
-    else if (checkLockedOut()) setQuestion({ about: 'lockedOut', id });
-    else void commands.switchOff(id);
+  function flip(alarm: Alarm, on: boolean) {
+    const live = liveIds.includes(alarm.id);
+    setUndoTo(null);
+    if (on && !granted) return setQuestion({ about: 'permission', alarm });
+    if (!on && (live || checkLockedOut())) return setQuestion({ about: 'switchOff', alarm, live });
+    hold();
+    if (on) switchOn(alarm);
+    else void commands.switchOff(alarm.id);
+  }
+
+  function noteDaysOff(before: Alarm) {
+    hold();
+    setUndoTo(before);
+  }
+
+  function undoDaysOff({ id, pause }: Alarm) {
+    setUndoTo(null);
+    void commands.setPause(id, pause);
   }
 
   const answer = (action: () => unknown) => () => {
@@ -106,31 +188,36 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
         </PageScroll>
       ) : (
         <FlatList
-          data={list}
+          data={sink(list, spent)}
           keyExtractor={({ alarm }) => alarm.id}
           initialNumToRender={3}
           windowSize={3}
           contentContainerStyle={content}
           ListHeaderComponent={
-            <Column gap={space.md}>
+            <View style={[styles.header, limits]} onLayout={measure}>
               {notices}
-              <LeadCard />
+              <Lead onOpen={open} onSwitch={flip} onDaysOff={noteDaysOff} />
               {trialLine}
-            </Column>
+            </View>
           }
-          renderItem={({ item: { alarm, next, pause } }) => (
-            <AlarmRow
-              alarm={alarm}
-              nextDate={next?.date ?? null}
-              skippedDate={pause?.from ?? null}
-              unbooked={!booking && next?.steps[0]?.booked === false}
-              onOpen={open}
-              onSwitch={flip}
-            />
+          renderItem={({ item }) => (
+            <RowWithVerdict {...statusOf(item)} onOpen={open} onSwitch={flip} />
           )}
+          ListFooterComponent={
+            <View style={undoTo && styles.aboveUndoBar}>
+              {rehearsal && <RehearsalOffer {...rehearsal} />}
+            </View>
+          }
         />
       )}
 
+      {undoTo && undoable && (
+        <UndoBarWithVerdict
+          {...statusOf(undoable)}
+          onUndo={() => undoDaysOff(undoTo)}
+          onClose={() => setUndoTo(null)}
+        />
+      )}
       {question?.about === 'limit' && (
         <Dialog
           icon="layers"
@@ -145,31 +232,30 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
           icon="bell-off"
           title={t('alarms.permissionTitle')}
           body={t('welcome.permission')}
-          confirm={{ label: t('common.openSettings'), onPress: answer(permission.fix) }}
-          closeLabel={t('common.cancel')}
-          onClose={close}
-        />
-      )}
-      {question?.about === 'live' && (
-        <HonestExitDialog
-          also={lockedOut && t('alarms.lockedBody')}
-          onConfirm={answer(() => commands.switchOff(question.id))}
-          onClose={close}
-        />
-      )}
-      {question?.about === 'lockedOut' && (
-        <Dialog
-          icon="lock"
-          title={t('alarms.lockedTitle')}
-          body={t('alarms.lockedBody')}
           confirm={{
-            label: t('alarms.switchOff'),
-            onPress: answer(() => commands.switchOff(question.id)),
+            label: t('common.openSettings'),
+            onPress: answer(() => afterPermission(() => switchOn(question.alarm))),
           }}
           closeLabel={t('common.cancel')}
+          onClose={close}
+        />
+      )}
+      {question?.about === 'switchOff' && (
+        <SwitchOffDialog
+          live={question.live}
+          repeating={repeats(question.alarm)}
+          lockedOut={lockedOut}
+          onSwitchOff={answer(() => commands.switchOff(question.alarm.id))}
+          onEndToday={answer(endWaking)}
           onClose={close}
         />
       )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  // While its height is held, anything extra goes up under the title bar.
+  header: { gap: space.md, justifyContent: 'flex-end' },
+  aboveUndoBar: { paddingBottom: UNDO_BAR_ROOM },
+});

@@ -95,6 +95,7 @@ function Summary({ verdict, navigation }: Props) {
       )}
       <CardList>
         <ListRow
+          inPlace
           icon="refresh-cw"
           title={t('reliability.reschedule')}
           detail={rescheduled}

@@ -2,26 +2,33 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Page, PageScroll } from '@/components/Page';
 import { Pitch } from '@/components/Pitch';
+import { useRoom } from '@/components/useRoom';
+import { TRIAL_DAYS } from '@/domain/trial';
 import { useBusy } from '@/hooks/useBusy';
 import { usePermission } from '@/hooks/usePermission';
+import { usePrice } from '@/hooks/usePurchase';
 import { useLocale } from '@/locales/locale';
 import type { StackProps } from '@/navigation/routes';
 
 export default function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
   const { t } = useLocale();
   const permission = usePermission();
+  const price = usePrice();
+  const { short } = useRoom();
   const [asking, run] = useBusy();
   const allow = () => run(() => permission.ask().then(() => navigation.replace('Tabs')));
   return (
     <Page
       footer={
         <>
-          <AppText center size="small" maxScale={1.2} color="secondary">
+          <AppText center size={short ? 'caption' : 'small'} maxScale={1.3} color="secondary">
             {t('welcome.permission')}
           </AppText>
           <Button label={t('welcome.allow')} busy={asking} onPress={allow} />
           <AppText center size="caption" maxScale={1.3} color="secondary">
-            {t('welcome.trial')}
+            {price
+              ? t('welcome.trialWithPrice', { days: TRIAL_DAYS, price })
+              : t('welcome.trial', { days: TRIAL_DAYS })}
           </AppText>
         </>
       }

@@ -1,8 +1,9 @@
 import { Asset } from 'expo-asset';
 
-import { TONE_FILES } from '@/constants/toneFiles';
 import type { SoundName } from '@/domain/rings/ladder';
 import type { TonePlayer } from '@/ports/device';
+
+import { TONE_FILES } from './toneFiles';
 
 export const audioFor = (sound: SoundName) => new Audio(Asset.fromModule(TONE_FILES[sound]).uri);
 

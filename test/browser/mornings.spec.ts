@@ -54,7 +54,7 @@ test('switching off during a live morning asks whether you are up', async ({ pho
   await phone.open('sample');
   await phone.answerNextRing('Snooze');
   await page.getByRole('switch', { name: 'Work' }).click();
-  await phone.press("Yes, I'm up");
+  await phone.press('Switch off all days');
   await expect(page.getByRole('switch', { name: 'Work' })).not.toBeChecked();
   await phone.tab('Record');
   await expect(phone.mornings.first()).toContainText(/Today · Work.*I'm really up/);

@@ -41,10 +41,12 @@ describe('the time left', () => {
     [MINUTE + 1, '2 min'],
     [59 * MINUTE + 1, '1 h'],
     [7 * HOUR + 47 * MINUTE + SECOND, '7 h 48 min'],
-    [24 * HOUR, '1 d'],
-    [24 * HOUR + 1, '1 d 1 h'],
-    [47 * HOUR + 1, '2 d'],
-  ])('of %i ms rounds up to "%s"', (ms, text) => {
+    [24 * HOUR, '24 h'],
+    [24 * HOUR + 4 * MINUTE, '24 h 4 min'],
+    [48 * HOUR - 1, '2 d'],
+    [48 * HOUR + 4 * MINUTE, '2 d'],
+    [55 * HOUR + 48 * MINUTE, '2 d 8 h'],
+  ])('of %i ms reads "%s"', (ms, text) => {
     expect(localeFor('en').timeLeft(ms)).toBe(text);
   });
 

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS, MAX_ALARMS, MAX_LABEL_LENGTH } from '@/domain/alarms/alarm';
-import { deleteAlarm, saveAlarm, skipNext, endPause } from '@/store/thunks/alarms';
-import { selectAlarmList } from '@/store/selectors/alarms';
+import { deleteAlarm, endPause, saveAlarm, saveDraft, skipNext } from '@/store/thunks/alarms';
+import { selectAlarmList, selectRehearsalDue } from '@/store/selectors/alarms';
 
 import { openTestPhone, type TestPhone } from '../support/testPhone';
 import { heldRings, alarmNamed, allEvents, answerAt, passCheck, save } from '../support/user';
@@ -88,4 +88,34 @@ test('the row shows a skip with the real next date, and undoing it brings the mo
     { pause: null, next: { date: '2027-01-11' } },
   ]);
   expect(await heldRings(phone)).toHaveLength(6);
+});
+
+test('a draft keeps, replaces or ends the pause', async () => {
+  const settings = { ...DEFAULT_SETTINGS, repeatDays: [1, 3] };
+  const nextAfterSaving = async (pause) => {
+    await phone.store.dispatch(saveDraft({ id: 'work', settings, pause }));
+    return selectAlarmList(phone.state)[0].next.date;
+  };
+  const holiday = { from: '2027-01-11', until: '2027-01-19', zone: 'Europe/Berlin' };
+  expect(await nextAfterSaving(holiday)).toBe('2027-01-20');
+  expect(await nextAfterSaving(undefined)).toBe('2027-01-20');
+  expect(await nextAfterSaving(null)).toBe('2027-01-11');
+});
+
+test("the last choices outlast a relaunch, and a refused draft's are not kept", async () => {
+  const choices = { toneId: 8, intensity: 'strong', checkMethod: 'math', rounds: 2 };
+  const draft = (settings) =>
+    phone.store.dispatch(saveDraft({ id: 'a', settings: { ...DEFAULT_SETTINGS, ...settings } }));
+  expect(selectRehearsalDue(phone.state)).toBe(false);
+  await draft({ ...choices, snoozeMin: 4 });
+  expect(await draft({ label: 'x'.repeat(41) })).toBe('labelTooLong');
+  await phone.open();
+  expect(phone.state.profile.lastChoices).toEqual(choices);
+  expect(selectRehearsalDue(phone.state)).toBe(true);
+});
+
+test('a ring that could not be cancelled is not called a failed booking', async () => {
+  await save(phone, 'Work');
+  phone.system.update({ failCancel: true });
+  expect(await save(phone, 'Work', { hour: 8 })).toBe('notCancelled');
 });

@@ -2,39 +2,51 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
 import type { Alarm } from '@/domain/alarms/alarm';
+import { isAtRisk, type Verdict } from '@/domain/rings/verdict';
 import { useLocale } from '@/locales/locale';
 import { repeatName, spoken } from '@/locales/phrases';
+import { verdictLabel } from '@/locales/verdictPhrases';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { ClockText } from '../ClockText';
 import { Row } from '../Layout';
+import { VerdictChip } from '../reliability/VerdictChip';
 import { Switch } from '../Switch';
 import { Touchable } from '../Touchable';
+import { type AlarmStatus, statusLine } from './alarmStatus';
 
-interface Props {
-  alarm: Alarm;
-  nextDate: string | null;
-  skippedDate: string | null;
-  /** The system does not hold its next ring. */
-  unbooked: boolean;
+export interface AlarmRowProps extends AlarmStatus {
+  verdict: Verdict | null;
   onOpen(alarm: Alarm): void;
   onSwitch(alarm: Alarm, on: boolean): void;
 }
 
-export function AlarmRow({ alarm, nextDate, skippedDate, unbooked, onOpen, onSwitch }: Props) {
+export function AlarmRow(props: AlarmRowProps) {
+  const { alarm, nextDate, pausedFrom, verdict, onOpen, onSwitch } = props;
   const locale = useLocale();
   const { t } = locale;
   const name = spoken(locale.time(alarm), alarm.label);
-  const state = nextDate ? locale.day(nextDate) : t(alarm.enabled ? 'time.today' : 'alarms.off');
+  const status = statusLine(locale, props);
   const days = repeatName(locale, alarm.repeatDays);
   const method = t(`method.${alarm.checkMethod}`);
-  const skip = skippedDate && t('alarms.skips', { day: locale.day(skippedDate) });
+  const details = [
+    alarm.rounds > 1 ? `${method} × ${alarm.rounds}` : method,
+    alarm.secondCheckMin !== null && t('check.second'),
+    alarm.snoozeLimit === 0 && t('alarms.noSnooze'),
+    alarm.backupCount === 0 && t('alarms.noBackups'),
+    // An edit can put a morning before the pause.
+    nextDate &&
+      pausedFrom &&
+      pausedFrom > nextDate &&
+      t('pause.from', { day: locale.day(pausedFrom) }),
+  ].flatMap((detail) => detail || []);
+  const risk = verdict && isAtRisk(verdict) && verdictLabel(locale, verdict);
   return (
     <View>
       <Touchable
-        label={spoken(name, state, days, method, skip, unbooked && t('alarms.notBooked'))}
+        label={spoken(name, status.text, days, ...details, risk)}
         onPress={() => onOpen(alarm)}
         style={styles.target}
       >
@@ -44,13 +56,17 @@ export function AlarmRow({ alarm, nextDate, skippedDate, unbooked, onOpen, onSwi
             <AppText size="small" weight="semibold">
               {alarm.label}
             </AppText>
-            {alarm.label ? ` · ${state}` : state}
+            {alarm.label && ' · '}
+            <AppText size="small" color={status.color}>
+              {status.text}
+            </AppText>
           </AppText>
           <Row wrap style={styles.chips}>
             <Chip label={days} accent={alarm.enabled ? 'orange' : undefined} />
-            <Chip label={method} />
-            {skip ? <Chip label={skip} icon="skip-forward" /> : null}
-            {unbooked && <Chip label={t('alarms.notBooked')} accent="red" icon="alert-triangle" />}
+            {details.map((detail) => (
+              <Chip key={detail} label={detail} />
+            ))}
+            <VerdictChip verdict={verdict} onlyAtRisk />
           </Row>
         </Card>
       </Touchable>

@@ -1,52 +1,65 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/theme';
+import type { Alarm } from '@/domain/alarms/alarm';
 import type { NextMorning } from '@/domain/alarms/alarmList';
+import type { Verdict } from '@/domain/rings/verdict';
 import type { Sunrise } from '@/domain/sun/sunrise';
 import { dateAt, localTime, type Moment } from '@/domain/time';
-import { useLocale } from '@/locales/locale';
-import { sunrisePhrase } from '@/locales/phrases';
+import { type Locale, useLocale } from '@/locales/locale';
+import { dotted, sunrisePhrase, taskPhrase } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Chip } from '../Chip';
 import { ClockText } from '../ClockText';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
+import { VerdictChip } from '../reliability/VerdictChip';
 import { RingLadder } from '../RingLadder';
 import { Eyebrow } from '../Section';
+import { useRoom } from '../useRoom';
+import { LeadCard } from './LeadCard';
 
-interface Props {
+interface Props extends PropsWithChildren {
+  alarm: Alarm;
   next: NextMorning;
+  verdict: Verdict | null;
   moment: Moment;
   sunrise: Sunrise;
   /** A pass is under way, so a ring that is not there yet is no fault. */
   booking: boolean;
 }
 
-function BookedPill({ next, booking }: Pick<Props, 'next' | 'booking'>) {
-  const { t } = useLocale();
-  const wanted = next.steps.length;
-  const booked = next.steps.filter((step) => step.booked).length;
-  if (booked === wanted) {
-    return <Chip accent="green" icon="check" label={t('alarms.ringsBooked', { count: booked })} />;
-  }
-  if (booking) return <Chip icon="clock" label={t('alarms.booking')} />;
-  const label = booked > 0 ? t('alarms.someBooked', { booked, wanted }) : t('alarms.notBooked');
-  return <Chip accent="red" icon="alert-triangle" label={label} />;
+/** "Solve 3 problems within 5 min, or it rings louder." */
+function whatItAsks(locale: Locale, alarm: Alarm) {
+  const { t } = locale;
+  const values = {
+    task: taskPhrase(locale, alarm),
+    window: t('time.minutes', { n: alarm.windowMin }),
+  };
+  if (alarm.backupCount === 0) return t('alarms.asksOnly', values);
+  return t(alarm.intensity === 'strong' ? 'alarms.asksOrAgain' : 'alarms.asksOrLouder', values);
 }
 
-export function NextRingCard({ next, moment: { now, zone }, sunrise, booking }: Props) {
+/** The next morning, and whether it will ring. Children are its actions. */
+export function NextRingCard({ alarm, next, verdict, moment, sunrise, booking, children }: Props) {
+  const { now, zone } = moment;
   const locale = useLocale();
   const { t } = locale;
+  const { narrow, largeText } = useRoom();
+  const longLabel = alarm.label.length > (narrow ? 10 : 16);
   return (
-    <Card lead>
-      <View style={styles.head}>
-        <Row spread wrap>
-          <Eyebrow>{t('alarms.nextRing')}</Eyebrow>
-          <BookedPill next={next} booking={booking} />
+    <LeadCard>
+      <View>
+        <Row spread wrap={largeText} style={styles.heading}>
+          <Eyebrow>{dotted(t('alarms.nextRing'), !longLabel && alarm.label)}</Eyebrow>
+          <VerdictChip verdict={verdict} />
         </Row>
         <ClockText time={localTime(next.firstRingAt, zone)} size="display" />
+        {longLabel && (
+          <AppText size="small" weight="semibold">
+            {alarm.label}
+          </AppText>
+        )}
         <Row spread wrap>
           <AppText size="small" color="secondary">
             {`${locale.relativeDay(next.date, dateAt(now, zone))} · `}
@@ -68,10 +81,14 @@ export function NextRingCard({ next, moment: { now, zone }, sunrise, booking }: 
         steps={booking ? next.steps.map((step) => ({ ...step, booked: true })) : next.steps}
         zone={zone}
       />
-    </Card>
+      <AppText size="caption" color="secondary">
+        {whatItAsks(locale, alarm)}
+      </AppText>
+      {children}
+    </LeadCard>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { marginBottom: space.xs },
+  heading: { minHeight: 32 },
 });

@@ -1,100 +1,105 @@
-import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { space } from '@/constants/theme';
-import type { AlarmSettings, Occurrence } from '@/domain/alarms/alarm';
-import { presetOf } from '@/domain/alarms/repeatPresets';
+import { type Alarm, occurrenceOn, type Pause, repeats } from '@/domain/alarms/alarm';
 import { ladder } from '@/domain/rings/ladder';
-import type { Sunrise } from '@/domain/sun/sunrise';
-import type { Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
-import { dotted } from '@/locales/phrases';
 
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { RingLadder } from '../RingLadder';
-import { Eyebrow, Section } from '../Section';
+import { Button } from '../Button';
+import { Section } from '../Section';
+import { DateRow } from './DateRow';
+import { DaysOff } from './DaysOff';
 import { DriftOffCard } from './DriftOffCard';
 import { LabelField } from './LabelField';
 import { MethodPicker } from './MethodPicker';
+import type { TonePreview } from './PlayButton';
 import { RepeatPicker } from './RepeatPicker';
+import { SnoozeCard } from './SnoozeCard';
 import { SoundCard } from './SoundCard';
-import { SunriseStrip } from './SunriseStrip';
-import { TimeWheel } from './TimeWheel';
+import { TimeCard, type TimeCardProps } from './TimeCard';
 
-interface Props extends PropsWithChildren {
-  draft: AlarmSettings;
-  /** The morning that saving would book first. */
-  next: Occurrence;
-  moment: Moment;
-  sunrise: Sunrise;
-  onChange(change: Partial<AlarmSettings>): void;
+interface Props extends TimeCardProps {
+  /** The alarm that saving would give, and the date of its morning. */
+  alarm: Alarm;
+  date: string;
+  preview: TonePreview;
+  onPause(pause: Pause | null): void;
   onTry(): void;
 }
 
 /** Every setting of an alarm. Children go under the sunrise strip. */
-export function AlarmForm({
-  draft,
-  next,
-  moment: { now, zone },
-  sunrise,
-  onChange,
-  onTry,
-  children,
-}: Props) {
-  const { t, timeLeft } = useLocale();
-  const time = { hour: draft.hour, minute: draft.minute };
-  const preset = presetOf(draft.repeatDays);
+export function AlarmForm({ alarm, date, preview, onPause, onTry, ...timeCard }: Props) {
+  const { settings, moment, onChange } = timeCard;
+  const { t } = useLocale();
   return (
     <>
-      <Card lead style={styles.time}>
-        <TimeWheel time={time} onChange={onChange} />
-        <SunriseStrip alarm={time} sunrise={sunrise} zone={zone} />
-        {children}
-      </Card>
+      <TimeCard {...timeCard} />
+      <Section title={t('editor.repeat')}>
+        <RepeatPicker
+          days={settings.repeatDays}
+          onChange={(repeatDays) => onChange({ repeatDays })}
+        />
+        {repeats(alarm) ? (
+          <DaysOff alarm={alarm} nextDate={date} moment={moment} onChange={onPause} />
+        ) : (
+          <DateRow
+            alarm={alarm}
+            date={date}
+            moment={moment}
+            onChange={(pickedDate) => onChange({ pickedDate })}
+          />
+        )}
+      </Section>
       <Section
-        title={t('editor.repeat')}
+        title={t('check.title')}
         aside={
-          <AppText size="small" color="secondary">
-            {dotted(
-              preset && t(`repeat.${preset}`),
-              t('editor.ringsIn', { duration: timeLeft(next.firstRingAt - now) }),
-            )}
-          </AppText>
+          <Button
+            small
+            look="link"
+            icon="play"
+            label={t('editor.tryIt')}
+            onPress={onTry}
+            style={styles.aside}
+          />
         }
       >
-        <RepeatPicker days={draft.repeatDays} onChange={(repeatDays) => onChange({ repeatDays })} />
-      </Section>
-      <Section title={t('check.title')}>
         <MethodPicker
-          method={draft.checkMethod}
-          onChange={(checkMethod) => onChange({ checkMethod })}
-          onTry={onTry}
-        />
-      </Section>
-      <Section title={t('editor.label')}>
-        <LabelField label={draft.label} onChange={(label) => onChange({ label })} />
-      </Section>
-      <Section title={t('editor.sound')}>
-        <SoundCard toneId={draft.toneId} intensity={draft.intensity} onChange={onChange} />
-      </Section>
-      <Section title={t('editor.driftOff')}>
-        <DriftOffCard
-          snoozeMin={draft.snoozeMin}
-          windowMin={draft.windowMin}
-          backupCount={draft.backupCount}
+          checkMethod={settings.checkMethod}
+          rounds={settings.rounds}
           onChange={onChange}
         />
       </Section>
-      <Card style={styles.ladder}>
-        <Eyebrow>{t('editor.willBook')}</Eyebrow>
-        <RingLadder steps={ladder(draft, next.firstRingAt)} zone={zone} />
-      </Card>
+      <Section title={t('editor.sound')}>
+        <SoundCard
+          toneId={settings.toneId}
+          intensity={settings.intensity}
+          preview={preview}
+          onChange={onChange}
+        />
+      </Section>
+      <Section title={t('editor.snooze')}>
+        <SnoozeCard
+          snoozeMin={settings.snoozeMin}
+          snoozeLimit={settings.snoozeLimit}
+          onChange={onChange}
+        />
+      </Section>
+      <Section title={t('editor.driftOff')}>
+        <DriftOffCard
+          windowMin={settings.windowMin}
+          backupCount={settings.backupCount}
+          secondCheckMin={settings.secondCheckMin}
+          steps={ladder(settings, occurrenceOn(settings, date, moment.zone).firstRingAt)}
+          zone={moment.zone}
+          onChange={onChange}
+        />
+      </Section>
+      <Section title={t('editor.label')}>
+        <LabelField label={settings.label} onChange={(label) => onChange({ label })} />
+      </Section>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  time: { paddingTop: space.xs, paddingBottom: 10, paddingHorizontal: space.md, gap: space.xs },
-  ladder: { gap: space.md },
+  aside: { marginVertical: -10 },
 });

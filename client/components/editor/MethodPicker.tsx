@@ -1,55 +1,42 @@
-import { StyleSheet, View } from 'react-native';
-
-import { space } from '@/constants/theme';
-import { CHECK_METHODS, type CheckMethod } from '@/domain/alarms/alarm';
+import { type AlarmSettings, CHECK_METHODS, ROUND_RANGE } from '@/domain/alarms/alarm';
 import { useLocale } from '@/locales/locale';
+import { taskPhrase } from '@/locales/phrases';
 
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { Row } from '../Layout';
-import { Option, OptionGroup } from '../Option';
-import { useRoom } from '../useRoom';
+import { CardList } from '../Card';
+import { ChoiceRow } from './ChoiceRow';
+import { TileOptions } from './TileOptions';
 
 const ICONS = { tap: 'target', math: 'divide', type: 'type', shake: 'smartphone' } as const;
 
-interface Props {
-  method: CheckMethod;
-  onChange(method: CheckMethod): void;
-  onTry(): void;
-}
+type Values = Pick<AlarmSettings, 'checkMethod' | 'rounds'>;
 
-export function MethodPicker({ method, onChange, onTry }: Props) {
-  const { t } = useLocale();
-  const { largeText } = useRoom();
+export function MethodPicker({
+  checkMethod,
+  rounds,
+  onChange,
+}: Values & { onChange(change: Partial<Values>): void }) {
+  const locale = useLocale();
+  const { t } = locale;
   return (
-    <View>
-      <OptionGroup label={t('check.title')} style={largeText && styles.twoRows}>
-        {CHECK_METHODS.map((one) => (
-          <Option
-            key={one}
-            text={t(`method.${one}`)}
-            selected={one === method}
-            onPress={() => onChange(one)}
-            style={[styles.method, largeText && styles.half]}
-          >
-            <Icon name={ICONS[one]} size={22} color={one === method ? 'orange' : 'secondary'} />
-          </Option>
-        ))}
-      </OptionGroup>
-      <Row spread style={styles.hint}>
-        <AppText size="small" color="secondary">
-          {t(`methodHint.${method}`)}
-        </AppText>
-        <Button small look="link" icon="play" label={t('editor.tryIt')} onPress={onTry} />
-      </Row>
-    </View>
+    <>
+      <TileOptions
+        label={t('check.title')}
+        options={CHECK_METHODS.map((method) => ({
+          text: t(`method.${method}`),
+          icon: ICONS[method],
+          selected: method === checkMethod,
+          onPress: () => onChange({ checkMethod: method }),
+        }))}
+      />
+      <CardList>
+        <ChoiceRow
+          name={t('editor.rounds')}
+          detail={taskPhrase(locale, { checkMethod, rounds })}
+          value={rounds}
+          range={ROUND_RANGE}
+          onChange={(value) => onChange({ rounds: value })}
+        />
+      </CardList>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  twoRows: { flexWrap: 'wrap' },
-  method: { flexGrow: 1, flexBasis: 0, paddingVertical: space.md },
-  half: { flexBasis: '40%' },
-  hint: { marginBottom: -space.md },
-});

@@ -1,13 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radius, TOUCH_TARGET } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { presetOf, REPEAT_PRESETS, toggleDay } from '@/domain/alarms/repeatPresets';
 import { useLocale } from '@/locales/locale';
 
-import { Chip } from '../Chip';
-import { Row } from '../Layout';
-import { Option, OptionGroup } from '../Option';
-import { Touchable } from '../Touchable';
+import { Column, Row } from '../Layout';
+import { Option } from '../Option';
+import { ChipOptions } from './ChipOptions';
 
 interface Props {
   days: number[];
@@ -16,9 +15,8 @@ interface Props {
 
 export function RepeatPicker({ days, onChange }: Props) {
   const { t, week, weekdayLetter, weekdayName } = useLocale();
-  const chosen = presetOf(days);
   return (
-    <View>
+    <Column gap={2} style={styles.picker}>
       <Row gap={6}>
         {week.map((day) => (
           <Option
@@ -32,32 +30,19 @@ export function RepeatPicker({ days, onChange }: Props) {
           />
         ))}
       </Row>
-      <OptionGroup label={t('editor.repeat')} style={styles.presets}>
-        {REPEAT_PRESETS.map(({ name, days: presetDays }) => (
-          <Touchable
-            key={name}
-            role="radio"
-            label={t(`repeat.${name}`)}
-            aria-checked={name === chosen}
-            onPress={() => onChange(presetDays)}
-            style={styles.preset}
-          >
-            <Chip label={t(`repeat.${name}`)} accent={name === chosen ? 'orange' : undefined} />
-          </Touchable>
-        ))}
-      </OptionGroup>
-    </View>
+      <ChipOptions
+        label={t('editor.repeat')}
+        options={REPEAT_PRESETS.map((preset) => ({
+          text: t(`repeat.${preset.name}`),
+          selected: preset.name === presetOf(days),
+          onPress: () => onChange(preset.days),
+        }))}
+      />
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  picker: { marginBottom: -space.sm },
   day: { flex: 1, minWidth: 0 },
-  presets: { flexWrap: 'wrap', rowGap: 0, marginTop: 2, marginBottom: -9 },
-  preset: {
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    borderRadius: radius.chip,
-  },
 });

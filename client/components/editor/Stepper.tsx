@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, TOUCH_TARGET } from '@/constants/theme';
+import { colors, radius, TOUCH_TARGET, typeScale } from '@/constants/theme';
 import type { Range } from '@/domain/fields';
 import { useLocale } from '@/locales/locale';
 
@@ -11,19 +11,25 @@ import { Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
 
+/** Fixed, so that the buttons stay under the finger whatever the value. */
+const VALUE_WIDTH = 66;
+
 interface Props {
   name: string;
-  minutes: number;
+  /** Shown in place of the name, under a heading that says the rest. */
+  title?: string;
+  value: number;
+  /** The value in words. */
+  text: string;
   range: Range;
-  onChange(minutes: number): void;
+  onChange(value: number): void;
 }
 
-/** A row that sets a number of minutes. */
-export function Stepper({ name, minutes, range, onChange }: Props) {
-  const { t } = useLocale();
-  const text = t('time.minutes', { n: minutes });
-  const canStep = (step: number) => minutes + step >= range.min && minutes + step <= range.max;
-  const onStep = (step: number) => canStep(step) && onChange(minutes + step);
+/** A row that sets a number in steps of one. */
+export function Stepper({ name, title = name, value, text, range, onChange }: Props) {
+  const { t, textScale } = useLocale();
+  const canStep = (step: number) => value + step >= range.min && value + step <= range.max;
+  const onStep = (step: number) => canStep(step) && onChange(value + step);
   const button = (step: number) => (
     <Touchable
       label={t(step > 0 ? 'editor.more' : 'editor.less', { name })}
@@ -37,14 +43,19 @@ export function Stepper({ name, minutes, range, onChange }: Props) {
     </Touchable>
   );
   return (
-    <ListRow title={name}>
+    <ListRow title={title}>
       <Row gap={2}>
         {button(-1)}
         <View
-          style={styles.value}
-          {...adjustable({ label: name, value: minutes, ...range, text, onStep })}
+          style={[
+            styles.value,
+            { width: VALUE_WIDTH * Math.min(textScale, typeScale.body.maxScale) },
+          ]}
+          {...adjustable({ label: name, value, ...range, text, onStep })}
         >
-          <AppText weight="heavy">{text}</AppText>
+          <AppText center size={text.length > 7 ? 'small' : 'body'} weight="heavy">
+            {text}
+          </AppText>
         </View>
         {button(1)}
       </Row>
@@ -64,9 +75,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.recessed,
   },
   value: {
-    minWidth: 66,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.chip,

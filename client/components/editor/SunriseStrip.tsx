@@ -9,7 +9,8 @@ import { useLocale } from '@/locales/locale';
 import { spoken, sunrisePhrase } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
-import { AXIS_HOURS, axisShare, clamp, labelStarts } from './stripLayout';
+import { Icon } from '../Icon';
+import { AXIS_HOURS, axisShare, clamp, labelStarts, sideOffAxis } from './stripLayout';
 
 const INSET = 12;
 const HEIGHT = 30;
@@ -28,7 +29,7 @@ interface Props {
   zone: string;
 }
 
-/** The alarm against the dawn, from 04:00 to 10:00. A marker outside that is pinned to the edge. */
+/** The alarm and sunrise, from 04:00 to 10:00. A time outside that has an arrow at the edge. */
 export function SunriseStrip({ alarm, sunrise, zone }: Props) {
   const locale = useLocale();
   const { t } = locale;
@@ -41,9 +42,8 @@ export function SunriseStrip({ alarm, sunrise, zone }: Props) {
 
   const span = Math.max(0, widths.strip - 2 * INSET);
   const xOf = (time: TimeOfDay) => INSET + clamp(axisShare(time), 0, 1) * span;
-  const isOnAxis = (time: TimeOfDay) => axisShare(time) >= 0 && axisShare(time) <= 1;
   const timeOf = (time: TimeOfDay) => ({
-    time: isOnAxis(time) ? locale.digits(time) : locale.time(time),
+    time: sideOffAxis(time) ? locale.time(time) : locale.digits(time),
   });
   const sun = typeof sunrise === 'number' ? localTime(sunrise, zone) : null;
   const sunriseText = sunrisePhrase(locale, sunrise, zone);
@@ -53,12 +53,14 @@ export function SunriseStrip({ alarm, sunrise, zone }: Props) {
     name: 'alarm',
     x: xOf(alarm),
     width: widths.alarm,
+    side: sideOffAxis(alarm),
     text: t('sunrise.alarmAt', timeOf(alarm)),
   } as const;
   const sunLabel = {
     name: 'sun',
     x: sun ? xOf(sun) : 0,
     width: widths.sun,
+    side: sun && sideOffAxis(sun),
     text: sun ? t('sunrise.at', timeOf(sun)) : sunriseText,
   } as const;
   const labels =
@@ -81,7 +83,7 @@ export function SunriseStrip({ alarm, sunrise, zone }: Props) {
           opacity: widths.strip && widths.alarm ? 1 : 0,
         }}
       >
-        {labels.map(({ name, text }, order) => (
+        {labels.map(({ name, text, side }, order) => (
           <View
             key={name}
             style={[
@@ -93,6 +95,7 @@ export function SunriseStrip({ alarm, sunrise, zone }: Props) {
             ]}
             onLayout={measure(name)}
           >
+            {side === 'left' && <Icon name="arrow-left" size={13} />}
             <AppText
               size="caption"
               maxScale={LABEL_SCALE}
@@ -101,6 +104,7 @@ export function SunriseStrip({ alarm, sunrise, zone }: Props) {
             >
               {text}
             </AppText>
+            {side === 'right' && <Icon name="arrow-right" size={13} />}
           </View>
         ))}
       </View>
@@ -138,15 +142,17 @@ export function SunriseStrip({ alarm, sunrise, zone }: Props) {
             strokeWidth={3}
           />
         )}
-        <Rect
-          x={xOf(alarm) - 3}
-          width={6}
-          height={HEIGHT}
-          rx={3}
-          fill={colors.text}
-          stroke={colors.card}
-          strokeWidth={2}
-        />
+        {!alarmLabel.side && (
+          <Rect
+            x={xOf(alarm) - 3}
+            width={6}
+            height={HEIGHT}
+            rx={3}
+            fill={colors.text}
+            stroke={colors.card}
+            strokeWidth={2}
+          />
+        )}
       </Svg>
       <View style={styles.axis}>
         {AXIS_HOURS.map((hour) => (
@@ -168,7 +174,7 @@ export function SunriseStrip({ alarm, sunrise, zone }: Props) {
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', left: 0 },
+  label: { position: 'absolute', left: 0, flexDirection: 'row', alignItems: 'center', gap: 3 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 2 },
   hour: { width: 2 * INSET },
 });

@@ -1,9 +1,9 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
-import { type TimeOfDay, twoDigits } from '@/domain/time';
 import { enterTime, type TimePart } from '@/domain/alarms/timeEntry';
+import { type TimeOfDay, twoDigits } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';
@@ -13,83 +13,107 @@ import { adjustable } from '../keys';
 import { Row } from '../Layout';
 import { Notice } from '../Notice';
 import { Option, OptionGroup } from '../Option';
-import { ROW_HEIGHT, WheelColumn } from './WheelColumn';
+import { WHEEL_HEIGHT, WheelColumn } from './WheelColumn';
 
 const PARTS = {
   hour: { count: 24, field: 'editor.typeHour', error: 'editor.badHour' },
   minute: { count: 60, field: 'editor.typeMinute', error: 'editor.badMinute' },
 } as const;
 
+/** The keyboard stays this long after the last digit, since "pm" may follow. */
+const CLOSE_AFTER_MS = 900;
+
+interface Typing {
+  field: TimePart;
+  text: string;
+  /** The time when typing began. The whole text is read against it after each keystroke. */
+  from: TimeOfDay;
+  next: TimePart | null;
+}
+
 interface Props {
   time: TimeOfDay;
   onChange(change: Partial<TimeOfDay>): void;
 }
 
-/** The time as two wheels. The middle of each can be tapped and typed into. */
+/**
+ * The time as two wheels. Tapping the middle of one opens the keyboard. The field lies hidden
+ * behind the wheel and typing turns the wheel, so the time on screen is always the draft's.
+ */
 export function TimeWheel({ time, onChange }: Props) {
   const { t, uses24Hours, periodFirst, time: timeText } = useLocale();
   const hourField = useRef<TextInput>(null);
   const minuteField = useRef<TextInput>(null);
-  /** Each keystroke is read against the time as it stood when typing began. */
-  const [typing, setTyping] = useState<{ part: TimePart; text: string; from: TimeOfDay } | null>(
-    null,
-  );
+  const [typing, setTyping] = useState<Typing | null>(null);
   const [refused, setRefused] = useState<TimePart | null>(null);
 
-  function type(part: TimePart, text: string) {
-    const from = typing?.text ? typing.from : time;
-    const entry = enterTime(part, text, { ...time, [part]: from[part] }, uses24Hours);
-    setRefused(entry ? null : part);
-    setTyping({ part, text: entry ? text : '', from });
-    onChange(entry?.time ?? { [part]: from[part] });
-    if (!entry) buzz('error');
-    else if (entry.next === null) (part === 'hour' ? hourField : minuteField).current?.blur();
-    else if (entry.next !== part) minuteField.current?.focus();
+  useEffect(() => {
+    if (typing?.next !== null) return;
+    const timer = setTimeout(() => Keyboard.dismiss(), CLOSE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [typing]);
+
+  const begin = (field: TimePart) => setTyping({ field, text: '', from: time, next: field });
+
+  function set(change: Partial<TimeOfDay>, refusal: TimePart | null = null) {
+    Keyboard.dismiss();
+    setRefused(refusal);
+    onChange(change);
+  }
+
+  function type(field: TimePart, text: string) {
+    const from = typing?.from ?? time;
+    const entry = enterTime(field, text, from, uses24Hours);
+    if ('refused' in entry) {
+      buzz('error');
+      return set(from, entry.refused);
+    }
+    setRefused(null);
+    setTyping({ field, text, from, next: entry.next });
+    onChange(entry.time);
   }
 
   const column = (part: TimePart, field: typeof hourField) => {
     const { count } = PARTS[part];
     const textOf = (value: number) =>
-      twoDigits(part === 'hour' && !uses24Hours ? value % 12 || 12 : value);
-    const active = typing?.part === part;
+      part === 'hour' && !uses24Hours ? String(value % 12 || 12) : twoDigits(value);
+    const active = typing !== null && (typing.next ?? 'minute') === part;
     return (
       <View style={styles.column}>
+        <View style={[styles.window, styles.hidden]}>
+          <Field
+            ref={field}
+            label={t(PARTS[part].field)}
+            inputMode="numeric"
+            value={typing?.field === part ? typing.text : ''}
+            caretHidden
+            onFocus={() => begin(part)}
+            onBlur={() => setTyping((current) => (current?.field === part ? null : current))}
+            onChangeText={(text) => type(part, text)}
+            style={styles.field}
+          />
+        </View>
         <View
-          style={[styles.window, styles.recess]}
+          style={[styles.window, styles.recess, active && styles.active]}
           {...adjustable({
             label: t(`editor.${part}`),
             value: time[part],
             min: 0,
             max: count - 1,
             text: timeText(time),
-            onStep: (step) => onChange({ [part]: (time[part] + step + count) % count }),
+            onStep: (step) => set({ [part]: (time[part] + step + count) % count }),
           })}
         />
         <WheelColumn
           value={time[part]}
           count={count}
           textOf={textOf}
-          onChange={(value) => {
-            setRefused(null);
-            onChange({ [part]: value });
+          onChange={(value) => set({ [part]: value })}
+          onPressCurrent={() => {
+            begin(part);
+            field.current?.focus();
           }}
-          onPressCurrent={() => field.current?.focus()}
         />
-        <View style={[styles.window, active ? [styles.recess, styles.active] : styles.idle]}>
-          <Field
-            ref={field}
-            label={t(PARTS[part].field)}
-            typography={{ size: 'display', digits: true, maxScale: 0.92 }}
-            inputMode="numeric"
-            value={active ? typing.text : ''}
-            placeholder={active ? textOf(time[part]) : undefined}
-            caretHidden
-            onFocus={() => setTyping({ part, text: '', from: time })}
-            onBlur={() => setTyping((current) => (current?.part === part ? null : current))}
-            onChangeText={(text) => type(part, text)}
-            style={styles.field}
-          />
-        </View>
       </View>
     );
   };
@@ -101,7 +125,7 @@ export function TimeWheel({ time, onChange }: Props) {
           key={period}
           text={t(`time.${period}`)}
           selected={Math.floor(time.hour / 12) === half}
-          onPress={() => onChange({ hour: (time.hour % 12) + 12 * half })}
+          onPress={() => set({ hour: (time.hour % 12) + 12 * half })}
         />
       ))}
     </OptionGroup>
@@ -127,17 +151,17 @@ const WINDOW_HEIGHT = 64;
 
 const styles = StyleSheet.create({
   wheel: { justifyContent: 'center' },
-  column: { flex: 1, maxWidth: 96, height: 3 * ROW_HEIGHT },
+  column: { flex: 1, maxWidth: 96, height: WHEEL_HEIGHT },
   window: {
     position: 'absolute',
     left: 0,
     right: 0,
-    top: (3 * ROW_HEIGHT - WINDOW_HEIGHT) / 2,
+    top: (WHEEL_HEIGHT - WINDOW_HEIGHT) / 2,
     height: WINDOW_HEIGHT,
     borderRadius: radius.control,
   },
   recess: { backgroundColor: colors.recessed },
-  idle: { pointerEvents: 'none' },
+  hidden: { pointerEvents: 'none' },
   active: { borderWidth: 1.5, borderColor: colors.orange },
   field: { width: '100%', height: '100%', textAlign: 'center' },
   colon: { flexShrink: 0, paddingHorizontal: space.xs },

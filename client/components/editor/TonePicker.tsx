@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
-import { type AlarmSettings, TONE_IDS, type ToneId } from '@/domain/alarms/alarm';
+import { TONE_GROUPS, TONE_IDS, toneGroup, type ToneId } from '@/domain/alarms/alarm';
+import type { Sound } from '@/domain/rings/ladder';
 import { useLocale } from '@/locales/locale';
 import { toneName } from '@/locales/phrases';
 
@@ -12,30 +12,50 @@ import { Icon } from '../Icon';
 import { Column } from '../Layout';
 import { Overlay } from '../Overlay';
 import { Page, PageScroll } from '../Page';
+import { Section } from '../Section';
 import { TitleBar } from '../TitleBar';
 import { Touchable } from '../Touchable';
 import { IntensityPicker } from './IntensityPicker';
-import { TonePreview } from './TonePreview';
-
-type Sound = Pick<AlarmSettings, 'toneId' | 'intensity'>;
+import { PlayButton, type TonePreview } from './PlayButton';
 
 export interface SoundProps extends Sound {
+  preview: TonePreview;
   onChange(change: Partial<Sound>): void;
 }
 
 export function TonePicker({
   toneId,
   intensity,
+  preview,
   onChange,
   onClose,
 }: SoundProps & { onClose(): void }) {
   const locale = useLocale();
   const { t } = locale;
-  const [playing, setPlaying] = useState<ToneId | null>(null);
   const choose = (change: Partial<Sound>) => {
     onChange(change);
-    setPlaying(change.toneId ?? toneId);
+    preview.play({ toneId, intensity, ...change });
   };
+  const row = (id: ToneId) => (
+    <View key={id} style={[styles.row, id === toneId && styles.chosen]}>
+      <Touchable
+        role="radio"
+        label={toneName(locale, id)}
+        aria-checked={id === toneId}
+        haptic="tick"
+        onPress={() => choose({ toneId: id })}
+        style={styles.name}
+      >
+        <Icon
+          name={id === toneId ? 'check-circle' : 'circle'}
+          size={20}
+          color={id === toneId ? 'orange' : 'muted'}
+        />
+        <AppText weight="semibold">{toneName(locale, id)}</AppText>
+      </Touchable>
+      <PlayButton toneId={id} intensity={intensity} preview={preview} />
+    </View>
+  );
   return (
     <Overlay label={t('editor.tone')} onClose={onClose}>
       <Page
@@ -52,48 +72,15 @@ export function TonePicker({
             intensity={intensity}
             onChange={(level) => choose({ intensity: level })}
           />
-          <Column gap={space.sm}>
-            {TONE_IDS.map((id) => {
-              const tone = toneName(locale, id);
-              return (
-                <View key={id} style={[styles.row, id === toneId && styles.chosen]}>
-                  <Touchable
-                    role="radio"
-                    label={tone}
-                    aria-checked={id === toneId}
-                    haptic="tick"
-                    onPress={() => choose({ toneId: id })}
-                    style={styles.name}
-                  >
-                    <Icon
-                      name={id === toneId ? 'check-circle' : 'circle'}
-                      size={20}
-                      color={id === toneId ? 'orange' : 'muted'}
-                    />
-                    <AppText weight="semibold">{tone}</AppText>
-                  </Touchable>
-                  <Button
-                    iconOnly
-                    look={id === playing ? 'primary' : 'tinted'}
-                    icon={id === playing ? 'pause' : 'play'}
-                    label={t(id === playing ? 'editor.stopPlaying' : 'editor.play', { tone })}
-                    onPress={() => setPlaying(id === playing ? null : id)}
-                    style={styles.play}
-                  />
-                </View>
-              );
-            })}
-          </Column>
+          {TONE_GROUPS.map((group) => (
+            <Section key={group} title={t(`editor.${group}Tones`)}>
+              <Column gap={space.sm}>
+                {TONE_IDS.filter((id) => toneGroup(id) === group).map(row)}
+              </Column>
+            </Section>
+          ))}
         </PageScroll>
       </Page>
-      {playing && (
-        <TonePreview
-          key={`${playing} ${intensity}`}
-          toneId={playing}
-          intensity={intensity}
-          onEnd={() => setPlaying(null)}
-        />
-      )}
     </Overlay>
   );
 }
@@ -111,12 +98,11 @@ const styles = StyleSheet.create({
   chosen: { borderColor: colors.orange, backgroundColor: colors.selected },
   name: {
     flex: 1,
-    minHeight: 62,
+    minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.card,
   },
-  play: { borderRadius: radius.pill, paddingHorizontal: 0 },
 });

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
   type SharedValue,
@@ -13,8 +13,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../AppText';
 import { buzz } from '../haptics';
+import { wheelRow } from './wheelRow';
 
-export const ROW_HEIGHT = 50;
+const { height: ROW_HEIGHT, snapInterval: SNAP_INTERVAL } = wheelRow(PixelRatio.get());
+
+export const WHEEL_HEIGHT = 3 * ROW_HEIGHT;
 
 /** The column is this many turns long, and is put back to the middle one whenever it is set. */
 const TURNS = 41;
@@ -124,7 +127,7 @@ export function WheelColumn({ value, count, textOf, onChange, onPressCurrent }: 
       scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      snapToInterval={ROW_HEIGHT}
+      snapToInterval={SNAP_INTERVAL}
       scrollEventThrottle={16}
       contentOffset={start}
       contentContainerStyle={{ height: (count * TURNS + 2) * ROW_HEIGHT }}

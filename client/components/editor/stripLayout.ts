@@ -10,6 +10,12 @@ export const AXIS_HOURS = Array.from({ length: HOURS_SHOWN + 1 }, (_, step) => F
 export const axisShare = ({ hour, minute }: TimeOfDay) =>
   (hour + minute / 60 - FIRST_HOUR) / HOURS_SHOWN;
 
+/** The end of the axis that a time lies beyond, or null if it is on the axis. */
+export function sideOffAxis(time: TimeOfDay) {
+  if (axisShare(time) < 0) return 'left';
+  return axisShare(time) > 1 ? 'right' : null;
+}
+
 export const clamp = (value: number, min: number, max: number) =>
   Math.max(min, Math.min(max, value));
 

@@ -1,11 +1,11 @@
 /** What the user does to alarms. */
-import { type Alarm, type AlarmSettings, repeats } from '../alarms/alarm';
+import { type Alarm, type AlarmSettings, type Pause, repeats } from '../alarms/alarm';
 import { armAlarm } from '../alarms/arm';
 import { pauseThrough, pauseUntil, unspentPause } from '../alarms/pause';
 import type { Moment } from '../time';
 import { nextMorning } from '../waking/morning';
 import { type Agenda, findAlarm, withEvidence } from './agenda';
-import { closeAsSuccess, retireAlarms } from './close';
+import { endWaking } from './endWaking';
 
 /** Adds, replaces or, with null, removes an alarm. */
 function put(agenda: Agenda, id: string, alarm: Alarm | null, { now }: Moment): Agenda {
@@ -22,11 +22,28 @@ function put(agenda: Agenda, id: string, alarm: Alarm | null, { now }: Moment): 
 const liveMornings = ({ waking }: Agenda, id: string) =>
   waking?.mornings.filter(({ alarmId }) => alarmId === id) ?? [];
 
+/** What the editor hands in. */
+export interface AlarmDraft {
+  id: string;
+  settings: AlarmSettings;
+  /** Left out, the alarm keeps the pause that it has. */
+  pause?: Pause | null;
+}
+
 /** Creates or edits an alarm, and switches it on. */
-export function saveAlarm(agenda: Agenda, id: string, settings: AlarmSettings, moment: Moment) {
+export function saveAlarm(agenda: Agenda, draft: AlarmDraft, moment: Moment): Agenda {
+  // An alarm that is saved rings, even at an instant confirmed before the clock was set back.
+  const confirmed = agenda.confirmed.filter(
+    (one) => one.alarmId !== draft.id || one.firstRingAt <= moment.now,
+  );
+  return { ...put(agenda, draft.id, alarmFrom(agenda, draft, moment), moment), confirmed };
+}
+
+/** The alarm that saving a draft gives. The editor shows this, so it cannot differ from Save. */
+export function alarmFrom(agenda: Agenda, draft: AlarmDraft, moment: Moment): Alarm {
   const { now } = moment;
-  const old = findAlarm(agenda, id);
-  const pause = old ? unspentPause(old, moment) : null;
+  const old = findAlarm(agenda, draft.id);
+  const { id, settings, pause = old ? unspentPause(old, moment) : null } = draft;
   const armed = armAlarm({ id, createdAt: old?.createdAt ?? now, pause }, settings, moment);
   // Saving a one-time alarm during its morning, with the same time, does not set it again.
   const underWay = liveMornings(agenda, id).find(
@@ -34,10 +51,7 @@ export function saveAlarm(agenda: Agenda, id: string, settings: AlarmSettings, m
       !repeats(live) && live.hour === armed.hour && live.minute === armed.minute,
   );
   const keepsDate = underWay && !repeats(armed) && armed.pickedDate === null;
-  const alarm = keepsDate ? { ...armed, onceDate: underWay.date } : armed;
-  // An alarm that is saved rings, even at an instant confirmed before the clock was set back.
-  const confirmed = agenda.confirmed.filter((one) => one.alarmId !== id || one.firstRingAt <= now);
-  return { ...put(agenda, id, alarm, moment), confirmed };
+  return keepsDate ? { ...armed, onceDate: underWay.date } : armed;
 }
 
 /** During the alarm's morning this is an honest exit from the whole waking. */
@@ -50,9 +64,7 @@ export function switchOff(agenda: Agenda, id: string, moment: Moment): Agenda {
     { ...alarm, enabled: false, pause: null, unansweredAt: null },
     moment,
   );
-  return liveMornings(agenda, id).length > 0
-    ? retireAlarms(closeAsSuccess(off, { outcome: 'honestExit', at: moment.now }), moment)
-    : off;
+  return liveMornings(agenda, id).length > 0 ? endWaking(off, moment) : off;
 }
 
 export const deleteAlarm = (agenda: Agenda, id: string, moment: Moment) =>
@@ -69,7 +81,7 @@ export function pauseAlarm(agenda: Agenda, id: string, until: string | null, mom
   return put(agenda, id, { ...alarm, pause }, moment);
 }
 
-export function endPause(agenda: Agenda, id: string, moment: Moment): Agenda {
+export function setPause(agenda: Agenda, id: string, pause: Pause | null, moment: Moment): Agenda {
   const alarm = findAlarm(agenda, id);
-  return alarm ? put(agenda, id, { ...alarm, pause: null }, moment) : agenda;
+  return alarm?.enabled ? put(agenda, id, { ...alarm, pause }, moment) : agenda;
 }

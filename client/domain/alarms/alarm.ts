@@ -24,6 +24,10 @@ export const TONE_NAMES = {
   8: 'siren',
 } as const satisfies Record<ToneId, string>;
 
+export const TONE_GROUPS = ['gentle', 'harsh'] as const;
+
+export const toneGroup = (toneId: ToneId) => (toneId <= 4 ? 'gentle' : 'harsh');
+
 export const MAX_ALARMS = 100;
 /** In characters as people count them: an emoji is one. */
 export const MAX_LABEL_LENGTH = 40;

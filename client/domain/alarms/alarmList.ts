@@ -49,8 +49,12 @@ export function listAlarm(
   };
 }
 
-/** The routine first, then one-time alarms, each by time. A switch never moves a row. */
-export const inListOrder = (alarms: Alarm[]) =>
-  [...alarms].sort(
-    (a, b) => Number(repeats(b)) - Number(repeats(a)) || a.hour - b.hour || a.minute - b.minute,
-  );
+export const byTimeOfDay = (a: Alarm, b: Alarm) => a.hour - b.hour || a.minute - b.minute;
+
+/** The ids of the one-time alarms that are off. */
+export const spentIds = (list: ListedAlarm[]) =>
+  list.flatMap(({ alarm }) => (alarm.enabled || repeats(alarm) ? [] : alarm.id));
+
+/** Moves these alarms to the end of the list. */
+export const sink = (list: ListedAlarm[], ids: string[]) =>
+  [...list].sort((a, b) => Number(ids.includes(a.alarm.id)) - Number(ids.includes(b.alarm.id)));

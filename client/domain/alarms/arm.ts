@@ -1,4 +1,4 @@
-import { addDays, dateAt, type Moment } from '../time';
+import { addDays, dateAt, type Moment, type TimeOfDay } from '../time';
 import {
   type Alarm,
   type AlarmSettings,
@@ -13,17 +13,21 @@ import { unspentPause } from './pause';
 export const lastPickableDate = ({ now, zone }: Moment) =>
   addDays(dateAt(now, zone), MAX_DAYS_AHEAD);
 
+/** The next date on which the clock shows this time. */
+export function nextDateWith(time: TimeOfDay, { now, zone }: Moment) {
+  const today = dateAt(now, zone);
+  return occurrenceOn(time, today, zone).firstRingAt > now ? today : addDays(today, 1);
+}
+
 /** The alarm that saving these settings gives: on, with the date or pause that still applies. */
 export function armAlarm(
   base: Pick<Alarm, 'id' | 'createdAt' | 'pause'>,
   settings: AlarmSettings,
   moment: Moment,
 ): Alarm {
-  const { now, zone } = moment;
-  const isAhead = (date: string) => occurrenceOn(settings, date, zone).firstRingAt > now;
-  const today = dateAt(now, zone);
+  const nextDate = nextDateWith(settings, moment);
   const picked = repeats(settings) ? null : settings.pickedDate;
-  const pickedDate = picked !== null && isAhead(picked) ? picked : null;
+  const pickedDate = picked !== null && picked >= nextDate ? picked : null;
   const alarm = {
     id: base.id,
     ...settingsOf(settings),
@@ -31,7 +35,7 @@ export function armAlarm(
     pickedDate,
     enabled: true,
     createdAt: base.createdAt,
-    onceDate: repeats(settings) ? null : (pickedDate ?? addDays(today, isAhead(today) ? 0 : 1)),
+    onceDate: repeats(settings) ? null : (pickedDate ?? nextDate),
     pause: base.pause,
     unansweredAt: null,
   };

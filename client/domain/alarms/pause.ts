@@ -1,5 +1,5 @@
 /** Days off for a repeating alarm. A skip is a pause of one date. */
-import { addDays, type Moment } from '../time';
+import { addDays, type Moment, weekdayOf } from '../time';
 import { type Alarm, nextOccurrence, occurrenceOn, type Pause, repeats } from './alarm';
 
 /** The alarm's first morning from `date` on, as if it had no pause. */
@@ -18,6 +18,23 @@ export function unspentPause(alarm: Alarm, moment: Moment): Pause | null {
 /** The date of the first morning after the pause. */
 export const dateBack = (alarm: Alarm, { until, zone }: Pause) =>
   unpausedFrom(alarm, until, { now: 0, zone })?.date ?? until;
+
+/** The dates of the mornings still ahead that the pause leaves out. */
+export function morningsOff(alarm: Alarm, { from, until }: Pause, moment: Moment): string[] {
+  const dates = [];
+  const first = unpausedFrom(alarm, from, moment)?.date ?? until;
+  for (let date = first; date < until; date = addDays(date, 1)) {
+    if (alarm.repeatDays.includes(weekdayOf(date))) dates.push(date);
+  }
+  return dates;
+}
+
+/** The first morning that a pause set now leaves out, however long it is. */
+export function firstMorningOff(alarm: Alarm, nextDate: string, moment: Moment) {
+  const running = unspentPause(alarm, moment);
+  const first = running && unpausedFrom(alarm, running.from, moment)?.date;
+  return first && first < nextDate ? first : nextDate;
+}
 
 /** The pause that leaves out every date from the next morning, `nextDate`, up to `until`. */
 export function pauseUntil(alarm: Alarm, nextDate: string, until: string, moment: Moment) {

@@ -8,10 +8,17 @@ import {
   withNotices,
 } from '@/domain/agenda/agenda';
 import { confirmAwake } from '@/domain/agenda/close';
-import { deleteAlarm, endPause, pauseAlarm, saveAlarm, switchOff } from '@/domain/agenda/edits';
+import {
+  type AlarmDraft,
+  deleteAlarm,
+  pauseAlarm,
+  saveAlarm,
+  setPause,
+  switchOff,
+} from '@/domain/agenda/edits';
 import { endWaking } from '@/domain/agenda/endWaking';
 import { observe } from '@/domain/agenda/observe';
-import type { AlarmSettings } from '@/domain/alarms/alarm';
+import type { Pause } from '@/domain/alarms/alarm';
 import type { Moment } from '@/domain/time';
 import { checkEarly } from '@/domain/waking/transitions';
 
@@ -34,15 +41,17 @@ const slice = createSlice({
   reducers: {
     agendaLoaded: (_, { payload }: PayloadAction<{ agenda: Agenda; damaged: boolean }>) =>
       payload.damaged ? withNotices(payload.agenda, { orphans: null }) : payload.agenda,
-    alarmSaved: rule<OnAlarm & { settings: AlarmSettings }>((agenda, { id, settings, moment }) =>
-      saveAlarm(agenda, id, settings, moment),
+    alarmSaved: rule<OnAlarm & AlarmDraft>((agenda, { moment, ...draft }) =>
+      saveAlarm(agenda, draft, moment),
     ),
     alarmSwitchedOff: rule<OnAlarm>((agenda, { id, moment }) => switchOff(agenda, id, moment)),
     alarmDeleted: rule<OnAlarm>((agenda, { id, moment }) => deleteAlarm(agenda, id, moment)),
     alarmPaused: rule<OnAlarm & { until: string | null }>((agenda, { id, until, moment }) =>
       pauseAlarm(agenda, id, until, moment),
     ),
-    pauseEnded: rule<OnAlarm>((agenda, { id, moment }) => endPause(agenda, id, moment)),
+    pauseSet: rule<OnAlarm & { pause: Pause | null }>((agenda, { id, pause, moment }) =>
+      setPause(agenda, id, pause, moment),
+    ),
     checkTakenEarly: rule<Moment>((agenda, { now }) => ({
       ...agenda,
       waking: agenda.waking && checkEarly(agenda.waking, now),
@@ -90,7 +99,7 @@ export const {
   alarmSwitchedOff,
   alarmDeleted,
   alarmPaused,
-  pauseEnded,
+  pauseSet,
   checkTakenEarly,
   relivedMissesRemoved,
   lostRingsCleared,

@@ -1,9 +1,11 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { findAlarm } from '@/domain/agenda/agenda';
-import { type AlarmSettings, MAX_ALARMS } from '@/domain/alarms/alarm';
+import type { AlarmDraft } from '@/domain/agenda/edits';
+import { type AlarmSettings, MAX_ALARMS, type Pause } from '@/domain/alarms/alarm';
 import { lastPickableDate } from '@/domain/alarms/arm';
 import { labelFits, tidyLabel } from '@/domain/alarms/label';
+import { choicesOf } from '@/domain/alarms/lastChoices';
 import type { Moment } from '@/domain/time';
 
 import { selectIsLockedOut } from '../selectors/profile';
@@ -14,19 +16,21 @@ import {
   alarmSaved,
   alarmSwitchedOff,
   alarmPaused,
-  pauseEnded,
+  pauseSet,
 } from '../slices/agenda';
+import { choicesSaved } from '../slices/profile';
 import type { AsyncThunk } from '../state';
 import { commit } from './commit';
 import { syncClock } from './syncClock';
 
 /**
- * After `notBooked` or `notStored` the alarm is kept and the next pass tries again. The rest refuse
- * it.
+ * After `notBooked`, `notCancelled` or `notStored` the alarm is kept and the next pass tries again.
+ * The rest refuse it.
  */
 export type SaveResult =
   | 'saved'
   | 'notBooked'
+  | 'notCancelled'
   | 'notStored'
   | 'noPermission'
   | 'lockedOut'
@@ -36,7 +40,7 @@ export type SaveResult =
 
 /** Creates or edits an alarm and switches it on. Saving under one id twice makes one alarm. */
 export const saveAlarm =
-  (id: string, settings: AlarmSettings): AsyncThunk<SaveResult> =>
+  (id: string, settings: AlarmSettings, pause?: Pause | null): AsyncThunk<SaveResult> =>
   async (dispatch, getState) => {
     if (!selectIsLoaded(getState())) return 'notStored';
     const moment = dispatch(syncClock());
@@ -49,9 +53,20 @@ export const saveAlarm =
     if ((settings.pickedDate ?? '') > lastPickableDate(moment)) return 'dateTooFar';
 
     const tidy = { ...settings, label: tidyLabel(settings.label) };
-    const failure = await dispatch(commit(alarmSaved({ id, settings: tidy, moment })));
+    const failure = await dispatch(commit(alarmSaved({ id, settings: tidy, pause, moment })));
     if (getState().session.unsaved) return 'notStored';
-    return failure && selectAlarmsAmiss(getState()).has(id) ? 'notBooked' : 'saved';
+    if (!failure || !selectAlarmsAmiss(getState()).has(id)) return 'saved';
+    return failure === 'cancel' ? 'notCancelled' : 'notBooked';
+  };
+
+/** The editor's Save, which also leaves its choices for the next new alarm. */
+export const saveDraft =
+  ({ id, settings, pause }: AlarmDraft): AsyncThunk<SaveResult> =>
+  (dispatch, getState) => {
+    const before = findAlarm(getState().agenda, id);
+    const result = dispatch(saveAlarm(id, settings, pause));
+    if (findAlarm(getState().agenda, id) !== before) dispatch(choicesSaved(choicesOf(settings)));
+    return result;
   };
 
 export const switchOn =
@@ -69,7 +84,11 @@ const command =
 
 export const switchOff = (id: string) => command((moment) => alarmSwitchedOff({ id, moment }));
 export const deleteAlarm = (id: string) => command((moment) => alarmDeleted({ id, moment }));
-export const endPause = (id: string) => command((moment) => pauseEnded({ id, moment }));
+
+export const setPause = (id: string, pause: Pause | null) =>
+  command((moment) => pauseSet({ id, pause, moment }));
+
+export const endPause = (id: string) => setPause(id, null);
 
 /** `until` is the first date on which the alarm may ring again. */
 export const pauseAlarm = (id: string, until: string) =>

@@ -6,10 +6,29 @@ export async function alarms({ phone, page, t, press, stop, open, inDialog, edit
   await stop('no-alarms', t('alarms.emptyTitle'));
   await press(t('alarms.add'));
   await stop('new-alarm', t('save.noPermission'));
-  await press(t('common.cancel'));
+  await press(new RegExp(`^${t('editor.date')},`));
+  await stop('date', t('editor.dateHint'));
+  await inDialog(t('common.cancel'));
+  await phone.set('Alarm permission', true);
+  await phone.choose('0');
+  await phone.choose(t('time.minutes', { n: 10 }));
+  await phone.button(t('editor.more', { name: t('editor.snoozeLimit') })).click({ clickCount: 3 });
+  await stop('no-backups', t('editor.noBackups'));
+  await phone.choose('3');
+  await stop('rounds', t('editor.rounds'));
+  await press(t('editor.save'));
+  await stop('rehearsal', t('alarms.rehearseTitle'));
+  await press(t('alarms.switchOff'));
+  await stop('all-off', t('alarms.allOff'));
 
   await open('sample');
   await stop('alarms', t('alarms.nextRing'));
+  await press(t('pause.open'));
+  await page.getByRole('dialog').getByRole('radio').nth(28).click();
+  await stop('pause', t('pause.hint'));
+  await inDialog(t('pause.confirm'));
+  await stop('paused', t('pause.undo'));
+  await press(t('common.close'));
   await editFirst();
   await stop('editor', t('editor.repeat'));
   await press(new RegExp(`^${t('editor.tone')},`));
@@ -22,6 +41,9 @@ export async function alarms({ phone, page, t, press, stop, open, inDialog, edit
   await press(t('common.cancel'));
   await stop('discard', t('editor.discardTitle'));
   await inDialog(t('editor.discard'));
+  await phone.answerNextRing(t('system.snooze'));
+  await page.getByRole('switch').nth(1).click();
+  await stop('end-today', t('alarms.endToday'));
 
   await open('trial-over');
   await page.getByRole('switch').first().click();

@@ -27,12 +27,6 @@ export const common = {
   kind: { main: 'Main', backup1: 'Backup 1', backup2: 'Backup 2', test: 'Test ring' },
   intensity: { soft: 'Soft', normal: 'Normal', strong: 'Strong' },
   method: { tap: 'Tap', math: 'Math', type: 'Type', shake: 'Shake' },
-  methodHint: {
-    tap: 'One big button.',
-    math: 'Three short problems.',
-    type: 'Copy one sentence.',
-    shake: 'Fifteen firm shakes.',
-  },
   tone: {
     glass: 'Glass bells',
     marimba: 'Marimba',

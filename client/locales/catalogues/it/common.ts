@@ -35,12 +35,6 @@ export const common: Translated<typeof source> = {
   kind: { main: 'Principale', backup1: 'Riserva 1', backup2: 'Riserva 2', test: 'Prova' },
   intensity: { soft: 'Lieve', normal: 'Normale', strong: 'Forte' },
   method: { tap: 'Tocca', math: 'Calcola', type: 'Scrivi', shake: 'Scuoti' },
-  methodHint: {
-    tap: 'Un solo grande pulsante.',
-    math: 'Tre brevi calcoli.',
-    type: 'Una frase da ricopiare.',
-    shake: 'Quindici scosse decise.',
-  },
   tone: {
     glass: 'Campane di vetro',
     marimba: 'Marimba',

@@ -30,12 +30,6 @@ export const common: Translated<typeof source> = {
   kind: { main: '기본 벨', backup1: '예비 벨 1', backup2: '예비 벨 2', test: '테스트 벨' },
   intensity: { soft: '약하게', normal: '보통', strong: '강하게' },
   method: { tap: '누르기', math: '계산', type: '입력', shake: '흔들기' },
-  methodHint: {
-    tap: '큰 버튼을 한 번 누릅니다.',
-    math: '간단한 문제 3개를 풉니다.',
-    type: '한 문장을 따라 입력합니다.',
-    shake: '힘껏 15번 흔듭니다.',
-  },
   tone: {
     glass: '유리 종',
     marimba: '마림바',

@@ -30,12 +30,6 @@ export const common: Translated<typeof source> = {
   kind: { main: 'Principal', backup1: 'Reforço 1', backup2: 'Reforço 2', test: 'Teste' },
   intensity: { soft: 'Suave', normal: 'Normal', strong: 'Forte' },
   method: { tap: 'Botão', math: 'Contas', type: 'Frase', shake: 'Agitar' },
-  methodHint: {
-    tap: 'Um único botão grande.',
-    math: 'Três contas rápidas.',
-    type: 'Uma frase para escrever.',
-    shake: 'Agite com força 15 vezes.',
-  },
   tone: {
     glass: 'Sinos de vidro',
     marimba: 'Marimba',

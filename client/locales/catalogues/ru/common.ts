@@ -35,12 +35,6 @@ export const common: Translated<typeof source> = {
   kind: { main: 'Основной', backup1: 'Резерв 1', backup2: 'Резерв 2', test: 'Тест' },
   intensity: { soft: 'Тихо', normal: 'Средне', strong: 'Громко' },
   method: { tap: 'Кнопка', math: 'Счёт', type: 'Фраза', shake: 'Тряска' },
-  methodHint: {
-    tap: 'Одна большая кнопка.',
-    math: 'Три коротких примера.',
-    type: 'Одна фраза по образцу.',
-    shake: '15 сильных встряхиваний.',
-  },
   tone: {
     glass: 'Хрусталь',
     marimba: 'Маримба',

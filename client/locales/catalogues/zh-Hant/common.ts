@@ -30,12 +30,6 @@ export const common: Translated<typeof source> = {
   kind: { main: '主要', backup1: '備用 1', backup2: '備用 2', test: '測試響鈴' },
   intensity: { soft: '輕柔', normal: '標準', strong: '強力' },
   method: { tap: '點按', math: '算術', type: '打字', shake: '搖動' },
-  methodHint: {
-    tap: '按一下大按鈕。',
-    math: '回答三道簡單的題目。',
-    type: '照著輸入一個句子。',
-    shake: '用力搖動 15 下。',
-  },
   tone: {
     glass: '玻璃風鈴',
     marimba: '馬林巴琴',

@@ -1,0 +1,27 @@
+import { useEffect, useRef } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import { useVisitState } from './useVisitState';
+
+/** Long enough to see a mistake and tap the same place again. */
+const HOLD_MS = 2500;
+
+/**
+ * Keeps what lies under a view in place. After `hold`, the view does not shrink for the rest of the
+ * visit, and does not grow until the finger has gone.
+ */
+export function useSteadyHeight() {
+  const height = useRef(0);
+  const [limits, setLimits] = useVisitState<{ minHeight: number; maxHeight?: number } | null>(null);
+  useEffect(() => {
+    if (limits?.maxHeight === undefined) return;
+    const timer = setTimeout(() => setLimits({ minHeight: limits.minHeight }), HOLD_MS);
+    return () => clearTimeout(timer);
+  }, [limits, setLimits]);
+  return {
+    limits,
+    measure: ({ nativeEvent }: LayoutChangeEvent) =>
+      void (height.current = nativeEvent.layout.height),
+    hold: () => setLimits({ minHeight: height.current, maxHeight: height.current }),
+  };
+}
