@@ -150,6 +150,15 @@ test("a make's own limits are a hint, and swiping away is then not called fine",
   await expect(page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
 });
 
+test('an iPhone names its volume and its stand-ins above the rings', async ({ phone }) => {
+  await phone.set('Platform', 'ios');
+  await phone.press(/^Skip/);
+  await phone.tab('Reliability');
+  await expect(phone.text('Keep your ringer volume up')).toBeVisible();
+  const note = await phone.text('Rings booked for this time zone only: 3.').boundingBox();
+  expect(note.y).toBeLessThan((await phone.rings.first().boundingBox()).y);
+});
+
 test('an unconfirmed morning is told once, and What happened keeps it', async ({ phone, page }) => {
   const notice = phone.text('Work rang at 6:30, 6:36 and 6:42. Not confirmed.');
   await phone.control('Force-quit', 'Jump to the next ring', '+1 hour', 'Reopen');
