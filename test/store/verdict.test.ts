@@ -114,6 +114,13 @@ describe('watching the system', () => {
     expect(summary()).toEqual(['mayNotSound', 'doNotDisturb']);
   });
 
+  it('notices a drop that native code has already repaired', async () => {
+    phone.system.drop();
+    await phone.system.scheduler.readActivity();
+    await wait(LOOK_INTERVAL);
+    expect(selectTally(phone.state)).toMatchObject({ repaired: 21, booked: 21 });
+  });
+
   it('writes nothing while nothing changes, and reads nothing once ended', async () => {
     const writes = watch(phone, /write|apply/);
     await wait(MINUTE);

@@ -17,7 +17,7 @@ export const fromScheduler = <T>(call: Promise<T>) =>
   });
 
 /** The rings come last. A stop in between then shows as a journal entry that we have not seen. */
-async function readSystem(scheduler: AlarmScheduler) {
+export async function readSystem(scheduler: AlarmScheduler) {
   const [readiness, activity] = await Promise.all([
     scheduler.getReadiness(),
     scheduler.readActivity(),

@@ -13,6 +13,7 @@ import { damageAccepted, lostRingsCleared } from '../slices/agenda';
 import { onboardingFinished } from '../slices/profile';
 import type { AsyncThunk, Thunk } from '../state';
 import { commit } from './commit';
+import { readSystem } from './observeSystem';
 import { rebook } from './rebook';
 import { syncClock } from './syncClock';
 
@@ -52,10 +53,18 @@ export const watchSystem =
     let lastAnswer: unknown = null;
 
     async function look() {
-      const asked = Promise.all([scheduler.getReadiness(), scheduler.listPending()]);
-      const answer = await asked.catch(() => null);
-      const { readiness, rings, failure } = getState().system;
-      const known = passBroke(failure) ? lastAnswer : [readiness, rings];
+      const read = await readSystem(scheduler).catch(() => null);
+      const { system, agenda } = getState();
+      const { lastEntryId } = agenda.evidence;
+      // Native code repairs a drop as it reads, which then shows only in the journal.
+      const answer = read && [
+        read.readiness,
+        read.rings,
+        read.activity.journal.at(-1)?.id ?? lastEntryId,
+      ];
+      const known = passBroke(system.failure)
+        ? lastAnswer
+        : [system.readiness, system.rings, lastEntryId];
       lastAnswer = answer;
       if (!sameValue(answer, known)) await dispatch(rebook('command'));
     }
