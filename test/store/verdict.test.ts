@@ -44,7 +44,7 @@ describe('the verdict', () => {
   });
 
   it('blames only the permission for rings refused without it', async () => {
-    phone.system.update({ permission: 'denied', failBooking: true });
+    phone.system.update({ permission: 'denied', warnings: ['notifications'], failBooking: true });
     phone.system.drop();
     await phone.resume();
     expect(summary()).toEqual(['wontRing', 'permission']);

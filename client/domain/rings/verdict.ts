@@ -54,6 +54,8 @@ const EXPLAINED_BY: Partial<Record<Cause, Cause[]>> = {
   backup: ['permission', 'missing', 'wrongTime'],
   outdated: ['permission', 'missing', 'wrongTime', 'backup'],
   cancel: ['notSkipped'],
+  ringChannel: ['permission'],
+  notifications: ['permission'],
 };
 
 export interface Fault {
