@@ -24,7 +24,7 @@ export function faultPhrases(
   return {
     title: t(cause === 'permission' ? 'alarms.permissionOff' : `cause.${cause}`),
     text: sentences(
-      firstAt !== null && t('verdict.firstDue', { when: dayAndTime(locale, firstAt, zone) }),
+      firstAt !== null && t('verdict.firstAffected', { when: dayAndTime(locale, firstAt, zone) }),
       t(byPlatform ? `advice.${cause}.${platform}` : `advice.${cause}`),
     ),
   };

@@ -15,7 +15,7 @@ import { VerdictCard } from '@/components/reliability/VerdictCard';
 import { TitleBar } from '@/components/TitleBar';
 import { space } from '@/constants/theme';
 import type { ReportedMorning } from '@/domain/rings/report';
-import { type Cause, isAllClear, isAtRisk, type Verdict } from '@/domain/rings/verdict';
+import { isAllClear, isAtRisk, isStale, type Verdict } from '@/domain/rings/verdict';
 import { dateAt } from '@/domain/time';
 import { useBusy } from '@/hooks/useBusy';
 import { useMoment, useZone } from '@/hooks/useMoment';
@@ -55,7 +55,6 @@ function Summary({ verdict, navigation }: Props) {
       ? t('reliability.rescheduled')
       : undefined;
   useAnnouncement(rescheduled ?? '');
-  const has = (cause: Cause) => verdict.faults.some((fault) => fault.cause === cause);
 
   function remedy() {
     if (worst?.remedy === 'alarms') {
@@ -69,7 +68,7 @@ function Summary({ verdict, navigation }: Props) {
   // The page keeps looking, so what it shows is old only while the looks fail.
   function checked() {
     if (checkedAt === null) return t('reliability.notChecked');
-    return has('system') || has('app')
+    return isStale(verdict)
       ? t('reliability.checkedAt', { time: locale.timeAt(checkedAt, zone) })
       : t('reliability.checkedNow');
   }
@@ -81,7 +80,7 @@ function Summary({ verdict, navigation }: Props) {
         checked={checked()}
         cause={worst && noticeFor(worst)}
         remedy={remedy()}
-        test={has('permission') ? undefined : test}
+        test={worst?.cause === 'permission' ? undefined : test}
       />
       <Notices notices={[...others.map(noticeFor), ...damage]} />
       {lostAt !== undefined && tally.repaired > 0 && (

@@ -65,7 +65,7 @@ test('a ring that cannot be booked again is flagged here and on the list', async
   await phone.control('Drop a ring');
   await phone.tab('Reliability');
   await expect(verdict(page)).toContainText('17 of 18 rings booked');
-  await expect(verdict(page)).toContainText('First due Fri, Mar 19 at 6:30 AM');
+  await expect(verdict(page)).toContainText('First ring affected: Fri, Mar 19 at 6:30 AM');
   await expect(phone.rings.first()).toContainText("Won't ring");
   await phone.tab('Alarms');
   await expect(phone.button(/Work.*Won't ring/)).toBeVisible();
@@ -88,6 +88,7 @@ test('a scheduler that does not answer is not taken for a yes', async ({ phone, 
   await phone.tab('Reliability');
   await phone.set('Refuse to answer', true);
   await expect(verdict(page)).toContainText(/Checked at 10:4\d PM.*May not sound.*did not answer/);
+  await expect(verdict(page)).not.toContainText('rings booked');
   await phone.set('Refuse to answer', false);
   await expect(verdict(page)).toContainText('Your alarms will ring');
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { glow, space, tint } from '@/constants/theme';
-import type { Verdict } from '@/domain/rings/verdict';
+import { isStale, type Verdict } from '@/domain/rings/verdict';
 import { useLocale } from '@/locales/locale';
 import { spoken } from '@/locales/phrases';
 
@@ -57,7 +57,7 @@ export function VerdictCard({ verdict, checked, cause, remedy, test }: Props) {
       style={accent && { borderColor: tint(accent, 0.4), ...glow(accent, 0.1) }}
     >
       <Row spread wrap>
-        <Eyebrow>{checked}</Eyebrow>
+        <Eyebrow maxScale={1.3}>{checked}</Eyebrow>
         <VerdictChip verdict={verdict} label={label} />
       </Row>
       <AppText role="heading" aria-level={2} size="title" maxScale={1.15}>
@@ -65,9 +65,13 @@ export function VerdictCard({ verdict, checked, cause, remedy, test }: Props) {
       </AppText>
       <Column gap={space.xs}>
         {cause && <AppText size="small">{cause.text}</AppText>}
-        <AppText size="small" color="secondary">
-          {wanted > 0 ? t('reliability.summary', { booked, count: wanted }) : t('reliability.none')}
-        </AppText>
+        {!isStale(verdict) && (
+          <AppText size="small" color="secondary">
+            {wanted > 0
+              ? t('reliability.summary', { booked, count: wanted })
+              : t('reliability.none')}
+          </AppText>
+        )}
       </Column>
       <Row wrap style={styles.actions}>
         {remedy && <Button {...remedy} style={styles.action} />}

@@ -97,6 +97,9 @@ export const isAllClear = ({ faults }: Verdict) => faults.length === 0;
 export const isAtRisk = ({ outlook }: { outlook: Outlook }) =>
   outlook === 'wontRing' || outlook === 'mayNotSound';
 
+/** The latest look at the system failed, so the counts are from an earlier one. */
+export const isStale = ({ faults }: Verdict) => faults.some(({ cause }) => passBroke(cause));
+
 /** Soonest first. */
 export function strayRings({ surplus }: RingDifference, alarms: Alarm[]): StrayRing[] {
   const pauseOf = (id: string) => alarms.find((alarm) => alarm.id === id)?.pause;

@@ -30,6 +30,21 @@ export async function reliability({ phone, page, t, press, tab, stop, open }) {
   await tab(t('tabs.alarms'));
   await stop('alarms-unbooked', t('cause.missing'));
 
+  await phone.set('Refuse to book', false);
+  await phone.set('Refuse to cancel', true);
+  await press(new RegExp(`^${t('pause.skip', { day: '.+' })}$`));
+  await phone.text(t('cause.notSkipped')).evaluate((text) => text.scrollIntoView(false));
+  await stop('alarms-not-skipped', t('cause.notSkipped'));
+  await tab(t('tabs.reliability'));
+  await stop('reliability-not-skipped', t('cannotSee.standIns', { n: 3 }));
+  await phone.set('Refuse to answer', true);
+  await stop('reliability-unanswered', t('cause.system'));
+
+  await open('hundred-alarms');
+  await phone.set('Platform', 'ios');
+  await tab(t('tabs.reliability'));
+  await stop('reliability-no-room', t('cause.noRoom'));
+
   await phone.control('Force-quit');
   await page.evaluate(() => localStorage.setItem('surerise/agenda', '{"format":99}'));
   await press('Open Surerise');

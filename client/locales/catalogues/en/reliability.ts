@@ -54,7 +54,7 @@ export const reliability = {
     mayNotSound: 'May not sound',
     wontRing: "Won't ring",
     allClear: 'Your alarms will ring',
-    firstDue: 'First due %{when}.',
+    firstAffected: 'First ring affected: %{when}.',
     stillRings: 'Still rings %{when}',
     booked: {
       one: '%{count} ring booked',
@@ -96,8 +96,9 @@ export const reliability = {
     unsaved: 'Free some space on your phone.',
     backup: 'If you doze off, it may not ring again.',
     noRoom: {
-      android: 'The rest are booked as earlier ones ring. Fewer alarms or backups make room now.',
-      ios: 'The rest are booked only when you stop or snooze a ring, or open Surerise. Fewer alarms or backups make room now.',
+      android:
+        'Waiting rings are booked as earlier ones ring. Fewer alarms or backups make room now.',
+      ios: 'Waiting rings are booked only when you stop or snooze a ring, or open Surerise. Fewer alarms or backups make room now.',
     },
     checking: 'This takes a moment.',
     notSkipped: 'Your phone has not carried out the change.',

@@ -60,7 +60,7 @@ export const reliability: Translated<typeof source> = {
     mayNotSound: 'Può non suonare',
     wontRing: 'Non suonerà',
     allClear: 'Le tue sveglie suoneranno',
-    firstDue: 'Primo squillo: %{when}.',
+    firstAffected: 'Primo squillo interessato: %{when}.',
     stillRings: 'Suona comunque %{when}',
     booked: {
       one: '%{count} programmato',
@@ -103,8 +103,8 @@ export const reliability: Translated<typeof source> = {
     backup: 'Se ti riaddormenti, potrebbe non suonare di nuovo.',
     noRoom: {
       android:
-        'Gli altri vengono programmati man mano che suonano i precedenti. Con meno sveglie o riserve c’è posto subito.',
-      ios: 'Gli altri vengono programmati solo quando interrompi o posticipi uno squillo, o apri Surerise. Con meno sveglie o riserve c’è posto subito.',
+        'Quelli in attesa vengono programmati man mano che suonano i precedenti. Con meno sveglie o riserve c’è posto subito.',
+      ios: 'Quelli in attesa vengono programmati solo quando interrompi o posticipi uno squillo, o apri Surerise. Con meno sveglie o riserve c’è posto subito.',
     },
     checking: 'Ci vuole un attimo.',
     notSkipped: 'Il telefono non ha applicato la modifica.',

@@ -51,7 +51,7 @@ export const reliability: Translated<typeof source> = {
     mayNotSound: '안 울릴 수 있음',
     wontRing: '울리지 않음',
     allClear: '알람이 제때 울립니다',
-    firstDue: '첫 벨: %{when}.',
+    firstAffected: '해당하는 첫 벨: %{when}.',
     stillRings: '%{when}에 그대로 울림',
     booked: {
       other: '벨 %{count}개 예약됨',
@@ -93,8 +93,8 @@ export const reliability: Translated<typeof source> = {
     backup: '다시 잠들어도 벨이 울리지 않을 수 있습니다.',
     noRoom: {
       android:
-        '나머지는 앞선 벨이 울리면 예약됩니다. 알람이나 예비 벨을 줄이면 바로 자리가 납니다.',
-      ios: '나머지는 벨을 중단하거나 미룰 때, 또는 Surerise를 열 때만 예약됩니다. 알람이나 예비 벨을 줄이면 바로 자리가 납니다.',
+        '대기 중인 벨은 앞선 벨이 울리면 예약됩니다. 알람이나 예비 벨을 줄이면 바로 자리가 납니다.',
+      ios: '대기 중인 벨은 벨을 중단하거나 미룰 때, 또는 Surerise를 열 때만 예약됩니다. 알람이나 예비 벨을 줄이면 바로 자리가 납니다.',
     },
     checking: '잠시만 기다려 주세요.',
     notSkipped: '휴대폰에 변경 내용이 적용되지 않았습니다.',

@@ -59,7 +59,7 @@ export const reliability: Translated<typeof source> = {
     mayNotSound: 'Pode não tocar',
     wontRing: 'Não vai tocar',
     allClear: 'Os seus alarmes vão tocar',
-    firstDue: 'Primeiro toque: %{when}.',
+    firstAffected: 'Primeiro toque afetado: %{when}.',
     stillRings: 'Ainda toca: %{when}',
     booked: {
       one: '%{count} toque agendado',
@@ -102,8 +102,8 @@ export const reliability: Translated<typeof source> = {
     backup: 'Se você voltar a dormir, pode não tocar de novo.',
     noRoom: {
       android:
-        'Os outros são agendados à medida que os anteriores tocam. Menos alarmes ou reforços abrem vaga já.',
-      ios: 'Os outros só são agendados quando você para ou adia um toque, ou abre o Surerise. Menos alarmes ou reforços abrem vaga já.',
+        'Os toques em espera são agendados à medida que os anteriores tocam. Menos alarmes ou reforços abrem vaga já.',
+      ios: 'Os toques em espera só são agendados quando você para ou adia um toque, ou abre o Surerise. Menos alarmes ou reforços abrem vaga já.',
     },
     checking: 'Leva só um instante.',
     notSkipped: 'O telefone não aplicou a alteração.',

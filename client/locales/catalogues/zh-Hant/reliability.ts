@@ -47,7 +47,7 @@ export const reliability: Translated<typeof source> = {
     mayNotSound: '可能不會響',
     wontRing: '不會響',
     allClear: '鬧鐘會準時響起',
-    firstDue: '最早一次在 %{when}。',
+    firstAffected: '最早受影響的響鈴在 %{when}。',
     stillRings: '%{when} 仍會響',
     booked: {
       other: '已排定 %{count} 次響鈴',
@@ -88,8 +88,8 @@ export const reliability: Translated<typeof source> = {
     unsaved: '請釋出一些手機空間。',
     backup: '如果又睡著，可能不會再響。',
     noRoom: {
-      android: '其餘的會在較早的響鈴響過後排定。減少鬧鐘或備用響鈴可立即空出名額。',
-      ios: '其餘的只會在你停止或延後響鈴，或開啟 Surerise 時排定。減少鬧鐘或備用響鈴可立即空出名額。',
+      android: '超出的響鈴會在較早的響鈴響過後排定。減少鬧鐘或備用響鈴可立即空出名額。',
+      ios: '超出的響鈴只會在你停止或延後響鈴，或開啟 Surerise 時排定。減少鬧鐘或備用響鈴可立即空出名額。',
     },
     checking: '請稍候。',
     notSkipped: '手機尚未套用這項變更。',
