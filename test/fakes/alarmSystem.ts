@@ -83,9 +83,10 @@ export function createAlarmSystem(state: AlarmSystemState, phone: Surroundings) 
 
   /** Whenever native code runs, it notes dropped rings and books what it can. */
   function repair(moment = phone.moment()) {
-    if (state.bookings.every(({ status }) => status === 'held')) return;
+    const isMissing = ({ status }: Booking) => status === 'dropped' || status === 'refused';
+    if (!state.bookings.some(isMissing)) return;
     const repaired = state.bookings.flatMap((booking) => {
-      if (booking.status === 'held') return booking;
+      if (!isMissing(booking)) return booking;
       if (booking.status === 'dropped') note('lost', booking.next, moment.now);
       return bookingsFor(booking.ring, moment, state.failBooking ? 'refused' : 'held');
     });
@@ -173,6 +174,7 @@ export function createAlarmSystem(state: AlarmSystemState, phone: Surroundings) 
 
   const pending = (): PendingRing[] =>
     state.bookings.map(({ ring, next, status }, place) => {
+      if (status === 'passedOver') return { ...ring, status: 'refused' };
       if (status !== 'held') return { ...ring, next, status: 'refused' };
       return { ...ring, next, status: place < state.capacity ? 'held' : 'noRoom' };
     });

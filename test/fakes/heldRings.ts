@@ -8,8 +8,11 @@ import { MORNING_SPAN, sameMorning } from '@/domain/waking/morning';
 export interface Booking {
   ring: Ring;
   next: Firing;
-  /** `dropped` lasts until native code next runs and notices. */
-  status: 'held' | 'refused' | 'dropped';
+  /**
+   * `dropped` lasts until native code next runs and notices. `passedOver` is a one-time ring that the
+   * clock jumped over, kept in case it comes back.
+   */
+  status: 'held' | 'refused' | 'dropped' | 'passedOver';
 }
 
 export const inFiringOrder = ({ next: a }: Booking, { next: b }: Booking) =>
@@ -68,6 +71,7 @@ export function afterClockChange(
 ): Booking[] {
   const { next, status } = booking;
   const { now } = moment;
+  if (status === 'passedOver') return [bookingsFor(booking.ring, moment)[0] ?? booking];
   if (next.fireAt <= now && now - next.fireAt < MINUTE) return [booking];
   const hadBegun = next.firstRingAt <= before.now;
   const isStillToLive = (firstRingAt: number) => firstRingAt > now + MORNING_SPAN;
@@ -76,10 +80,12 @@ export function afterClockChange(
 
   const ring = withLeftOut(booking.ring, (all) => all.filter((one) => !isStillToLive(one)));
   const rebooked = bookingsFor(ring, moment, status);
+  if (!isFixed && !hadBegun && rebooked.length === 0) return [{ ...booking, status: 'passedOver' }];
   if (isFixed || before.zone === moment.zone) return rebooked;
 
   // A morning under way keeps its instants, and the new zone does not give it a second ladder.
   const kept = hadBegun ? bookingsFor(fixedCopy(ring, next, uuid()), moment, status) : [];
+  if (hadBegun && ring.timing.type === 'once') return kept;
   const isDouble = (one: Firing) => one.firstRingAt <= now && (hadBegun || one.date < next.date);
   return [
     ...kept,

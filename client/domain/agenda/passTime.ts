@@ -1,6 +1,6 @@
 /** Moves the agenda from one reading of the clock to the next. */
 import { isMissWithin } from '../record/wakeEvent';
-import { type Moment, SECOND } from '../time';
+import { DAY, type Moment, SECOND } from '../time';
 import { MORNING_SPAN, type Obstacle } from '../waking/morning';
 import { setBack } from '../waking/transitions';
 import { type Agenda, revise, withEvidence } from './agenda';
@@ -35,7 +35,8 @@ export function noteRelived(agenda: Agenda, now: number): Agenda {
 
 /**
  * Opens the mornings that have come due, each after closing what had ended by then. One due before
- * `horizon` is left to the journal, which names it if it rang.
+ * `horizon` is left to the journal, which names it if it rang, unless an obstacle kept it out of
+ * the waking.
  */
 export function passTime(
   agenda: Agenda,
@@ -45,7 +46,12 @@ export function passTime(
 ): Agenda {
   const { until, highest } = agenda.evidence;
   if (until !== null && moment.now <= until) return agenda;
-  return morningsDue(agenda, Math.max(until ?? moment.now, horizon), moment).reduce(
+  const from = until ?? moment.now;
+  const soonAfter = obstacle && agenda.waking ? Math.min(from + DAY, horizon, moment.now) : from;
+  return [
+    ...morningsDue(agenda, from, { ...moment, now: soonAfter }),
+    ...morningsDue(agenda, Math.max(from, horizon), moment),
+  ].reduce(
     (current, name) => openIfWanted(closeEnded(current, name.firstRingAt), name, obstacle),
     withEvidence(agenda, { until: moment.now, highest: Math.max(highest, moment.now) }),
   );
