@@ -21,7 +21,7 @@ test.use({ reducedMotion: 'reduce' });
 test.beforeEach(({ page }) => page.clock.install({ time: new Date('2027-03-18T22:42:00+01:00') }));
 
 async function shoot(page: Page, path?: string) {
-  await page.locator('html[data-calls="0"]').waitFor();
+  await page.locator('html[data-calls="0"]').waitFor({ state: 'attached' });
   await page.waitForTimeout(800);
   return page.screenshot({ path, style: '.handle span { color: #000 }' });
 }

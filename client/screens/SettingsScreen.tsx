@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Page, PageScroll } from '@/components/Page';
@@ -84,6 +84,8 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           unsettled={unsettled}
           price={price}
           daysLeft={daysLeft}
+          restoring={busy}
+          onRestore={restore}
           onUnlock={() => navigation.navigate('Paywall', { blocked: null })}
         />
         <SunriseSection />
@@ -93,39 +95,26 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
             title={t('settings.language')}
             value={t('settings.followsSystem')}
           />
-          {!unlocked && (
-            <ListRow
-              icon="refresh-cw"
-              title={t('paywall.restore')}
-              detail={busy ? t('paywall.waiting') : undefined}
-              busy={busy}
-              onPress={restore}
-            />
-          )}
           <ListRow icon="mail" title={t('settings.support')} onPress={contactSupport} />
         </CardList>
-        <Column>
-          <AppText center size="caption" color="secondary">
-            {t('settings.promise')}
+
+        <Row wrap gap={0} style={styles.links}>
+          <Button
+            small
+            look="quietLink"
+            label={t('settings.privacy')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <Button
+            small
+            look="quietLink"
+            label={t('settings.licences')}
+            onPress={() => navigation.navigate('Licences')}
+          />
+          <AppText size="small" maxScale={1.25} color="secondary" style={styles.version}>
+            {version}
           </AppText>
-          <Row wrap gap={space.md} style={styles.links}>
-            <Button
-              small
-              look="quietLink"
-              label={t('settings.privacy')}
-              onPress={() => navigation.navigate('Privacy')}
-            />
-            <Button
-              small
-              look="quietLink"
-              label={t('settings.licences')}
-              onPress={() => navigation.navigate('Licences')}
-            />
-            <AppText size="small" maxScale={1.25} color="secondary">
-              {version}
-            </AppText>
-          </Row>
-        </Column>
+        </Row>
       </PageScroll>
 
       {answer && answer !== 'error' && (
@@ -156,5 +145,6 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'center' },
+  links: { justifyContent: 'center', marginTop: -space.sm },
+  version: { paddingHorizontal: space.lg },
 });

@@ -115,7 +115,7 @@ test('location marks the days up before sunrise, and switching it off erases it'
   await expect(phone.button(/March 1, Confirmed, Sunrise/)).toBeVisible();
   await phone.tab('Settings');
   await page.getByRole('switch').click();
-  await expect(phone.text('Using your rough location')).toBeVisible();
+  await expect(phone.text('Rough location from')).toBeVisible();
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   expect(await stored()).toMatch(/lat\\":52.09,/);
   await phone.tab('Record');

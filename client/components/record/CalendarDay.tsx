@@ -65,8 +65,6 @@ export function CalendarDay({ day, isToday, isSettled, marked, onPress }: Props)
   );
 }
 
-const centered = { alignItems: 'center', justifyContent: 'center' } as const;
-
 export const dayMarks = StyleSheet.create({
   confirmed: { backgroundColor: colors.green },
   missed: { borderWidth: 2, borderColor: colors.secondary },
@@ -82,16 +80,14 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.text,
   },
-  disc: { ...centered, width: 28, height: 28, marginTop: 3, marginBottom: 2, borderRadius: 14 },
-  sunrise: { opacity: 0.85 },
-  sun: {
-    ...centered,
-    position: 'absolute',
-    top: -4,
-    right: -10,
-    width: 16,
-    height: 16,
-    borderRadius: 8,
-    backgroundColor: colors.card,
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 28,
+    height: 28,
+    margin: 3,
+    borderRadius: 14,
   },
+  sunrise: { opacity: 0.85 },
+  sun: { position: 'absolute', top: -4, right: -9 },
 });

@@ -63,6 +63,8 @@ export function MonthCalendar({ month, source, tally, marked, onMonth, onDay }: 
         return (
           day && (
             <CalendarDay
+              // Otherwise a swipe that began on a cell presses the day that takes its place.
+              key={date}
               day={day}
               isToday={date === today}
               isSettled={date < today && tally !== null}

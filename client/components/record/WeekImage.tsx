@@ -34,8 +34,15 @@ export function WeekImage({ chart, median, streak }: WeekImageProps) {
     top: y * unit,
     width: width * unit,
   });
-  const words = (text: string, size: number, color: ColorName, weight: Weight = 'semibold') => (
+  const words = (
+    text: string,
+    size: number,
+    color: ColorName,
+    weight: Weight = 'semibold',
+    center = false,
+  ) => (
     <AppText
+      center={center}
       weight={weight}
       color={color}
       style={{ fontSize: size * unit, lineHeight: 1.35 * size * unit }}
@@ -89,7 +96,7 @@ export function WeekImage({ chart, median, streak }: WeekImageProps) {
               {words(upAt ? locale.digits(upAt) : '–', 11.5, up ? 'text' : 'muted', 'heavy')}
               {period !== null && words(period, 7, 'text')}
             </View>
-            {up?.date === date && words(rise(up.timeToRiseSec), 8, 'green')}
+            {up?.date === date && words(rise(up.timeToRiseSec), 8, 'green', 'semibold', true)}
           </View>
         );
       })}

@@ -15,10 +15,13 @@ interface Props {
   unsettled: 'pending' | 'unconfirmed' | null;
   price: string | null;
   daysLeft: number;
+  restoring: boolean;
   onUnlock(): void;
+  onRestore(): void;
 }
 
-export function TrialCard({ unlocked, unsettled, price, daysLeft, onUnlock }: Props) {
+export function TrialCard(props: Props) {
+  const { unlocked, unsettled, price, daysLeft, restoring, onUnlock, onRestore } = props;
   const { t } = useLocale();
   if (unlocked) {
     return (
@@ -47,6 +50,14 @@ export function TrialCard({ unlocked, unsettled, price, daysLeft, onUnlock }: Pr
         {unsettled ? t(`ownership.${unsettled}`) : pitch}
       </AppText>
       <Button label={t('settings.unlock')} onPress={onUnlock} style={styles.unlock} />
+      <Button
+        small
+        look="link"
+        label={t('paywall.restore')}
+        busy={restoring}
+        onPress={onRestore}
+        style={styles.restore}
+      />
     </Card>
   );
 }
@@ -55,4 +66,5 @@ const styles = StyleSheet.create({
   day: { flex: 1, height: 8, borderRadius: 4, backgroundColor: colors.border },
   left: { backgroundColor: colors.orange },
   unlock: { marginTop: space.xs },
+  restore: { marginTop: -space.xs, marginBottom: -space.md },
 });

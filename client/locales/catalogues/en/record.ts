@@ -8,7 +8,7 @@ export const record = {
     useLocation: 'Use location once',
     estimated: 'Estimated for %{city}',
     noCity: 'Sunrise is unavailable for this time zone',
-    located: 'Using your rough location from %{day}',
+    located: 'Rough location from %{day}',
     elsewhere: 'Taken in another time zone, so not used here',
     locating: 'Finding your location…',
     refused: "Location was not allowed. You can allow it in your phone's settings.",

@@ -20,7 +20,6 @@ export const settings = {
     supportSubject: 'Surerise support',
     noMailTitle: 'No mail account on this phone',
     noMailBody: 'Write to us from anywhere. A person reads every message.',
-    promise: 'No account, no ads, no tracking.',
     privacy: 'Privacy',
     licences: 'Licences',
     licencesBody: 'Surerise is built with this open-source software.',

@@ -23,7 +23,6 @@ export const settings: Translated<typeof source> = {
     supportSubject: 'Assistenza Surerise',
     noMailTitle: 'Nessun account email sul telefono',
     noMailBody: 'Scrivici da dove preferisci. Ogni messaggio viene letto da una persona.',
-    promise: 'Senza account, pubblicità né tracciamento.',
     privacy: 'Privacy',
     licences: 'Licenze',
     licencesBody: 'Surerise è realizzato con questo software open source.',

@@ -20,7 +20,6 @@ export const settings: Translated<typeof source> = {
     supportSubject: 'Surerise 문의',
     noMailTitle: '휴대폰에 메일 계정이 없습니다',
     noMailBody: '편한 곳에서 메일을 보내 주세요. 모든 메일은 담당자가 직접 읽습니다.',
-    promise: '계정도, 광고도, 추적도 없습니다.',
     privacy: '개인정보 보호',
     licences: '라이선스',
     licencesBody: 'Surerise는 다음 오픈 소스 소프트웨어로 만들었습니다.',

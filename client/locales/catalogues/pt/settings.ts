@@ -23,7 +23,6 @@ export const settings: Translated<typeof source> = {
     supportSubject: 'Suporte do Surerise',
     noMailTitle: 'Sem conta de e-mail neste telefone',
     noMailBody: 'Escreva para nós de onde preferir. Cada mensagem é lida por uma pessoa.',
-    promise: 'Sem conta, sem anúncios, sem rastreamento.',
     privacy: 'Privacidade',
     licences: 'Licenças',
     licencesBody: 'O Surerise é feito com estes programas de código aberto.',

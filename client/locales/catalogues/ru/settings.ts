@@ -30,7 +30,6 @@ export const settings: Translated<typeof source> = {
     supportSubject: 'Поддержка Surerise',
     noMailTitle: 'На телефоне не настроена почта',
     noMailBody: 'Напишите нам с любого устройства. Каждое письмо читает человек.',
-    promise: 'Без аккаунта, рекламы и отслеживания.',
     privacy: 'Приватность',
     licences: 'Лицензии',
     licencesBody: 'Surerise создан с помощью этих программ с открытым кодом.',

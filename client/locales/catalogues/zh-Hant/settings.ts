@@ -20,7 +20,6 @@ export const settings: Translated<typeof source> = {
     supportSubject: 'Surerise 客服',
     noMailTitle: '這支手機尚未設定郵件帳號',
     noMailBody: '你可以用任何信箱寫信給我們，每封信都有專人閱讀。',
-    promise: '免帳號、無廣告、不追蹤。',
     privacy: '隱私權',
     licences: '開源授權',
     licencesBody: 'Surerise 使用了下列開放原始碼軟體。',
