@@ -1,13 +1,12 @@
 import { FlatList } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { CardList } from '@/components/Card';
+import { ClosablePage } from '@/components/ClosablePage';
 import { EmptyState } from '@/components/EmptyState';
-import { Page, usePageContent } from '@/components/Page';
+import { usePageContent } from '@/components/Page';
 import { DaySection } from '@/components/reliability/DaySection';
 import { LogRow } from '@/components/reliability/LogRow';
-import { TitleBar } from '@/components/TitleBar';
 import { linesByDay } from '@/domain/log';
 import { dateAt } from '@/domain/time';
 import { useLog } from '@/hooks/useLog';
@@ -23,11 +22,8 @@ export default function WhatHappenedScreen({ navigation }: StackProps<'WhatHappe
   const { now, zone } = useMoment();
   const { platform } = usePorts().device.about();
   const content = usePageContent('screenEdge');
-  const close = (
-    <Button iconOnly look="quiet" icon="x" label={t('common.close')} onPress={navigation.goBack} />
-  );
   return (
-    <Page header={<TitleBar icon="list" title={t('log.title')} end={close} />}>
+    <ClosablePage icon="list" title={t('log.title')} onClose={navigation.goBack}>
       {lines && (
         <FlatList
           tabIndex={0}
@@ -54,6 +50,6 @@ export default function WhatHappenedScreen({ navigation }: StackProps<'WhatHappe
           )}
         />
       )}
-    </Page>
+    </ClosablePage>
   );
 }

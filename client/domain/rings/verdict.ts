@@ -62,6 +62,7 @@ export interface Fault {
   cause: Cause;
   outlook: Outlook;
   remedy: Remedy;
+  /** It gets a notice outside Reliability too. */
   urgent: boolean;
   /** When the first ring that it concerns is due, or null if it concerns them all. */
   firstAt: number | null;

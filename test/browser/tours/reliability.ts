@@ -33,7 +33,6 @@ export async function reliability({ phone, page, t, press, tab, stop, open }) {
   await phone.set('Refuse to book', false);
   await phone.set('Refuse to cancel', true);
   await press(new RegExp(`^${t('pause.skip', { day: '.+' })}$`));
-  await phone.text(t('cause.notSkipped')).evaluate((text) => text.scrollIntoView(false));
   await stop('alarms-not-skipped', t('cause.notSkipped'));
   await tab(t('tabs.reliability'));
   await stop('reliability-not-skipped', t('cannotSee.standIns', { n: 3 }));
