@@ -4,17 +4,18 @@ import { type Page, test } from '@playwright/test';
 import { type Language, LANGUAGES } from '@/domain/preferences';
 import { createTranslate } from '@/locales/translate';
 
+import { phoneOn } from '../test/browser/phone';
 import { type Listing, readListing } from './publishing/listing';
 import { captionedScreen, featureGraphic } from './publishing/storePicture';
 
 const README_FOLDER = 'docs/images';
 const STORE_FOLDER = 'build/store-pictures';
 
-/** In pixels. */
-const STORE_SIZES = {
-  'app-store': { width: 1320, height: 2868 },
-  'google-play': { width: 1080, height: 1920 },
-};
+/** Sizes are in pixels. */
+const STORES = [
+  { store: 'app-store', platform: 'ios', size: { width: 1320, height: 2868 } },
+  { store: 'google-play', platform: 'android', size: { width: 1080, height: 1920 } },
+];
 const FEATURE_GRAPHIC = { width: 1024, height: 500 };
 
 test.use({ reducedMotion: 'reduce' });
@@ -28,18 +29,25 @@ async function shoot(page: Page, path?: string) {
 
 type Screen = keyof Listing['captions'];
 
-/** `query` is added to the address of each scene. */
+interface Visit {
+  language: Language;
+  platform?: string;
+  /** Replaces the sample alarms' labels. */
+  label?: string;
+}
+
 async function visitScreens(
   page: Page,
-  { language, query = '' }: { language: Language; query?: string },
+  { language, platform = 'android', label = '' }: Visit,
   visit: (screen: Screen) => Promise<unknown>,
 ) {
   const t = createTranslate(language);
+  const phone = phoneOn(page);
   const tab = (name: 'alarms' | 'record' | 'reliability' | 'settings') =>
-    page.getByRole('tab', { name: t(`tabs.${name}`) }).click();
+    phone.tab(t(`tabs.${name}`));
 
-  await page.goto(`/?scene=sample${query}`);
-  await page.getByRole('switch').first().waitFor();
+  await phone.open(`sample&label=${label}`);
+  await phone.set('Platform', platform);
   await visit('alarms');
   await tab('reliability');
   await visit('reliability');
@@ -48,10 +56,10 @@ async function visitScreens(
   await tab('record');
   await visit('record');
   await tab('alarms');
-  await page.getByRole('button', { name: /6:30/ }).first().click();
+  await phone.button(/6:30/).first().click();
   await visit('editor');
-  await page.goto(`/?scene=check-math${query}`);
-  await page.getByRole('button', { name: t('check.reallyUp') }).waitFor();
+  await phone.open(`check-math&label=${label}`);
+  await phone.button(t('check.reallyUp')).waitFor();
   await page.clock.fastForward(27_000);
   await visit('check');
 }
@@ -89,13 +97,13 @@ for (const language of LANGUAGES) {
         await canvas.screenshot({ path: `${STORE_FOLDER}/${locale}/${file}.jpg`, quality: 95 });
       }
 
-      await visitScreens(page, { language, query: `&label=${alarmLabel}` }, async (screen) => {
-        const html = captionedScreen(locale, captions[screen], await shoot(page));
-        const place = Object.keys(captions).indexOf(screen) + 1;
-        for (const [store, size] of Object.entries(STORE_SIZES)) {
+      for (const { store, platform, size } of STORES) {
+        await visitScreens(page, { language, platform, label: alarmLabel }, async (screen) => {
+          const html = captionedScreen(locale, captions[screen], await shoot(page));
+          const place = Object.keys(captions).indexOf(screen) + 1;
           await draw(`${store}/${place}-${screen}`, size, html);
-        }
-      });
+        });
+      }
       await draw('google-play/feature-graphic', FEATURE_GRAPHIC, featureGraphic(locale, subtitle));
       await canvas.close();
     });

@@ -15,7 +15,10 @@ import { Row } from '../Layout';
 import { MonthGrid } from '../MonthGrid';
 import { CalendarDay, dayMarks } from './CalendarDay';
 
-const SwipeArea = lazy(() => import('./SwipeArea'));
+// On a phone an import runs at once, so it waits a frame for the calendar to be drawn.
+const SwipeArea = lazy(() =>
+  new Promise((drawn) => requestAnimationFrame(drawn)).then(() => import('./SwipeArea')),
+);
 
 interface Props {
   month: string;

@@ -8,7 +8,7 @@ interface Props extends WeekImageProps {
   onDrawn(view: View): void;
 }
 
-/** Draws the week image where nobody sees it. */
+/** Draws the week image off screen. */
 export function WeekCapture({ onDrawn, ...image }: Props) {
   const view = useRef<View>(null);
   const reported = useRef(false);
@@ -18,7 +18,7 @@ export function WeekCapture({ onDrawn, ...image }: Props) {
     requestAnimationFrame(() => view.current && onDrawn(view.current));
   }
   return (
-    <View aria-hidden style={styles.offstage}>
+    <View aria-hidden style={styles.offScreen}>
       <View ref={view} testID="week-image" collapsable={false} onLayout={report}>
         <WeekImage {...image} />
       </View>
@@ -27,5 +27,5 @@ export function WeekCapture({ onDrawn, ...image }: Props) {
 }
 
 const styles = StyleSheet.create({
-  offstage: { position: 'absolute', left: -2000, top: 0, pointerEvents: 'none' },
+  offScreen: { position: 'absolute', left: -2000, top: 0, pointerEvents: 'none' },
 });

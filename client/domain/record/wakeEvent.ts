@@ -5,7 +5,7 @@ import { dateField, instantField, wholeNumber, zoneField } from '../fields';
 
 export const SUCCESSES = ['confirmed', 'honestExit'] as const;
 
-/** How one morning ended. Its sunrise is worked out when shown, so no event betrays a place. */
+/** How one morning ended. Its sunrise is worked out when shown, so no event reveals a place. */
 export const wakeEventSchema = v.object({
   /** The morning's id, so that a morning can have no second event. */
   id: v.string(),

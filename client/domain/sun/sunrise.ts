@@ -65,7 +65,7 @@ export function sunriseAt(date: string, { lat, lon }: Place, zone: string): numb
   return getTimes(new Date(noon), lat, lon, SEA_LEVEL, offsetMin).sunrise?.getTime() ?? null;
 }
 
-/** A system update can rename the zone, from Asia/Calcutta to Asia/Kolkata, with nobody moving. */
+/** A system update can rename the zone, from Asia/Calcutta to Asia/Kolkata, without any travel. */
 export const appliesIn = (location: SavedLocation, zone: string) =>
   currentId(location.zone) === currentId(zone);
 
