@@ -9,10 +9,7 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
-/**
- * Lies over its screen and holds the focus. It gives way to a screen opened on top, such as a
- * check.
- */
+/** A modal that holds the focus. It hides while another screen, such as a check, is on top. */
 export function Overlay({ label, onClose, children }: Props) {
   return (
     <Modal

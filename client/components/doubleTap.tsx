@@ -54,6 +54,8 @@ function Shield({ x, y }: Point) {
         testID="tap-shield"
         aria-hidden
         collapsable={false}
+        // A field that has the focus keeps it.
+        onPointerDown={(event) => event.preventDefault()}
         style={[styles.shield, { left: x - origin.x - REACH, top: y - origin.y - REACH }]}
       />
     </View>

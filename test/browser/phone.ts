@@ -6,11 +6,18 @@ import { test as base, expect, type Page } from '@playwright/test';
 /** A Thursday evening. */
 const START = new Date('2027-03-18T22:42:00+01:00');
 
+/** An option's name, with its group's where that alone is ambiguous. */
+type Choice = string | [group: string, name: string];
+
 function phoneOn(page: Page) {
   const exactly = (name: string | RegExp) => ({ name, exact: true });
   const button = (name: string | RegExp) => page.getByRole('button', exactly(name));
   const press = (name: string | RegExp) => button(name).click();
-  const choose = (name: string) => page.getByRole('radio', exactly(name)).click();
+  function choose(choice: Choice) {
+    if (typeof choice === 'string') return page.getByRole('radio', exactly(choice)).click();
+    const [group, name] = choice;
+    return page.getByRole('radiogroup', exactly(group)).getByRole('radio', exactly(name)).click();
+  }
   const panel = page.getByRole('region', exactly('Control panel'));
   const ringing = page.getByRole('region', exactly('Ringing'));
 
@@ -45,6 +52,14 @@ function phoneOn(page: Page) {
     await page.keyboard.type(digits);
   }
 
+  /** The answer to the Math problem that has the focus. */
+  async function answer() {
+    const problem = await page.locator('input:focus').getAttribute('aria-label');
+    const [left, operator, right] = (problem ?? '').split(' ');
+    const [a, b] = [Number(left), Number(right)];
+    return String(operator === 'times' ? a * b : a + (operator === 'plus' ? b : -b));
+  }
+
   return {
     page,
     button,
@@ -52,6 +67,7 @@ function phoneOn(page: Page) {
     choose,
     control,
     ringing,
+    atRest,
     pastDoubleTap,
     typeTime,
     async open(scene: string) {
@@ -62,6 +78,13 @@ function phoneOn(page: Page) {
     async reload() {
       await atRest();
       await page.reload();
+    },
+    /** Stops the clock and its timers, however busy the machine, until `page.clock` moves them. */
+    async pauseClock() {
+      const time = (await page.evaluate(() => Date.now())) + 1000;
+      await page.clock.setFixedTime(time);
+      await page.clock.pauseAt(time);
+      await page.clock.setSystemTime(time);
     },
     /** Text on the screen in front. */
     text: (text: string | RegExp) =>
@@ -89,7 +112,7 @@ function phoneOn(page: Page) {
     },
 
     /** From the list, with the time as 24-hour digits. */
-    async addAlarm(digits: string, ...choices: string[]) {
+    async addAlarm(digits: string, ...choices: Choice[]) {
       await press('Add alarm');
       await typeTime(digits);
       for (const choice of choices) await choose(choice);
@@ -97,12 +120,12 @@ function phoneOn(page: Page) {
       await expect(button('Add alarm')).toBeVisible();
     },
 
-    /** The answer to the Math problem that has the focus. */
-    async answer() {
-      const problem = await page.locator('input:focus').getAttribute('aria-label');
-      const [left, operator, right] = (problem ?? '').split(' ');
-      const [a, b] = [Number(left), Number(right)];
-      return String(operator === 'times' ? a * b : a + (operator === 'plus' ? b : -b));
+    answer,
+    async solveRound() {
+      for (const problem of [0, 1, 2]) {
+        await page.getByRole('textbox').nth(problem).focus();
+        await page.keyboard.type(`${await answer()}\n`);
+      }
     },
   };
 }

@@ -67,17 +67,7 @@ export function TypeTask({ task, round, rounds, onChange }: TaskProps<'type'>) {
   }
 
   const note = advice();
-  // On a small phone it goes beside the field, since the keyboard covers what is below.
-  const erase = wrong && (
-    <Button
-      small
-      iconOnly={short}
-      look="tinted"
-      icon="delete"
-      label={t('typing.erase')}
-      onPress={eraseMistake}
-    />
-  );
+  const height = short ? 46 : 56;
   const type = {
     size: short ? 'heading' : 'title',
     weight: 'semibold',
@@ -118,10 +108,19 @@ export function TypeTask({ task, round, rounds, onChange }: TaskProps<'type'>) {
             contextMenuHidden
             submitBehavior="submit"
             blurOnSubmit={false}
-            style={[styles.field, { height: short ? 46 : 56 }, wrong && styles.wrongField]}
+            style={[styles.field, { height }, wrong && styles.wrongField]}
           />
         </Animated.View>
-        {short && erase}
+        {wrong && (
+          <Button
+            iconOnly
+            look="tinted"
+            icon="delete"
+            label={t('typing.erase')}
+            onPress={eraseMistake}
+            style={{ width: height, height }}
+          />
+        )}
       </Row>
       <AppText
         size={short ? 'caption' : 'small'}
@@ -131,7 +130,6 @@ export function TypeTask({ task, round, rounds, onChange }: TaskProps<'type'>) {
       >
         {note?.text ?? t('typing.hint')}
       </AppText>
-      {!short && erase}
       <Announcer
         message={
           wrong && !pasted ? t('typing.expected', { character: expected }) : (note?.text ?? '')

@@ -2,7 +2,7 @@ export const SHAKES_NEEDED = 15;
 export const SHAKE_THRESHOLD_G = 2.5;
 
 const MIN_GAP_MS = 250;
-/** Sensors report seconds, so a gap of exactly 250 ms can come out a hair short. */
+/** Sensors report seconds, so a gap of exactly 250 ms can come out slightly short. */
 const ROUNDING_MS = 0.001;
 
 const REST_G = 1;

@@ -13,7 +13,7 @@ export function matchesSentence(typed: string, sentence: string): boolean {
 }
 
 export interface TypingProgress {
-  /** How many UTF-16 units of the sentence are lit. */
+  /** How many UTF-16 units of the sentence are shown as right. */
   matched: number;
   /** The character after them was mistyped. */
   wrong: boolean;
@@ -34,7 +34,7 @@ export function typingProgress(typed: string, sentence: string): TypingProgress 
   const { given, wanted, right } = compare(typed, sentence);
   const pending = spell(given.slice(right));
   const composing = isComposing(pending, spell(wanted.slice(right)));
-  // 아 stays lit while it holds the first consonant of 침 as 앛, or the light would flicker.
+  // 아 stays matched while it holds the first consonant of 침 as 앛, or its colour would flicker.
   const next = wanted[right];
   const borrowing = composing && next && jamoOf(pending).startsWith(jamoOf(next.plain));
   return {
@@ -72,7 +72,7 @@ export function looksPasted(before: string, after: string, sentence: string): bo
   // Chinese keyboards commit phrases of any length, so only the whole with its mark is a paste.
   if (hasChinese(sentence)) return complete && countChinese(inserted) >= countChinese(sentence);
 
-  // The final mark has its own key, so no honest change ends the sentence with two words.
+  // The final mark has its own key, so typing never adds it together with two words.
   const maxWords = complete ? 1 : MAX_WORDS_AT_ONCE;
   return inserted.split(' ').length > maxWords || inserted.length > MAX_LETTERS_AT_ONCE;
 }
