@@ -6,10 +6,7 @@ import { useVisitState } from './useVisitState';
 /** Long enough to see a mistake and tap the same place again. */
 const HOLD_MS = 2500;
 
-/**
- * Keeps what lies under a view in place. After `hold`, the view does not shrink for the rest of the
- * visit, and does not grow until the finger has gone.
- */
+/** Limits on a view's height that keep what lies under it in place. */
 export function useSteadyHeight() {
   const height = useRef(0);
   const [limits, setLimits] = useVisitState<{ minHeight: number; maxHeight?: number } | null>(null);
@@ -22,6 +19,9 @@ export function useSteadyHeight() {
     limits,
     measure: ({ nativeEvent }: LayoutChangeEvent) =>
       void (height.current = nativeEvent.layout.height),
+    /** The view does not shrink for the rest of the visit. */
+    stopShrinking: () => setLimits({ minHeight: height.current }),
+    /** Nor does it grow for a moment. */
     hold: () => setLimits({ minHeight: height.current, maxHeight: height.current }),
   };
 }

@@ -81,7 +81,7 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
   const preview = useTonePreview();
   const drafted = useDraftedAlarm(draft, moment);
   const next = nextOccurrence(drafted, moment);
-  const date = next?.date ?? dateAt(moment.now, moment.zone);
+  const date = next?.date ?? drafted.onceDate ?? dateAt(moment.now, moment.zone);
 
   const [saving, run] = useBusy();
   const [refusal, setRefusal] = useState<Exclude<SaveResult, 'saved' | 'lockedOut'> | null>(null);

@@ -109,7 +109,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
   const list = useAlarmList();
   // Rows keep their order during a visit, whatever is switched.
   const [spent] = useVisitState(spentIds(list));
-  const { limits, measure, hold } = useSteadyHeight();
+  const { limits, measure, hold, stopShrinking } = useSteadyHeight();
   const commands = useAlarmCommands();
   const endWaking = useEndWaking();
   const liveIds = useLiveAlarmIds();
@@ -146,15 +146,15 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
   function flip(alarm: Alarm, on: boolean) {
     const live = liveIds.includes(alarm.id);
     setUndoTo(null);
+    if (!live) hold();
     if (on && !granted) return setQuestion({ about: 'permission', alarm });
     if (!on && (live || checkLockedOut())) return setQuestion({ about: 'switchOff', alarm, live });
-    hold();
     if (on) switchOn(alarm);
     else void commands.switchOff(alarm.id);
   }
 
   function noteDaysOff(before: Alarm) {
-    hold();
+    stopShrinking();
     setUndoTo(before);
   }
 

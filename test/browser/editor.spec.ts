@@ -63,6 +63,10 @@ test.describe('a new alarm', () => {
     await phone.typeTime('2500');
     await expect(phone.text('Hours run from 0 to 23.')).toBeVisible();
     await shows(page, '6:30 PM');
+    await wheel(page, 'Minute').click({ force: true });
+    await page.keyboard.type('45');
+    await shows(page, '6:45 PM');
+    await expect(page.getByLabel('Type the minutes')).not.toBeFocused();
   });
 
   test('has a wheel that scrolls, snaps, wraps and answers taps and keys', async ({
@@ -377,3 +381,35 @@ test('the 101st alarm is refused with the reason', async ({ phone }) => {
   await phone.press('Add alarm');
   await expect(phone.text('Surerise holds up to 100 alarms')).toBeVisible();
 });
+
+test('a one-time alarm that is under way says that saving does not set it again', async ({
+  phone,
+}) => {
+  await phone.install();
+  await phone.addAlarm('0700');
+  await phone.answerNextRing('Snooze');
+  await phone.press(/^7:00 AM, Today/);
+  await expect(phone.text('Saving does not set it again')).toBeVisible();
+  await phone.typeTime('900');
+  await expect(phone.text('Rings today')).toBeVisible();
+});
+
+for (const dpi of [420, 440, 450]) {
+  test.describe(`at ${dpi} dpi`, () => {
+    test.use({ deviceScaleFactor: dpi / 160 });
+
+    test('the wheel has rows of whole pixels, and rests on the minute that it saves', async ({
+      phone,
+      page,
+    }) => {
+      await phone.open('sample');
+      await phone.press('Add alarm');
+      const row = page.getByText('01', { exact: true }).locator('../..');
+      const pixels = ((await row.boundingBox()).height * dpi) / 160;
+      expect(pixels).toBeCloseTo(Math.round(pixels), 1);
+      await row.click();
+      await expect.poll(() => drawn(page, 'Minute')).toBe('01');
+      await shows(page, '7:01 AM');
+    });
+  });
+}

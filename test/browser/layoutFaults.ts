@@ -1,4 +1,4 @@
-/** Runs in the page, and lists what a designer would send back. */
+/** Runs in the page, and lists clipped or overlapping text, small targets and hidden content. */
 export function layoutFaults(): string[] {
   const faults: string[] = [];
   const root = document.querySelector('[aria-modal]') ?? document.querySelector('main');

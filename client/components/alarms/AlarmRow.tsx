@@ -11,6 +11,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { ClockText } from '../ClockText';
+import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { VerdictChip } from '../reliability/VerdictChip';
 import { Switch } from '../Switch';
@@ -29,6 +30,7 @@ export function AlarmRow(props: AlarmRowProps) {
   const { t } = locale;
   const name = spoken(locale.time(alarm), alarm.label);
   const status = statusLine(locale, props);
+  const paused = 'paused' in status;
   const days = repeatName(locale, alarm.repeatDays);
   const method = t(`method.${alarm.checkMethod}`);
   const details = [
@@ -57,8 +59,9 @@ export function AlarmRow(props: AlarmRowProps) {
               {alarm.label}
             </AppText>
             {alarm.label && ' · '}
+            {paused && <Icon name="pause" size={13} color="orange" />}
             <AppText size="small" color={status.color}>
-              {status.text}
+              {paused ? `\u00a0${status.text}` : status.text}
             </AppText>
           </AppText>
           <Row wrap style={styles.chips}>

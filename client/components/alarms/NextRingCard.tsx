@@ -60,7 +60,7 @@ export function NextRingCard({ alarm, next, verdict, moment, sunrise, booking, c
             {alarm.label}
           </AppText>
         )}
-        <Row spread wrap>
+        <Row spread wrap={largeText}>
           <AppText size="small" color="secondary">
             {`${locale.relativeDay(next.date, dateAt(now, zone))} · `}
             <AppText size="small" weight="semibold" color="orange">

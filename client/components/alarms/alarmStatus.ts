@@ -21,7 +21,11 @@ export function statusLine(locale: Locale, status: AlarmStatus) {
     return { text: t('verdict.stillRings', { when }), color: 'redText' } as const;
   }
   if (nextDate && pausedFrom && pausedFrom < nextDate) {
-    return { text: t('pause.backOn', { day: locale.day(nextDate) }), color: 'orange' } as const;
+    return {
+      text: t('pause.backOn', { day: locale.day(nextDate) }),
+      color: 'orange',
+      paused: true,
+    } as const;
   }
   const text = alarm.enabled ? locale.relativeDay(nextDate ?? today, today) : t('alarms.off');
   return { text, color: 'secondary' } as const;

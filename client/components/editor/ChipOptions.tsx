@@ -5,6 +5,7 @@ import { radius, TOUCH_TARGET } from '@/constants/theme';
 import { Chip } from '../Chip';
 import { OptionGroup } from '../Option';
 import { Touchable } from '../Touchable';
+import { useRoom } from '../useRoom';
 
 interface Props {
   label: string;
@@ -13,6 +14,7 @@ interface Props {
 
 /** Shortcuts that fill in a larger control, as a row of chips. */
 export function ChipOptions({ label, options }: Props) {
+  const twoByTwo = useRoom().narrow && options.length === 4;
   return (
     <OptionGroup label={label} style={styles.group}>
       {options.map(({ text, selected, onPress }) => (
@@ -23,7 +25,7 @@ export function ChipOptions({ label, options }: Props) {
           aria-checked={selected}
           haptic="tick"
           onPress={onPress}
-          style={styles.option}
+          style={[styles.option, twoByTwo && styles.half]}
         >
           <Chip label={text} accent={selected ? 'orange' : undefined} />
         </Touchable>
@@ -42,4 +44,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.chip,
   },
+  half: { minWidth: '45%' },
 });

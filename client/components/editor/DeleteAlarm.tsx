@@ -8,7 +8,7 @@ import { Dialog } from '../Dialog';
 import { HonestExitDialog } from '../HonestExitDialog';
 
 interface Props {
-  /** Deleting would end a morning under way, so it takes the user's word that they are up. */
+  /** Deleting would end a morning under way, so it asks whether the user is up. */
   live: boolean;
   lockedOut: boolean;
   onDelete(): void;

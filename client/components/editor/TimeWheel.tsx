@@ -53,8 +53,6 @@ export function TimeWheel({ time, onChange }: Props) {
     return () => clearTimeout(timer);
   }, [typing]);
 
-  const begin = (field: TimePart) => setTyping({ field, text: '', from: time, next: field });
-
   function set(change: Partial<TimeOfDay>, refusal: TimePart | null = null) {
     Keyboard.dismiss();
     setRefused(refusal);
@@ -87,7 +85,7 @@ export function TimeWheel({ time, onChange }: Props) {
             inputMode="numeric"
             value={typing?.field === part ? typing.text : ''}
             caretHidden
-            onFocus={() => begin(part)}
+            onFocus={() => setTyping({ field: part, text: '', from: time, next: part })}
             onBlur={() => setTyping((current) => (current?.field === part ? null : current))}
             onChangeText={(text) => type(part, text)}
             style={styles.field}
@@ -110,7 +108,8 @@ export function TimeWheel({ time, onChange }: Props) {
           textOf={textOf}
           onChange={(value) => set({ [part]: value })}
           onPressCurrent={() => {
-            begin(part);
+            // Back on Android hides the keyboard and leaves the focus. Only a new focus shows it.
+            field.current?.blur();
             field.current?.focus();
           }}
         />
