@@ -8,6 +8,7 @@ const ofSwitches = (page, read) => page.getByRole('switch').evaluateAll(read);
 const order = (page) => ofSwitches(page, (all) => all.map((one) => one.ariaLabel));
 const places = (page) =>
   ofSwitches(page, (all) => all.map((one) => one.parentElement.getBoundingClientRect().y));
+const stopClock = (page, at = '23:00') => page.clock.pauseAt(new Date(`2027-03-18T${at}+01:00`));
 
 test.describe('the list', () => {
   test.beforeEach(({ phone }) => phone.open('sample'));
@@ -27,8 +28,13 @@ test.describe('the list', () => {
     await expect(phone.ringing).toContainText('Work');
   });
 
-  test('skips one morning on a double tap, and undoes only the last skip', async ({ phone }) => {
+  test('skips one morning on a double tap, and undoes only the last skip', async ({
+    phone,
+    page,
+  }) => {
+    await stopClock(page);
     await phone.button('Skip Fri').dblclick();
+    await page.clock.resume();
     await phone.press('Skip Sat');
     await phone.press('Skip Mon');
     await expect(phone.button(/Work, Back on Tue, Mar 23/)).toBeVisible();
@@ -114,6 +120,7 @@ for (const [width, textSize] of [
     await page.setViewportSize({ width, height: 1800 });
     await phone.open('sample');
     await phone.set('Text size', textSize);
+    await stopClock(page);
     for (const [row, name] of [
       [0, 'Work'],
       [1, 'Long run'],
@@ -122,15 +129,16 @@ for (const [width, textSize] of [
     ]) {
       const before = await places(page);
       await toggle(page, name).click();
-      await phone.pastDoubleTap();
+      await page.clock.runFor(1000);
       expect((await places(page))[row]).toBe(before[row]);
     }
     await expect(phone.heading('All alarms are off')).toBeVisible();
 
+    await page.clock.resume();
     await phone.reload();
     await expect(phone.heading('All alarms are off')).toBeVisible();
     const [before] = await places(page);
-    await page.clock.pauseAt(new Date('2027-03-18T23:00+01:00'));
+    await stopClock(page, '23:30');
     await toggle(page, 'Work').click();
     await expect(phone.heading('Next ring · Work')).toBeAttached();
     expect((await places(page))[0]).toBe(before);
