@@ -3,7 +3,7 @@ import { type Firing, type JournalEntry, type PendingRing, RING_DURATION } from 
 import { DAY, type Moment } from '../time';
 import { isAmong, mayHaveSounded, sameMorning } from '../waking/morning';
 import { ring, snooze, stop } from '../waking/transitions';
-import { unansweredRing } from '../waking/waking';
+import { expectsRing, unansweredRing } from '../waking/waking';
 import { type Agenda, findAlarm, revise, withEvidence, withFinding, withNotices } from './agenda';
 import { closeEnded, retireAlarms } from './close';
 import { openIfWanted } from './open';
@@ -84,6 +84,17 @@ function followRings(before: Agenda, rings: PendingRing[], now: number): Agenda 
   return mornings === waking.mornings ? agenda : { ...agenda, waking: { ...waking, mornings } };
 }
 
+/** A ring that came late can begin after an answer that was given after its time. */
+function noteSounding(agenda: Agenda, sounding: Firing[]): Agenda {
+  const { waking } = agenda;
+  const late = sounding.find(
+    (firing) => waking && expectsRing(waking, firing) && firing.fireAt <= (waking.answeredAt ?? 0),
+  );
+  return waking && late
+    ? { ...agenda, waking: { ...waking, answeredAt: late.fireAt - 1 } }
+    : agenda;
+}
+
 /** A ring that is silent when the user arrives, or that was cut short, was stopped unreported. */
 function inferStop(agenda: Agenda, observation: Observation): Agenda {
   const { moment, sounding, wasSounding, userArrived } = observation;
@@ -112,7 +123,7 @@ export function observe(before: Agenda, observation: Observation): Agenda {
 
   let agenda = entries.reduce((current, entry) => applyEntry(current, entry, horizon), before);
   agenda = passTime(noteRelived(rewind(agenda, now), now), moment, horizon);
-  agenda = followRings(closeEnded(agenda, now, sounding), rings, now);
+  agenda = followRings(closeEnded(noteSounding(agenda, sounding), now, sounding), rings, now);
   agenda = findOrphans(retireAlarms(inferStop(agenda, observation), moment), rings);
   const lastEntryId = entries.at(-1)?.id ?? before.evidence.lastEntryId;
   return withEvidence(agenda, { lastEntryId, edits: [] });
