@@ -33,6 +33,8 @@ export async function reliability({ phone, page, t, press, tab, stop, open }) {
   await phone.set('Refuse to book', false);
   await phone.set('Refuse to cancel', true);
   await press(new RegExp(`^${t('pause.skip', { day: '.+' })}$`));
+  // After a tap the list holds its rows still for a moment before it makes room for a notice.
+  await page.clock.runFor(3000);
   await stop('alarms-not-skipped', t('cause.notSkipped'));
   await tab(t('tabs.reliability'));
   await stop('reliability-not-skipped', t('cannotSee.standIns', { n: 3 }));
