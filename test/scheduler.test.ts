@@ -1,5 +1,5 @@
 /** What every phone's scheduler does alike. It runs on the phone named in PHONE. */
-import { DAY, EVERY_DAY, MINUTE } from '@/domain/time';
+import { DAY, MINUTE } from '@/domain/time';
 import { selectTally } from '@/store/selectors/rings';
 import { selectOpenCheck } from '@/store/selectors/waking';
 import { bookTestRing, TEST_RING_DELAY } from '@/store/thunks/reliability';

@@ -28,6 +28,16 @@ module.exports = {
         untransformed.replace('(?!(', '(?!(@reduxjs|immer|react-redux|'),
         ...others,
       ],
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            caller: { name: 'metro', bundler: 'jest', platform: process.env.PHONE },
+            plugins: ['dynamic-import-node'],
+          },
+        ],
+      },
+      setupFilesAfterEnv: ['<rootDir>/test/native/app/setup.ts'],
       testMatch: ['<rootDir>/test/native/app/*.app.ts'],
     },
   ],
