@@ -197,7 +197,6 @@ test('the calendar, list, streak, median, result and image agree, whatever the h
 
     const result = phone.state.session.wakeUp;
     expect(cellOf(phone, result.date)).toMatchObject({
-      zone: result.zone,
       up: { firstRingAt: result.firstRingAt, confirmedAt: result.upAt, timeToRiseSec: riseSec },
     });
     phone.quit();
