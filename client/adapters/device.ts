@@ -25,9 +25,11 @@ export const device: Device = {
     };
   },
   onResume(handler) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') handler();
-    });
-    return () => subscription.remove();
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => state === 'active' && handler()),
+      // Closing Android's shade, where Do Not Disturb is set, is no change of state.
+      ...(Platform.OS === 'android' ? [AppState.addEventListener('focus', () => handler())] : []),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };
