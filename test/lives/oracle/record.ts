@@ -1,0 +1,58 @@
+/** Judges the events in storage, reading the bytes for itself. */
+import { HOUR } from '@/domain/time';
+
+import { dayOfDate } from '../../support/calendar';
+
+const keyOf = ({ id, first }) => `${id}@${first}`;
+
+const eventsIn = (text: string) =>
+  (text.match(/^\["(events|unfiled)",.*$/gm) ?? []).map((line) => {
+    const { alarmId, firstRingAt, date, outcome, closedAt, backupsUsed, snoozes } =
+      JSON.parse(line)[1];
+    return {
+      id: alarmId,
+      first: firstRingAt,
+      day: dayOfDate(date),
+      outcome,
+      closedAt,
+      backups: backupsUsed,
+      snoozes,
+    };
+  });
+
+const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+export function createRecord({ disk, heard }, { claim }) {
+  let known = new Map();
+  /** The earliest instant that the clock has been set back to. What lay after it can be lived again. */
+  let setBackTo = Infinity;
+
+  return {
+    setBack: (to: number) => void (setBackTo = Math.min(setBackTo, to)),
+
+    /** `expected` is null while the model has lost track. */
+    judge(expected, excuse, blameExcuse) {
+      const stored = new Map(
+        [...disk.values()].flatMap(eventsIn).map((event) => [keyOf(event), event]),
+      );
+      for (const [key, old] of known) {
+        if (old.closedAt <= setBackTo)
+          claim('kept', same(stored.get(key), old), [old, stored.get(key)]);
+      }
+      const fresh = [...stored.values()].filter((event) => !same(known.get(keyOf(event)), event));
+      for (const miss of fresh.filter(({ outcome }) => outcome === 'missed')) {
+        const rang = heard.some(
+          ({ label, fireAt }) =>
+            label === miss.id && fireAt >= miss.first && fireAt < miss.first + 3 * HOUR,
+        );
+        claim('blame', rang, miss, blameExcuse);
+      }
+      const wanted = new Map(expected?.map((event) => [keyOf(event), event]));
+      for (const key of expected ? new Set([...wanted.keys(), ...fresh.map(keyOf)]) : []) {
+        const pair = { expected: wanted.get(key), stored: stored.get(key) };
+        claim('record', same(pair.expected, pair.stored), pair, excuse);
+      }
+      known = stored;
+    },
+  };
+}
