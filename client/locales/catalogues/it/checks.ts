@@ -84,7 +84,7 @@ export const checks: Translated<typeof source> = {
     confirmedAt: 'Confermato alle ore %{time}.',
     upAt: 'In piedi alle ore %{time}.',
     upAtIn: 'In piedi alle ore %{time}, in %{duration}',
-    saidUpAt: 'Hai detto «Sono davvero in piedi» alle ore %{time}.',
+    saidUpAt: '«Sono davvero in piedi» alle ore %{time}.',
     backupsCancelled: 'Riserve annullate.',
     timeToRise: 'Tempo per alzarsi',
     nextRing: 'Prossimo squillo: %{when}',

@@ -84,7 +84,7 @@ export const checks: Translated<typeof source> = {
     confirmedAt: '%{time}에 확인했습니다.',
     upAt: '%{time}에 일어났습니다.',
     upAtIn: '%{time} 기상, %{duration} 소요',
-    saidUpAt: '%{time}에 ‘정말 일어났어요’를 눌렀습니다.',
+    saidUpAt: '%{time}에 “정말 일어났어요” 선택.',
     backupsCancelled: '예비 벨은 취소되었습니다.',
     timeToRise: '기상 소요 시간',
     nextRing: '다음 벨: %{when}',

@@ -84,7 +84,7 @@ export const checks: Translated<typeof source> = {
     confirmedAt: 'Confirmado: %{time}.',
     upAt: 'De pé: %{time}.',
     upAtIn: 'De pé: %{time}, em %{duration}',
-    saidUpAt: 'Você disse “Já estou de pé”: %{time}.',
+    saidUpAt: 'Disse “Já estou de pé”: %{time}.',
     backupsCancelled: 'Reforços cancelados.',
     timeToRise: 'Tempo para levantar',
     nextRing: 'Próximo toque: %{when}',

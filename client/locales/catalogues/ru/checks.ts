@@ -100,7 +100,7 @@ export const checks: Translated<typeof source> = {
     confirmedAt: 'Подтверждено в %{time}.',
     upAt: 'Подъём в %{time}.',
     upAtIn: 'Подъём в %{time}, за %{duration}',
-    saidUpAt: 'Вы сказали «Я уже на ногах» в %{time}.',
+    saidUpAt: '«Я уже на ногах» в %{time}.',
     backupsCancelled: 'Резервные сигналы отменены.',
     timeToRise: 'Время на подъём',
     nextRing: 'Следующий сигнал: %{when}',

@@ -84,7 +84,7 @@ export const checks: Translated<typeof source> = {
     confirmedAt: '%{time} 完成確認。',
     upAt: '%{time} 起床。',
     upAtIn: '%{time} 起床，耗時 %{duration}',
-    saidUpAt: '%{time} 按了「我真的起床了」。',
+    saidUpAt: '%{time} 回報「我真的起床了」。',
     backupsCancelled: '備用響鈴已取消。',
     timeToRise: '起床耗時',
     nextRing: '下次響鈴：%{when}',
