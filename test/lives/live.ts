@@ -178,6 +178,7 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
     owesPass = true;
     if (step.do !== 'stopInApp') unstored.push(structuredClone(model));
     else if (step.mishap) oracle.doubt('cutShort');
+    if (step.id) oracle.edited();
     commands[step.do](step);
   }
 

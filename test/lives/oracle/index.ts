@@ -23,7 +23,7 @@ const describe = ({ label, kind, intensity, offersSnooze, fireAt }) =>
 export function createOracle(phone: TestPhone, verdicts: Verdicts) {
   const { moment, system } = phone;
   const { claim, count } = verdicts;
-  const model = createModel(moment);
+  const model = createModel(moment, () => system.sounding()?.fireAt <= moment.now);
   const record = createRecord(phone, verdicts);
 
   const doubts = new Set<string>();
@@ -45,8 +45,12 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
     awaited.push(...rings);
   }
 
+  const isPausedAbroad = () =>
+    Object.values(model.state.alarms).some(({ pause }) => pause && pause.zone !== moment.zone);
+
   function judgeRings() {
     if (IS_IOS && moment.now > lastRan + 27 * DAY) doubts.add('iosStandIns');
+    if (IS_IOS && isPausedAbroad()) doubts.add('iosPauseAbroad');
     if (offSince === null) expectRings(model.passTime(moment.now));
     unexplained = unexplained.filter((ring) => {
       if (ring.fireAt > moment.now) return true;
@@ -138,6 +142,8 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
       doubts.add('dropped');
       owesDropNotice ||= wereWeekly;
     },
+
+    edited: () => void (IS_IOS && system.sounding() && doubts.add('iosSounding')),
 
     poweredOff: () => void (offSince = moment.now),
 

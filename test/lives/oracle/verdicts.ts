@@ -20,6 +20,8 @@ export const EXCUSES = {
   iosPermission: 'iOS had its permission off',
   iosUnseenJump: 'iOS ran none of our code when the clock or the zone changed',
   iosStandIns: 'iOS had run none of our code for four weeks',
+  iosPauseAbroad: 'iOS needs stand-ins in both zones after a pause',
+  iosSounding: 'iOS cannot change a sounding alarm without ending its sound',
   iosRestart: 'iOS does not tell what rang before a restart',
 };
 
