@@ -10,9 +10,9 @@ const LAYERS = {
   ports: ['domain'],
   adapters: ['ports', 'domain'],
   store: ['ports', 'domain', 'locales'],
-  hooks: ['store', 'ports', 'domain', 'locales'],
+  hooks: ['store', 'ports', 'domain', 'constants', 'locales'],
   components: ['domain', 'constants', 'locales'],
-  screens: ['navigation', 'hooks', 'components', 'domain', 'constants', 'locales'],
+  screens: ['hooks', 'components', 'domain', 'constants', 'locales'],
   navigation: ['screens', 'hooks', 'components', 'domain', 'constants', 'locales'],
 };
 
@@ -128,7 +128,7 @@ module.exports = defineConfig([
         'error',
         ...missingInHermes,
         ...unreliableInHermes,
-        ...ban('Time and chance come from ports.', ['Date.now', 'Math.random']),
+        ...ban('Time and randomness come from ports.', ['Date.now', 'Math.random']),
       ],
     },
   },

@@ -21,7 +21,7 @@ import WakeUpScreen from '@/screens/WakeUpScreen';
 import WelcomeScreen from '@/screens/WelcomeScreen';
 import WhatHappenedScreen from '@/screens/WhatHappenedScreen';
 
-import type { StackRoutes } from './routes';
+import type { StackRoutes } from '@/constants/routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -5,7 +5,7 @@ import RecordScreen from '@/screens/RecordScreen';
 import ReliabilityScreen from '@/screens/ReliabilityScreen';
 import SettingsScreen from '@/screens/SettingsScreen';
 
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '@/constants/routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

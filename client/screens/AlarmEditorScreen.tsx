@@ -37,8 +37,8 @@ import { useTrial } from '@/hooks/usePurchase';
 import { useLocationOnce, useSunrise } from '@/hooks/useSunrise';
 import { useTonePreview } from '@/hooks/useTonePreview';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/navigation/routes';
-import { useUnlockGate } from '@/navigation/useUnlockGate';
+import type { StackProps } from '@/constants/routes';
+import { useUnlockGate } from '@/hooks/useUnlockGate';
 
 /** For a time zone that has no city to estimate sunrise from. */
 function LocationOffer() {

@@ -33,8 +33,8 @@ import { useAlarmVerdict, useStrayRing } from '@/hooks/useVerdict';
 import { useVisitState } from '@/hooks/useVisitState';
 import { useEndWaking, useWaking } from '@/hooks/useWakeUp';
 import { useLocale } from '@/locales/locale';
-import type { TabProps } from '@/navigation/routes';
-import { useUnlockGate } from '@/navigation/useUnlockGate';
+import type { TabProps } from '@/constants/routes';
+import { useUnlockGate } from '@/hooks/useUnlockGate';
 
 interface LeadActions extends Pick<AlarmRowProps, 'onOpen' | 'onSwitch'> {
   /** Called with the alarm as it was before a skip or a pause. */

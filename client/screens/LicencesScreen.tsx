@@ -2,7 +2,7 @@ import { lazy } from 'react';
 
 import { ClosablePage } from '@/components/ClosablePage';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/navigation/routes';
+import type { StackProps } from '@/constants/routes';
 
 const LicenceList = lazy(() => import('@/components/settings/LicenceList'));
 

@@ -10,7 +10,7 @@ import { useRoom } from '@/components/useRoom';
 import { colors, radius, space } from '@/constants/theme';
 import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/navigation/routes';
+import type { StackProps } from '@/constants/routes';
 
 export default function PaywallScreen({ navigation, route }: StackProps<'Paywall'>) {
   const { t } = useLocale();

@@ -9,7 +9,7 @@ import { MINUTE, SECOND } from '@/domain/time';
 import { useMoment } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/navigation/routes';
+import type { StackProps } from '@/constants/routes';
 
 /**
  * The real check on a task of its own. It never touches the store, so it records and cancels

@@ -3,7 +3,7 @@ import { lazy } from 'react';
 import { ClosablePage } from '@/components/ClosablePage';
 import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/navigation/routes';
+import type { StackProps } from '@/constants/routes';
 
 const PrivacyText = lazy(() => import('@/components/settings/PrivacyText'));
 

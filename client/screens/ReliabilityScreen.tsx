@@ -30,7 +30,7 @@ import { useDamageTrouble, useFaultNotice } from '@/hooks/useTrouble';
 import { useRemedy, useVerdict } from '@/hooks/useVerdict';
 import { useLocale } from '@/locales/locale';
 import { dayAndTime, sentences } from '@/locales/phrases';
-import type { TabProps } from '@/navigation/routes';
+import type { TabProps } from '@/constants/routes';
 
 interface Props extends Pick<TabProps<'Reliability'>, 'navigation'> {
   verdict: Verdict;

@@ -22,8 +22,8 @@ import { usePorts } from '@/hooks/usePorts';
 import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
 import { useLocationOnce } from '@/hooks/useSunrise';
 import { useLocale } from '@/locales/locale';
-import type { TabProps } from '@/navigation/routes';
-import { useOnFocus } from '@/navigation/useOnFocus';
+import type { TabProps } from '@/constants/routes';
+import { useOnFocus } from '@/hooks/useOnFocus';
 
 const SYSTEM_NAMES = { ios: 'iOS', android: 'Android' };
 

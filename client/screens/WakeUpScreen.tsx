@@ -24,7 +24,7 @@ import {
   useWaking,
 } from '@/hooks/useWakeUp';
 import { type Locale, useLocale } from '@/locales/locale';
-import { useBackOverride } from '@/navigation/useBackOverride';
+import { useBackOverride } from '@/hooks/useBackOverride';
 
 /** What to say when the system holds no ring to come. */
 function noRingText({ t }: Locale, { waking, booking }: LiveWaking) {

@@ -8,7 +8,7 @@ import { useBusy } from '@/hooks/useBusy';
 import { usePermission } from '@/hooks/usePermission';
 import { usePrice } from '@/hooks/usePurchase';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/navigation/routes';
+import type { StackProps } from '@/constants/routes';
 
 export default function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
   const { t } = useLocale();

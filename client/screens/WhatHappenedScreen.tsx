@@ -14,7 +14,7 @@ import { useMoment } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
 import { sentences } from '@/locales/phrases';
-import type { StackProps } from '@/navigation/routes';
+import type { StackProps } from '@/constants/routes';
 
 export default function WhatHappenedScreen({ navigation }: StackProps<'WhatHappened'>) {
   const { t } = useLocale();

@@ -5,7 +5,7 @@ import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native
 
 import { Announcer } from '@/components/Announcer';
 import { useArming } from '@/components/checks/useArming';
-import { useBackOverride } from '@/navigation/useBackOverride';
+import { useBackOverride } from '@/hooks/useBackOverride';
 
 jest.mock('@react-navigation/native', () => ({ usePreventRemove() {} }));
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useTrial } from '@/hooks/usePurchase';
+import { useTrial } from './usePurchase';
 
-import type { StackProps, StackRoutes } from './routes';
+import type { StackProps, StackRoutes } from '@/constants/routes';
 import { useOnFocus } from './useOnFocus';
 
 /**
