@@ -8,7 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
-import { CrashGuard, Trouble } from '@/components/Trouble';
+import { ErrorBoundary, ErrorPage } from '@/components/ErrorPage';
 import { PortsContext } from '@/hooks/usePorts';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { LocaleContext } from '@/locales/locale';
@@ -40,13 +40,13 @@ function Shell() {
   return (
     <LocaleContext value={locale}>
       <StatusBar style="light" />
-      <CrashGuard>
+      <ErrorBoundary>
         {status === 'ready' ? (
           <AppNavigator />
         ) : (
-          <Trouble cause={status} onRetry={() => dispatch(open())} />
+          <ErrorPage cause={status} onRetry={() => dispatch(open())} />
         )}
-      </CrashGuard>
+      </ErrorBoundary>
     </LocaleContext>
   );
 }

@@ -4,8 +4,8 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { type Accent, colors } from '@/constants/theme';
 
-const REACH = 250;
-const RINGS = [
+const RADIUS = 250;
+const CIRCLES = [
   { r: 110, opacity: 0.17 },
   { r: 165, opacity: 0.12 },
   { r: 225, opacity: 0.06 },
@@ -22,11 +22,11 @@ export function Backdrop({ accent = 'orange', centerY = 126, children }: Backdro
   const id = useId();
   const color = colors[accent];
   return (
-    <View aria-hidden style={[styles.backdrop, { top: centerY - REACH }]}>
+    <View aria-hidden style={[styles.backdrop, { top: centerY - RADIUS }]}>
       <Svg
-        width={2 * REACH}
-        height={2 * REACH}
-        viewBox={`${-REACH} ${-REACH} ${2 * REACH} ${2 * REACH}`}
+        width={2 * RADIUS}
+        height={2 * RADIUS}
+        viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}
       >
         <Defs>
           <RadialGradient id={id}>
@@ -35,9 +35,9 @@ export function Backdrop({ accent = 'orange', centerY = 126, children }: Backdro
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Circle r={REACH} fill={`url(#${id})`} />
-        {RINGS.map((ring) => (
-          <Circle key={ring.r} {...ring} fill="none" stroke={color} strokeWidth={2} />
+        <Circle r={RADIUS} fill={`url(#${id})`} />
+        {CIRCLES.map((circle) => (
+          <Circle key={circle.r} {...circle} fill="none" stroke={color} strokeWidth={2} />
         ))}
       </Svg>
       {children}

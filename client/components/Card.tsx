@@ -3,10 +3,10 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, glow, radius, space } from '@/constants/theme';
 
-import { useRoom } from './useRoom';
+import { useScreenLayout } from './useScreenLayout';
 
 export function Card({ lead, style, ...rest }: ViewProps & { lead?: boolean }) {
-  const { narrow } = useRoom();
+  const { narrow } = useScreenLayout();
 
   return (
     <View

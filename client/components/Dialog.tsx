@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from './Button';
 import { type IconName, IconTile } from './Icon';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
-import { useRoom } from './useRoom';
+import { useScreenLayout } from './useScreenLayout';
 
 const FIRST_LOOKS = { orange: 'primary', green: 'confirm', red: 'danger' } as const;
 
@@ -32,7 +32,7 @@ interface Props extends PropsWithChildren {
 
 export function Dialog(props: Props) {
   const { icon, accent = 'orange', title, body, confirm, alternative, onClose, atTop } = props;
-  const { top, bottom, short } = useRoom();
+  const { top, bottom, short } = useScreenLayout();
   const close = { label: props.closeLabel, onPress: onClose };
   const actions = props.preferClose ? [close, confirm, alternative] : [confirm, alternative, close];
 

@@ -6,7 +6,7 @@ import { type Accent, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { type IconName, IconTile } from './Icon';
 import { Column } from './Layout';
-import { useRoom } from './useRoom';
+import { useScreenLayout } from './useScreenLayout';
 
 interface Props extends PropsWithChildren {
   icon: IconName;
@@ -16,7 +16,7 @@ interface Props extends PropsWithChildren {
 }
 
 export function EmptyState({ icon, accent, title, body, children }: Props) {
-  const { short } = useRoom();
+  const { short } = useScreenLayout();
   return (
     <Column gap={space.xl} style={styles.empty}>
       <Column center gap={space.sm} style={styles.texts}>

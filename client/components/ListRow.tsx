@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { spoken } from '@/locales/phrases';
+import { spokenLabel } from '@/locales/phrases';
 
 import { AppText } from './AppText';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
-import { useRoom } from './useRoom';
+import { useScreenLayout } from './useScreenLayout';
 
 interface Props {
   title: string;
@@ -28,7 +28,7 @@ interface Props {
 
 export function ListRow(props: Props) {
   const { title, icon, detail, value, label, strong, busy, onPress, inPlace, children } = props;
-  const { largeText } = useRoom();
+  const { largeText } = useScreenLayout();
   const content = (
     <>
       {icon && !largeText && <IconTile name={icon} />}
@@ -52,7 +52,7 @@ export function ListRow(props: Props) {
   );
   return onPress ? (
     <Touchable
-      label={label ?? spoken(title, value)}
+      label={label ?? spokenLabel(title, value)}
       onPress={onPress}
       disabled={busy}
       aria-busy={busy}

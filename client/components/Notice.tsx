@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Accent, colors, radius, space, textOn, tint } from '@/constants/theme';
 import { useLocale } from '@/locales/locale';
-import { spoken } from '@/locales/phrases';
+import { spokenLabel } from '@/locales/phrases';
 
 import { useAnnouncement } from './Announcer';
 import { AppText } from './AppText';
@@ -10,7 +10,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Touchable } from './Touchable';
-import { useRoom } from './useRoom';
+import { useScreenLayout } from './useScreenLayout';
 
 const ICONS = {
   red: 'alert-triangle',
@@ -36,8 +36,8 @@ const lookOf = (accent: Accent | 'neutral') =>
 
 export function Notice({ title, text, accent = 'red', action, onPress, onDismiss }: Props) {
   const { t } = useLocale();
-  const { largeText } = useRoom();
-  useAnnouncement(spoken(title, text));
+  const { largeText } = useScreenLayout();
+  useAnnouncement(spokenLabel(title, text));
   const color = accent === 'neutral' ? 'secondary' : textOn(accent);
   const content = (
     <View style={[styles.notice, lookOf(accent)]}>
@@ -69,7 +69,7 @@ export function Notice({ title, text, accent = 'red', action, onPress, onDismiss
           iconOnly
           look="quiet"
           icon="x"
-          label={t('trouble.dismiss')}
+          label={t('common.dismiss')}
           onPress={onDismiss}
           style={styles.dismiss}
         />

@@ -4,11 +4,11 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { colors, space } from '@/constants/theme';
 
 import { Backdrop, type BackdropProps } from './Backdrop';
-import { useRoom } from './useRoom';
+import { useScreenLayout } from './useScreenLayout';
 
 export const TAB_BAR_CLEARANCE = 88;
 /** How far content slides under a title bar before it is cut off, which hides the cut. */
-const TUCK = 24;
+const TITLE_BAR_OVERLAP = 24;
 
 interface PageProps extends PropsWithChildren {
   backdrop?: BackdropProps;
@@ -19,7 +19,7 @@ interface PageProps extends PropsWithChildren {
 
 /** The frame of every screen: backdrop, safe areas, and room for the keyboard. */
 export function Page({ backdrop, header, footer, children }: PageProps) {
-  const { gutter, top, bottom } = useRoom();
+  const { gutter, top, bottom } = useScreenLayout();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
       <View style={styles.behind}>
@@ -46,7 +46,7 @@ type Foot = 'tabBar' | 'footer' | 'screenEdge';
 
 /** The content style of a page's scroll view or list. */
 export function usePageContent(foot: Foot) {
-  const { gutter, bottom } = useRoom();
+  const { gutter, bottom } = useScreenLayout();
   const clearance = { tabBar: bottom + TAB_BAR_CLEARANCE, footer: 0, screenEdge: bottom };
   return [
     styles.content,
@@ -80,11 +80,11 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: TUCK,
+    height: TITLE_BAR_OVERLAP,
     backgroundColor: colors.page,
     boxShadow: `0 4px 14px 5px ${colors.page}`,
   },
-  overContent: { zIndex: 1, marginBottom: -TUCK },
-  underBar: { paddingTop: TUCK + space.md },
+  overContent: { zIndex: 1, marginBottom: -TITLE_BAR_OVERLAP },
+  underBar: { paddingTop: TITLE_BAR_OVERLAP + space.md },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.md },
 });

@@ -4,13 +4,13 @@ import { colors, radius, space, tint } from '@/constants/theme';
 import type { LadderStep } from '@/domain/rings/ladder';
 import { localTime } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
-import { spoken } from '@/locales/phrases';
+import { spokenLabel } from '@/locales/phrases';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IntensityBars } from './IntensityBars';
 import { Row } from './Layout';
-import { useRoom } from './useRoom';
+import { useScreenLayout } from './useScreenLayout';
 
 interface Props {
   steps: (LadderStep & { booked?: boolean })[];
@@ -20,12 +20,12 @@ interface Props {
 /** A morning's rings side by side: time, kind and strength. */
 export function RingLadder({ steps, zone }: Props) {
   const { t, digits, timeAt } = useLocale();
-  const { narrow, largeText } = useRoom();
+  const { narrow, largeText } = useScreenLayout();
   return (
     <View style={[styles.ladder, !largeText && styles.across, narrow && styles.close]}>
       {steps.map(({ kind, fireAt, intensity, booked = true }) => {
         const name = t(`kind.${kind}`);
-        const label = spoken(
+        const label = spokenLabel(
           name,
           timeAt(fireAt, zone),
           booked ? t(`intensity.${intensity}`) : t('verdict.wontRing'),

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Column, Row } from './Layout';
 
 /** A small heading in capitals. */
-export function Eyebrow({
+export function CapsHeading({
   children,
   ...rest
 }: {
@@ -22,7 +22,7 @@ export function Eyebrow({
       size="caption"
       weight="heavy"
       color="secondary"
-      style={styles.eyebrow}
+      style={styles.heading}
       {...rest}
     >
       {children}
@@ -40,7 +40,7 @@ export function Section({ title, aside, children }: Props) {
   return (
     <Column gap={10} style={styles.section}>
       <Row spread wrap>
-        <Eyebrow>{title}</Eyebrow>
+        <CapsHeading>{title}</CapsHeading>
         {aside}
       </Row>
       {children}
@@ -49,6 +49,6 @@ export function Section({ title, aside, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  eyebrow: { textTransform: 'uppercase', letterSpacing: 0.9 },
+  heading: { textTransform: 'uppercase', letterSpacing: 0.9 },
   section: { marginTop: space.sm },
 });

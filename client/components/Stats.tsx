@@ -6,7 +6,7 @@ import type { Locale } from '@/locales/locale';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Row } from './Layout';
-import { useRoom } from './useRoom';
+import { useScreenLayout } from './useScreenLayout';
 
 /** Longer values step down a size to stay on one line. */
 const LONG_VALUE = 10;
@@ -25,7 +25,7 @@ export const streakStat = ({ t }: Locale, days: number | null): Stat => ({
 
 /** Figures side by side, each on its own card. */
 export function Stats({ stats }: { stats: Stat[] }) {
-  const { narrow, largeText } = useRoom();
+  const { narrow, largeText } = useScreenLayout();
   const small = narrow || stats.some(({ value }) => (value?.length ?? 0) > LONG_VALUE);
   return (
     <View style={[styles.stats, !largeText && styles.across]}>

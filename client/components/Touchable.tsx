@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { acceptPress } from './doubleTap';
-import { buzz, type Haptic } from './haptics';
+import { playHaptic, type Haptic } from './haptics';
 import { onKeys } from './keys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
@@ -33,7 +33,7 @@ export function Touchable({
   ...rest
 }: TouchableProps) {
   const press = () => {
-    if (haptic) buzz(haptic);
+    if (haptic) playHaptic(haptic);
     onPress();
   };
   return (

@@ -7,7 +7,7 @@ import { type NativeTouchEvent, StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_MS = 450;
 /** How far a second tap can stray from the first. */
-const REACH = 32;
+const BLOCKED_RADIUS = 32;
 
 interface Point {
   x: number;
@@ -36,7 +36,7 @@ function subscribe(listener: () => void) {
  */
 export function acceptPress({ pageX: x, pageY: y }: NativeTouchEvent, repeatable: boolean) {
   if (!x && !y) return true;
-  if (blocked && Math.hypot(x - blocked.x, y - blocked.y) < REACH - 1) return false;
+  if (blocked && Math.hypot(x - blocked.x, y - blocked.y) < BLOCKED_RADIUS - 1) return false;
   if (!repeatable) setBlocked({ x, y });
   return true;
 }
@@ -56,7 +56,10 @@ function Shield({ x, y }: Point) {
         collapsable={false}
         // A field that has the focus keeps it.
         onPointerDown={(event) => event.preventDefault()}
-        style={[styles.shield, { left: x - origin.x - REACH, top: y - origin.y - REACH }]}
+        style={[
+          styles.shield,
+          { left: x - origin.x - BLOCKED_RADIUS, top: y - origin.y - BLOCKED_RADIUS },
+        ]}
       />
     </View>
   );
@@ -70,5 +73,5 @@ export function TapShield() {
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  shield: { position: 'absolute', width: 2 * REACH, height: 2 * REACH },
+  shield: { position: 'absolute', width: 2 * BLOCKED_RADIUS, height: 2 * BLOCKED_RADIUS },
 });

@@ -11,4 +11,4 @@ const EFFECTS = {
 
 export type Haptic = keyof typeof EFFECTS;
 
-export const buzz = (haptic: Haptic) => void EFFECTS[haptic]();
+export const playHaptic = (haptic: Haptic) => void EFFECTS[haptic]();

@@ -24,10 +24,10 @@ export async function ease(value: Animated.Value, stops: number[], duration: num
 /** A value that follows `target`. */
 export function useEased(target: number, { from = target, duration = 200, delay = 0 } = {}) {
   const [value] = useState(() => new Animated.Value(from));
-  const heading = useRef(from);
+  const lastTarget = useRef(from);
   useEffect(() => {
-    if (heading.current !== target) void ease(value, [target], duration, delay);
-    heading.current = target;
+    if (lastTarget.current !== target) void ease(value, [target], duration, delay);
+    lastTarget.current = target;
   }, [value, target, duration, delay]);
   return value;
 }

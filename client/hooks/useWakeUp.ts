@@ -5,7 +5,7 @@ import type { CheckTask } from '@/domain/checks/task';
 import { resultClosesAt } from '@/domain/waking/result';
 import { selectAlarmsDueSoon, selectResult } from '@/store/selectors/result';
 import { selectConfirmedStillRings } from '@/store/selectors/rings';
-import { selectDealt, selectOpenCheck, selectWaking } from '@/store/selectors/waking';
+import { selectOpenTask, selectOpenCheck, selectWaking } from '@/store/selectors/waking';
 import { syncClock } from '@/store/thunks/syncClock';
 import {
   confirmAwake,
@@ -44,14 +44,14 @@ export const useShownLabel = () =>
 export function useWaking() {
   const dispatch = useAppDispatch();
   const waking = useAppSelector(selectWaking);
-  const booking = useAppSelector(({ system }) => system.rebooking && !system.failure);
+  const awaitingPass = useAppSelector(({ system }) => system.rebooking && !system.failure);
   const canNotify = useAppSelector(
     ({ system }) => !system.readiness?.warnings.includes('notifications'),
   );
   return (
     waking && {
       waking,
-      booking,
+      awaitingPass,
       canNotify,
       onStop: () => dispatch(stopRinging()),
       onCheckNow: () => dispatch(takeCheckEarly()),
@@ -64,7 +64,7 @@ export type LiveWaking = NonNullable<ReturnType<typeof useWaking>>;
 export function useOpenCheck() {
   const dispatch = useAppDispatch();
   const check = useAppSelector(selectOpenCheck);
-  const dealt = useAppSelector(selectDealt);
+  const dealt = useAppSelector(selectOpenTask);
   if (!check || !dealt) return null;
   return {
     check,

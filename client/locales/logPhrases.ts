@@ -3,7 +3,7 @@ import type { LogLine } from '@/domain/log';
 import type { Platform } from '@/domain/rings/readiness';
 
 import type { Locale } from './locale';
-import { dayAndTime, dotted } from './phrases';
+import { dayAndTime, joinWithDots } from './phrases';
 
 /** iOS reports no rings, so there `rang` is presumed. */
 export const logPhrases = (
@@ -12,7 +12,7 @@ export const logPhrases = (
   platform: Platform,
 ) => ({
   title: t(`log.entry.${type === 'rang' && platform === 'ios' ? 'due' : type}`),
-  detail: dotted(kind && t(`kind.${kind}`), detail, count > 1 && t('log.times', { count })),
+  detail: joinWithDots(kind && t(`kind.${kind}`), detail, count > 1 && t('log.times', { count })),
 });
 
 /** For the body of a mail. */
@@ -23,7 +23,7 @@ export function logText(
 ) {
   const texts = lines.map((line) => {
     const { title, detail } = logPhrases(locale, line, platform);
-    return dotted(dayAndTime(locale, line.at, zone), title, detail);
+    return joinWithDots(dayAndTime(locale, line.at, zone), title, detail);
   });
   return texts.length > 0 ? [locale.t('log.title'), ...texts].join('\n') : '';
 }

@@ -8,7 +8,7 @@ import {
 } from '@/domain/alarms/alarm';
 import { dateBack, morningsOff } from '@/domain/alarms/pause';
 import { presetOf } from '@/domain/alarms/repeatPresets';
-import { stepsAsked } from '@/domain/alarms/stepsAsked';
+import { actionsRequired } from '@/domain/alarms/actionsRequired';
 import type { Sunrise } from '@/domain/sun/sunrise';
 import { dateAt, type Moment } from '@/domain/time';
 
@@ -16,8 +16,8 @@ import type { Locale } from './locale';
 
 type Part = string | false | null | undefined;
 
-export const dotted = (...parts: Part[]) => parts.filter(Boolean).join(' · ');
-export const spoken = (...parts: Part[]) => parts.filter(Boolean).join(', ');
+export const joinWithDots = (...parts: Part[]) => parts.filter(Boolean).join(' · ');
+export const spokenLabel = (...parts: Part[]) => parts.filter(Boolean).join(', ');
 
 /** Sentences in a row. A date can end in a full stop of its own, which then serves for both. */
 export const sentences = (...parts: Part[]) =>
@@ -34,7 +34,7 @@ export function repeatName({ t, week, weekdayShort }: Locale, days: number[]): s
 
 /** "Solve 6 problems" */
 export const taskPhrase = ({ t }: Locale, check: Pick<AlarmSettings, 'checkMethod' | 'rounds'>) =>
-  t(`task.${check.checkMethod}`, { count: stepsAsked(check) });
+  t(`task.${check.checkMethod}`, { count: actionsRequired(check) });
 
 /** "6 mornings off. Rings again Mon, Mar 29." A single morning is named. */
 export function pausePhrase({ t, day }: Locale, alarm: Alarm, pause: Pause, moment: Moment) {

@@ -1,13 +1,13 @@
 import type { Countdown, Ring, RingTexts } from '@/domain/rings/ring';
 
 import type { Locale } from './locale';
-import { dotted } from './phrases';
+import { joinWithDots } from './phrases';
 
 /** What native code shows for a ring. A change of language changes it, and so rebooks the ring. */
 export function ringTexts({ t }: Locale, label: string, kind: Ring['kind']): RingTexts {
   const name = label || t('common.alarm');
   return {
-    title: dotted(kind !== 'test' && name, kind !== 'main' && t(`kind.${kind}`)),
+    title: joinWithDots(kind !== 'test' && name, kind !== 'main' && t(`kind.${kind}`)),
     stop: t('system.stop'),
     snooze: t('system.snooze'),
     snoozed: t('system.snoozed'),

@@ -5,7 +5,7 @@ import type { Fault, Verdict } from '@/domain/rings/verdict';
 import { localTime } from '@/domain/time';
 
 import type { Locale } from './locale';
-import { dayAndTime, dotted, sentences } from './phrases';
+import { dayAndTime, joinWithDots, sentences } from './phrases';
 
 /** More times than this are given as a range. */
 const MAX_TIMES_LISTED = 4;
@@ -57,5 +57,5 @@ export function unconfirmedPhrase(
       ? t(`unconfirmed.${platform}.rangOften`, { label, times: `${times[0]}–${times.at(-1)}` })
       : t(`unconfirmed.${platform}.rang`, { label, times: listed(locale, times) });
   }
-  return dotted(date !== today && locale.relativeDay(date, today), whatHappened());
+  return joinWithDots(date !== today && locale.relativeDay(date, today), whatHappened());
 }

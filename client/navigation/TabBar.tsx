@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { useRoom } from '@/components/useRoom';
+import { useScreenLayout } from '@/components/useScreenLayout';
 import { colors, glow, radius, space, tint, TOUCH_TARGET } from '@/constants/theme';
 import { useLocale } from '@/locales/locale';
 
@@ -17,7 +17,7 @@ const TABS = [
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useLocale();
-  const { gutter, bottom } = useRoom();
+  const { gutter, bottom } = useScreenLayout();
   const side = gutter - space.xs;
   return (
     <View role="tablist" style={[styles.bar, { left: side, right: side, bottom }]}>

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { AlarmForm } from '@/components/editor/AlarmForm';
 import { DeleteAlarm } from '@/components/editor/DeleteAlarm';
-import { buzz } from '@/components/haptics';
+import { playHaptic } from '@/components/haptics';
 import { Notice } from '@/components/Notice';
 import { Page, PageScroll } from '@/components/Page';
 import { TitleBar } from '@/components/TitleBar';
@@ -18,7 +18,7 @@ import {
   settingsOf,
 } from '@/domain/alarms/alarm';
 import { tidyLabel } from '@/domain/alarms/label';
-import { unspentPause } from '@/domain/alarms/pause';
+import { remainingPause } from '@/domain/alarms/pause';
 import { sameValue } from '@/domain/sameValue';
 import { dateAt } from '@/domain/time';
 import {
@@ -90,7 +90,7 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
 
   const changed =
     !sameSettings({ ...settings, label: tidyLabel(settings.label) }, saved) ||
-    !sameValue(drafted.pause, alarm ? unspentPause(alarm, moment) : null);
+    !sameValue(drafted.pause, alarm ? remainingPause(alarm, moment) : null);
   usePreventRemove(changed && !finished, ({ data }) => setLeaving(data.action));
   const focused = useIsFocused();
   useEffect(() => {
@@ -100,7 +100,7 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
   const save = () =>
     run(async () => {
       const result = await commands.save(draft);
-      buzz(result === 'saved' ? 'success' : 'error');
+      playHaptic(result === 'saved' ? 'success' : 'error');
       if (result === 'saved') setFinished(true);
       else if (result !== 'lockedOut') setRefusal(result);
     });

@@ -8,7 +8,7 @@ import { NextRingCard } from '@/components/alarms/NextRingCard';
 import { RehearsalOffer } from '@/components/alarms/RehearsalOffer';
 import { SkipAndPause } from '@/components/alarms/SkipAndPause';
 import { SwitchOffDialog } from '@/components/alarms/SwitchOffDialog';
-import { UNDO_BAR_ROOM, UndoBar, type UndoBarProps } from '@/components/alarms/UndoBar';
+import { UNDO_BAR_CLEARANCE, UndoBar, type UndoBarProps } from '@/components/alarms/UndoBar';
 import { Button } from '@/components/Button';
 import { WakingCard } from '@/components/checks/WakingCard';
 import { Dialog } from '@/components/Dialog';
@@ -19,7 +19,12 @@ import { TrialLine } from '@/components/settings/TrialLine';
 import { TitleBar } from '@/components/TitleBar';
 import { space } from '@/constants/theme';
 import { type Alarm, MAX_ALARMS, repeats } from '@/domain/alarms/alarm';
-import { type ListedAlarm, type NextMorning, sink, spentIds } from '@/domain/alarms/alarmList';
+import {
+  type ListedAlarm,
+  type NextMorning,
+  moveToEnd,
+  oneTimeOffIds,
+} from '@/domain/alarms/alarmList';
 import { dateAt } from '@/domain/time';
 import { useAlarmCommands, useAlarmList, useLiveAlarmIds, useNextAlarm } from '@/hooks/useAlarms';
 import { useMoment } from '@/hooks/useMoment';
@@ -28,7 +33,7 @@ import { useTrial } from '@/hooks/usePurchase';
 import { useRehearsalOffer } from '@/hooks/useRehearsalOffer';
 import { useSteadyHeight } from '@/hooks/useSteadyHeight';
 import { useSunrise } from '@/hooks/useSunrise';
-import { useIsBooking, useListNotices } from '@/hooks/useTrouble';
+import { useIsRebooking, useListNotices } from '@/hooks/useNotices';
 import { useAlarmVerdict, useStrayRing } from '@/hooks/useVerdict';
 import { useVisitState } from '@/hooks/useVisitState';
 import { useEndWaking, useWaking } from '@/hooks/useWakeUp';
@@ -46,14 +51,14 @@ function NextRing({ alarm, next, ...actions }: LeadActions & { alarm: Alarm; nex
   const moment = useMoment();
   const commands = useAlarmCommands();
   const verdict = useAlarmVerdict(alarm.id);
-  const booking = useIsBooking();
+  const rebooking = useIsRebooking();
   const sunrise = useSunrise().sunriseOf(next.date);
   const undoably = (command: () => unknown) => {
     actions.onDaysOff(alarm);
     command();
   };
   return (
-    <NextRingCard {...{ alarm, next, verdict, moment, sunrise, booking }}>
+    <NextRingCard {...{ alarm, next, verdict, moment, sunrise, rebooking }}>
       {repeats(alarm) ? (
         <SkipAndPause
           key={alarm.id}
@@ -108,7 +113,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
   const today = dateAt(now, zone);
   const list = useAlarmList();
   // Rows keep their order during a visit, whatever is switched.
-  const [spent] = useVisitState(spentIds(list));
+  const [lastIds] = useVisitState(oneTimeOffIds(list));
   const { limits, measure, hold, stopShrinking } = useSteadyHeight();
   const commands = useAlarmCommands();
   const endWaking = useEndWaking();
@@ -143,7 +148,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
   const open = ({ id }: Alarm) => navigation.navigate('AlarmEditor', { id });
   const switchOn = ({ id }: Alarm) => gate('switchOn', () => commands.switchOn(id));
 
-  function flip(alarm: Alarm, on: boolean) {
+  function switchAlarm(alarm: Alarm, on: boolean) {
     const live = liveIds.includes(alarm.id);
     setUndoTo(null);
     if (!live) hold();
@@ -188,7 +193,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
         </PageScroll>
       ) : (
         <FlatList
-          data={sink(list, spent)}
+          data={moveToEnd(list, lastIds)}
           keyExtractor={({ alarm }) => alarm.id}
           initialNumToRender={3}
           windowSize={3}
@@ -196,12 +201,12 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
           ListHeaderComponent={
             <View style={[styles.header, limits]} onLayout={measure}>
               {notices}
-              <Lead onOpen={open} onSwitch={flip} onDaysOff={noteDaysOff} />
+              <Lead onOpen={open} onSwitch={switchAlarm} onDaysOff={noteDaysOff} />
               {trialLine}
             </View>
           }
           renderItem={({ item }) => (
-            <RowWithVerdict {...statusOf(item)} onOpen={open} onSwitch={flip} />
+            <RowWithVerdict {...statusOf(item)} onOpen={open} onSwitch={switchAlarm} />
           )}
           ListFooterComponent={
             <View style={undoTo && styles.aboveUndoBar}>
@@ -257,5 +262,5 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
 const styles = StyleSheet.create({
   // While its height is held, anything extra goes up under the title bar.
   header: { gap: space.md, justifyContent: 'flex-end' },
-  aboveUndoBar: { paddingBottom: UNDO_BAR_ROOM },
+  aboveUndoBar: { paddingBottom: UNDO_BAR_CLEARANCE },
 });

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Page, PageScroll } from '@/components/Page';
-import { Pitch } from '@/components/Pitch';
-import { useRoom } from '@/components/useRoom';
+import { FeatureIntro } from '@/components/FeatureIntro';
+import { useScreenLayout } from '@/components/useScreenLayout';
 import { colors, radius, space } from '@/constants/theme';
 import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
 import { useLocale } from '@/locales/locale';
@@ -14,7 +14,7 @@ import type { StackProps } from '@/constants/routes';
 
 export default function PaywallScreen({ navigation, route }: StackProps<'Paywall'>) {
   const { t } = useLocale();
-  const { top } = useRoom();
+  const { top } = useScreenLayout();
   const { unlocked, unsettled } = useTrial();
   const { busy, answer, buy, checkAgain, restore } = usePurchase();
   const price = usePrice();
@@ -32,15 +32,15 @@ export default function PaywallScreen({ navigation, route }: StackProps<'Paywall
     return price ? t('paywall.unlockFor', { price }) : t('settings.unlock');
   }
 
-  const said = answer === 'unreachable' ? answer : (unsettled ?? answer);
+  const message = answer === 'unreachable' ? answer : (unsettled ?? answer);
   return (
     <Page
       footer={
         <>
-          {said && (
+          {message && (
             <Notice
-              accent={said === 'error' ? 'red' : 'orange'}
-              text={t(said === 'error' ? 'paywall.error' : `ownership.${said}`)}
+              accent={message === 'error' ? 'red' : 'orange'}
+              text={t(message === 'error' ? 'paywall.error' : `ownership.${message}`)}
             />
           )}
           <Button
@@ -53,9 +53,9 @@ export default function PaywallScreen({ navigation, route }: StackProps<'Paywall
       }
     >
       <PageScroll foot="footer">
-        <Pitch
+        <FeatureIntro
           title={t('paywall.title')}
-          subtitle={t(blocked ? `paywall.${blocked}` : 'settings.pitch')}
+          subtitle={t(blocked ? `paywall.${blocked}` : 'settings.offer')}
           points={[
             { icon: 'unlock', title: t('paywall.onceTitle'), detail: t('paywall.onceBody') },
             { icon: 'bell', title: t('paywall.allTitle'), detail: t('paywall.allBody') },

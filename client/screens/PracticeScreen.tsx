@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { CheckView } from '@/components/checks/CheckView';
-import { LapsedView } from '@/components/checks/LapsedView';
-import { Passed } from '@/components/checks/Passed';
-import { dealTask, handIn, type Progress } from '@/domain/checks/task';
+import { NoCheckView } from '@/components/checks/NoCheckView';
+import { PassedView } from '@/components/checks/PassedView';
+import { dealTask, submitTask, type Progress } from '@/domain/checks/task';
 import { MINUTE, SECOND } from '@/domain/time';
 import { useMoment } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
@@ -33,7 +33,7 @@ export default function PracticeScreen({ navigation, route }: StackProps<'Practi
   if (!useIsFocused()) return null;
   if (!progress)
     return (
-      <Passed
+      <PassedView
         title={t('check.practiceDone')}
         subtitle={t('check.practiceNote')}
         onDone={navigation.goBack}
@@ -41,7 +41,7 @@ export default function PracticeScreen({ navigation, route }: StackProps<'Practi
     );
   if (now >= deadline) {
     return (
-      <LapsedView
+      <NoCheckView
         label={t('check.practice')}
         icon="clock"
         title={t('check.timeUp')}
@@ -63,7 +63,7 @@ export default function PracticeScreen({ navigation, route }: StackProps<'Practi
       method={checkMethod}
       rounds={rounds}
       {...progress}
-      onChange={(task) => setProgress(handIn({ ...progress, task }, rounds, dealing))}
+      onChange={(task) => setProgress(submitTask({ ...progress, task }, rounds, dealing))}
       exit={{ label: t('check.endPractice'), onPress: navigation.goBack }}
       sensor={motion}
       random={random.fraction}

@@ -12,14 +12,19 @@ import { WakingList } from '@/components/record/WakingList';
 import { WeekCapture } from '@/components/record/WeekCapture';
 import { Stats, streakStat } from '@/components/Stats';
 import { TitleBar } from '@/components/TitleBar';
-import { useRoom } from '@/components/useRoom';
+import { useScreenLayout } from '@/components/useScreenLayout';
 import { space } from '@/constants/theme';
 import { monthSpan } from '@/domain/calendar';
-import { MEDIAN_DAYS, type RecordedWeek, roundRise, weeksWithin } from '@/domain/record/record';
+import {
+  MEDIAN_DAYS,
+  type RecordedWeek,
+  roundTimeToRise,
+  weeksWithin,
+} from '@/domain/record/record';
 import { dateAt, monthOf } from '@/domain/time';
 import { useMoment } from '@/hooks/useMoment';
 import { useMedian, useMonthRecord, useStreak } from '@/hooks/useRecord';
-import { useStorageTrouble } from '@/hooks/useTrouble';
+import { useStorageNotices } from '@/hooks/useNotices';
 import { useWeekExport } from '@/hooks/useWeekExport';
 import { useLocale } from '@/locales/locale';
 
@@ -35,7 +40,7 @@ function Figures({ today, streak }: { today: string; streak: number | null }) {
         streakStat(locale, streak),
         {
           name: locale.t('record.median'),
-          value: median === null ? null : locale.duration(roundRise(median)),
+          value: median === null ? null : locale.duration(roundTimeToRise(median)),
           note: locale.t('record.inDays', { days: MEDIAN_DAYS }),
         },
       ]}
@@ -46,13 +51,13 @@ function Figures({ today, streak }: { today: string; streak: number | null }) {
 function Record({ today }: { today: string }) {
   const locale = useLocale();
   const { t } = locale;
-  const { narrow, largeText } = useRoom();
+  const { narrow, largeText } = useScreenLayout();
   const [month, setMonth] = useState(monthOf(today));
   const [chosen, setChosen] = useState<string | null>(null);
   const { source, tally, nothingRecorded } = useMonthRecord(month, today);
   const streak = useStreak();
   const weekExport = useWeekExport();
-  const trouble = useStorageTrouble();
+  const notices = useStorageNotices();
 
   // A day's mornings are under the calendar, which on most phones is out of sight.
   const list = useRef<FlatList<RecordedWeek>>(null);
@@ -68,7 +73,7 @@ function Record({ today }: { today: string }) {
 
   const header = (
     <Column gap={space.md}>
-      <Notices notices={trouble} />
+      <Notices notices={notices} />
       {nothingRecorded ? (
         <EmptyState icon="sunrise" title={t('record.emptyTitle')} body={t('record.emptyBody')} />
       ) : (

@@ -26,7 +26,7 @@ import {
   useSystemWatch,
   useTestRing,
 } from '@/hooks/useReliability';
-import { useDamageTrouble, useFaultNotice } from '@/hooks/useTrouble';
+import { useDamageNotices, useFaultNotice } from '@/hooks/useNotices';
 import { useRemedy, useVerdict } from '@/hooks/useVerdict';
 import { useLocale } from '@/locales/locale';
 import { dayAndTime, sentences } from '@/locales/phrases';
@@ -46,7 +46,7 @@ function Summary({ verdict, navigation }: Props) {
   const test = useTestRing();
   const buttonFor = useRemedy();
   const noticeFor = useFaultNotice();
-  const damage = useDamageTrouble();
+  const damage = useDamageNotices();
   const [fixing, runFix] = useBusy();
   const [worst, ...rest] = verdict.faults;
   const others = rest.filter(({ cause }) => cause !== 'checking' && cause !== 'nothingOn');

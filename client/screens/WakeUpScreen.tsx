@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { AlarmsDueSoon } from '@/components/checks/AlarmsDueSoon';
 import { CheckView } from '@/components/checks/CheckView';
-import { LapsedView } from '@/components/checks/LapsedView';
+import { NoCheckView } from '@/components/checks/NoCheckView';
 import { ResultView } from '@/components/checks/ResultView';
 import { WakingCard } from '@/components/checks/WakingCard';
 import { HonestExitDialog } from '@/components/HonestExitDialog';
@@ -12,7 +12,7 @@ import { useNextMorning } from '@/hooks/useAlarms';
 import { useMoment, useZone } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
 import { useStreak } from '@/hooks/useRecord';
-import { useTrouble } from '@/hooks/useTrouble';
+import { useUrgentNotices } from '@/hooks/useNotices';
 import {
   type LiveWaking,
   useAlarmsDueSoon,
@@ -27,9 +27,9 @@ import { type Locale, useLocale } from '@/locales/locale';
 import { useBackOverride } from '@/hooks/useBackOverride';
 
 /** What to say when the system holds no ring to come. */
-function noRingText({ t }: Locale, { waking, booking }: LiveWaking) {
+function noRingText({ t }: Locale, { waking, awaitingPass }: LiveWaking) {
   if (waking.toCome.length === 0) return t('check.noBackup');
-  return booking ? '' : t('check.backupNotBooked');
+  return awaitingPass ? '' : t('check.backupNotBooked');
 }
 
 type CheckProps = NonNullable<ReturnType<typeof useOpenCheck>> & { live: LiveWaking };
@@ -80,14 +80,14 @@ function Check({ check, round, task, update, exitHonestly, live }: CheckProps) {
   );
 }
 
-function Lapsed({ live }: { live: LiveWaking | null }) {
+function NoCheck({ live }: { live: LiveWaking | null }) {
   const locale = useLocale();
   const { t, timeAt } = locale;
   const moment = useMoment();
   const frame = { label: useShownLabel(), onClose: useLeaveWakeUp() };
   if (!live) {
     return (
-      <LapsedView
+      <NoCheckView
         {...frame}
         icon="bell-off"
         title={t('check.overTitle')}
@@ -101,14 +101,14 @@ function Lapsed({ live }: { live: LiveWaking | null }) {
     ? t('check.ringsAgain', { time: timeAt(nextRing.fireAt, moment.zone) })
     : noRingText(locale, live);
   return (
-    <LapsedView
+    <NoCheckView
       {...frame}
       icon={ringing ? 'bell' : 'clock'}
       title={t(ringing ? 'check.ringingTitle' : 'check.timeUp')}
       body={ringing ? t('check.ringingBody') : comesNext}
     >
       <WakingCard {...live} moment={moment} />
-    </LapsedView>
+    </NoCheckView>
   );
 }
 
@@ -116,7 +116,7 @@ function Result({ live }: { live: LiveWaking | null }) {
   const result = useResult();
   const zone = useZone();
   const figures = { streak: useStreak(), next: useNextMorning(), zone };
-  const notices = useTrouble();
+  const notices = useUrgentNotices();
   const dueSoon = useAlarmsDueSoon();
   const leave = useLeaveWakeUp();
   return (
@@ -142,6 +142,6 @@ export default function WakeUpScreen() {
   useBackOverride(stage !== null, () => stage !== 'check' && leave());
 
   if (open && live) return <Check key={open.check.id} {...open} live={live} />;
-  if (stage === 'waking') return <Lapsed live={live} />;
+  if (stage === 'waking') return <NoCheck live={live} />;
   return stage === 'result' && <Result live={live} />;
 }

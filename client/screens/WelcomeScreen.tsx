@@ -1,8 +1,8 @@
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Page, PageScroll } from '@/components/Page';
-import { Pitch } from '@/components/Pitch';
-import { useRoom } from '@/components/useRoom';
+import { FeatureIntro } from '@/components/FeatureIntro';
+import { useScreenLayout } from '@/components/useScreenLayout';
 import { TRIAL_DAYS } from '@/domain/trial';
 import { useBusy } from '@/hooks/useBusy';
 import { usePermission } from '@/hooks/usePermission';
@@ -14,7 +14,7 @@ export default function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
   const { t } = useLocale();
   const permission = usePermission();
   const price = usePrice();
-  const { short } = useRoom();
+  const { short } = useScreenLayout();
   const [asking, run] = useBusy();
   const allow = () => run(() => permission.ask().then(() => navigation.replace('Tabs')));
   return (
@@ -34,7 +34,7 @@ export default function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
       }
     >
       <PageScroll foot="footer">
-        <Pitch
+        <FeatureIntro
           title={t('welcome.title')}
           points={[
             { icon: 'bell', title: t('welcome.ringsTitle'), detail: t('welcome.ringsBody') },

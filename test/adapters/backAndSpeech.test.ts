@@ -4,7 +4,7 @@ import { createElement } from 'react';
 import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
 
 import { Announcer } from '@/components/Announcer';
-import { useArming } from '@/components/checks/useArming';
+import { useTapDelay } from '@/components/checks/useTapDelay';
 import { useBackOverride } from '@/hooks/useBackOverride';
 
 jest.mock('@react-navigation/native', () => ({ usePreventRemove() {} }));
@@ -39,20 +39,20 @@ test('Android’s Back is taken while it is overridden, and given back afterward
   expect(handler).toHaveBeenCalledTimes(1);
 });
 
-test('Tap does not arm behind the ring screen, and waits again on coming back', () => {
+test('Tap does not get ready behind the ring screen, and waits again on coming back', () => {
   const moveTo = (state) =>
     act(() => {
       AppState.currentState = state;
       AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
     });
-  const { result } = renderHook(useArming);
-  const armedAfter = (ms) => {
+  const { result } = renderHook(useTapDelay);
+  const readyAfter = (ms) => {
     act(() => jest.advanceTimersByTime(ms));
-    return result.current.armed;
+    return result.current.ready;
   };
-  expect(armedAfter(1500)).toBe(true);
+  expect(readyAfter(1500)).toBe(true);
   moveTo('background');
-  expect(armedAfter(5000)).toBe(false);
+  expect(readyAfter(5000)).toBe(false);
   moveTo('active');
-  expect([armedAfter(1499), armedAfter(1)]).toEqual([false, true]);
+  expect([readyAfter(1499), readyAfter(1)]).toEqual([false, true]);
 });

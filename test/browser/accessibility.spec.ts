@@ -3,7 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './phone';
 import { AREAS, tour } from './tour';
 
-async function graveFindings(page) {
+async function seriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -17,7 +17,7 @@ for (const area of AREAS)
     const findings = [];
     await tour(phone, { area, locale: 'en-US', textSize: '100%' }, async (name) => {
       await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
-      findings.push(...(await graveFindings(page)).map((finding) => `${name}: ${finding}`));
+      findings.push(...(await seriousViolations(page)).map((finding) => `${name}: ${finding}`));
     });
     expect(findings).toEqual([]);
   });
@@ -26,7 +26,7 @@ test('nor has the simulated phone beside its panel', async ({ phone, page }) => 
   await page.setViewportSize({ width: 1280, height: 900 });
   await phone.open('sample');
   await expect(phone.text('3 rings booked')).toBeVisible();
-  expect(await graveFindings(page)).toEqual([]);
+  expect(await seriousViolations(page)).toEqual([]);
 });
 
 test('a dialog holds the focus and gives it back', async ({ phone, page }) => {

@@ -4,7 +4,7 @@ const problems = (page) =>
   page.getByRole('textbox').evaluateAll((fields) => fields.map((field) => field.ariaLabel));
 
 /** Collects the lengths of the vibrations, each as the sum of its pattern. */
-async function feelVibrations(page) {
+async function recordVibrations(page) {
   await page.addInitScript(() => {
     window.felt = [];
     navigator.vibrate = (pattern) => window.felt.push(pattern.reduce((a, b) => a + b)) > 0;
@@ -57,7 +57,7 @@ test('the phone vibrates after each 20 seconds without input, until the check en
   phone,
   page,
 }) => {
-  const felt = await feelVibrations(page);
+  const felt = await recordVibrations(page);
   const rousingsIn = async (seconds) => {
     await page.clock.runFor(seconds * 1000);
     return (await felt()).filter((length) => length > 1000).length;
@@ -99,7 +99,7 @@ test('Shake explains its meter, shows a moving phone, and gives a heavy tick for
   page,
 }) => {
   const HEAVY_MS = 60;
-  const felt = await feelVibrations(page);
+  const felt = await recordVibrations(page);
   await phone.open('check-shake');
   await expect(phone.text('A shake counts when the bar passes the mark.')).toBeVisible();
   const motions = () =>

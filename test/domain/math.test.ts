@@ -55,23 +55,23 @@ describe('submitAnswer', () => {
   it.each(['56', '056', ' 56 ', '５６', '٥٦', '۵۶', '५६', '๕๖', '\u3000５6\u00a0'])(
     'takes "%s" for 56',
     (typed) => {
-      expect(submit(0, typed).verdict).toBe('right');
+      expect(submit(0, typed).grade).toBe('right');
     },
   );
 
   it.each(['57', '560', '5 6', '56.0', '-56', '0x38', '5.6e1', '56a'])(
     'refuses "%s" for 56',
     (typed) => {
-      expect(submit(0, typed).verdict).toBe('wrong');
+      expect(submit(0, typed).grade).toBe('wrong');
     },
   );
 
   it.each(['', ' ', '\u3000'])('does not read an empty field ("%s") as 0', (typed) => {
-    expect(submit(2, typed)).toEqual({ verdict: 'empty', problems });
+    expect(submit(2, typed)).toEqual({ grade: 'empty', problems });
   });
 
   it.each([1, 3, -1])('changes nothing when position %d has no open problem', (index) => {
-    expect(submit(index, '1')).toEqual({ verdict: 'empty', problems });
+    expect(submit(index, '1')).toEqual({ grade: 'empty', problems });
   });
 
   it('solves the answered problem alone', () => {
@@ -79,7 +79,7 @@ describe('submitAnswer', () => {
       fc.property(randomSource, fc.nat(2), (random, index) => {
         const dealt = dealProblems(random);
         expect(submitAnswer(dealt, index, `${solve(dealt[index]!)}`, random)).toEqual({
-          verdict: 'right',
+          grade: 'right',
           problems: dealt.with(index, { ...dealt[index]!, solved: true }),
         });
       }),
@@ -93,7 +93,7 @@ describe('submitAnswer', () => {
         const dealt = dealProblems(random);
         const answer = solve(dealt[index]!);
         const result = submitAnswer(dealt, index, `${answer + 1}`, random);
-        expect(result.verdict).toBe('wrong');
+        expect(result.grade).toBe('wrong');
         expect(solve(result.problems[index]!)).not.toBe(answer);
         expect(result.problems.toSpliced(index, 1)).toEqual(dealt.toSpliced(index, 1));
         expectFair(result.problems);

@@ -3,7 +3,7 @@ import {
   medianSpan,
   medianTimeToRise,
   mergeEvents,
-  roundRise,
+  roundTimeToRise,
   streakIn,
   wakingsIn,
   within,
@@ -83,7 +83,7 @@ describe('the median time to rise', () => {
 });
 
 test('a time to rise keeps its seconds only in the first minute', () => {
-  expect([0, 59, 72, 90, 2753].map(roundRise)).toEqual([0, 59, 60, 120, 46 * 60]);
+  expect([0, 59, 72, 90, 2753].map(roundTimeToRise)).toEqual([0, 59, 60, 120, 46 * 60]);
 });
 
 test('a morning that is lived again keeps its later event', () => {

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { CHECK_METHODS } from '@/domain/alarms/alarm';
 import { dealProblems } from '@/domain/checks/math';
 import { sentencesIn } from '@/domain/checks/sentences';
-import { checkTaskSchema, dealTask, handIn, isComplete } from '@/domain/checks/task';
+import { checkTaskSchema, dealTask, submitTask, isComplete } from '@/domain/checks/task';
 import { LANGUAGES } from '@/domain/preferences';
 
 import { randomSource, SEEDED } from '../support/random';
@@ -54,20 +54,20 @@ describe('isComplete', () => {
   });
 });
 
-describe('handIn', () => {
+describe('submitTask', () => {
   const options = { language: 'en', random: () => 0 } as const;
   const shakes = (round, count) => ({ round, task: { method: 'shake', count } }) as const;
 
   it('keeps an unfinished round, deals the next, and passes after the last', () => {
-    expect(handIn(shakes(0, 14), 2, options)).toEqual(shakes(0, 14));
-    expect(handIn(shakes(0, 15), 2, options)).toEqual(shakes(1, 0));
-    expect(handIn(shakes(1, 15), 2, options)).toBeNull();
+    expect(submitTask(shakes(0, 14), 2, options)).toEqual(shakes(0, 14));
+    expect(submitTask(shakes(0, 15), 2, options)).toEqual(shakes(1, 0));
+    expect(submitTask(shakes(1, 15), 2, options)).toBeNull();
   });
 
   it('deals another sentence for the next round', () => {
     const [first, second] = sentencesIn('en');
     const task = { method: 'type', sentence: first, typed: first } as const;
-    expect(handIn({ round: 0, task }, 2, options).task).toMatchObject({ sentence: second });
+    expect(submitTask({ round: 0, task }, 2, options).task).toMatchObject({ sentence: second });
   });
 });
 

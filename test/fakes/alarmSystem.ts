@@ -55,7 +55,7 @@ export const newAlarmSystemState = (): AlarmSystemState => ({
   failCancel: false,
 });
 
-export interface Surroundings {
+export interface PhoneEnvironment {
   moment(): Moment;
   uuid(): string;
   /** The user's answer to the permission prompt. */
@@ -63,7 +63,7 @@ export interface Surroundings {
   openSettings?(setting: SystemSetting): void;
 }
 
-export function createAlarmSystem(state: AlarmSystemState, phone: Surroundings) {
+export function createAlarmSystem(state: AlarmSystemState, phone: PhoneEnvironment) {
   const nudged = createSignal();
   const changed = createSignal();
   const rang = createSignal<{ ring: Ring; firing: Firing }>();

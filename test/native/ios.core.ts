@@ -1,6 +1,6 @@
 import { DAY, EVERY_DAY } from '@/domain/time';
 import { selectTally } from '@/store/selectors/rings';
-import { selectDealt, selectOpenCheck } from '@/store/selectors/waking';
+import { selectOpenTask, selectOpenCheck } from '@/store/selectors/waking';
 import { rebook } from '@/store/thunks/rebook';
 
 import { heardTimes, monday, phoneWithDailyAlarm } from '../support/monday';
@@ -91,12 +91,12 @@ test('a sound that ends just before its intent deals one check', async () => {
   const [{ id }] = alerting(phone);
   phone.system.silence();
   await settle();
-  const dealt = selectDealt(phone.state);
+  const dealt = selectOpenTask(phone.state);
   expect(dealt.task.method).toBe('math');
   phone.tick(300);
   phone.system.runIntent('stopIntent', id);
   await settle();
-  expect(selectDealt(phone.state)).toBe(dealt);
+  expect(selectOpenTask(phone.state)).toBe(dealt);
   expect((await heldRings(phone)).map(({ fireAt }) => fireAt)).toEqual([
     monday('07:07'),
     monday('07:13'),

@@ -1,4 +1,4 @@
-import { selectDealt, selectWaking } from '@/store/selectors/waking';
+import { selectOpenTask, selectWaking } from '@/store/selectors/waking';
 import { acceptDamage, rescheduleAll } from '@/store/thunks/reliability';
 
 import type { TestPhone } from '../support/testPhone';
@@ -142,7 +142,7 @@ test('a damaged live morning is recovered from its rings and can be confirmed', 
 test('a damaged task is dealt again', async () => {
   const { phone } = await damagedPhone('surerise/tasks', DAMAGE['cut in half']);
   await phone.open();
-  expect(selectDealt(phone.state).task.method).toBe('math');
+  expect(selectOpenTask(phone.state).task.method).toBe('math');
 });
 
 test('a damaged event costs that event alone', async () => {

@@ -1,5 +1,5 @@
 import { addDays, DAY, EVERY_DAY } from '@/domain/time';
-import { selectOpenCheck, selectWaking, selectDealt } from '@/store/selectors/waking';
+import { selectOpenCheck, selectWaking, selectOpenTask } from '@/store/selectors/waking';
 import { monthDocument } from '@/store/storage/documents';
 import { encode } from '@/store/storage/format';
 
@@ -50,7 +50,7 @@ test.each([1])('stored format %i opens whole', async (format) => {
   );
   const check = selectOpenCheck(phone.state);
   expect(check.deadline).toBe(today('07:09:20'));
-  expect(selectDealt(phone.state).task).toMatchObject({
+  expect(selectOpenTask(phone.state).task).toMatchObject({
     problems: [{ solved: true }, { solved: false }, { solved: false }],
   });
   expect(await heldRings(phone)).toHaveLength(23);

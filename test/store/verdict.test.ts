@@ -4,7 +4,7 @@ import { selectTally } from '@/store/selectors/rings';
 import { selectAlarmVerdict, selectStrayRingAt, selectVerdict } from '@/store/selectors/verdict';
 import { passEnded } from '@/store/slices/system';
 import { skipNext, switchOff } from '@/store/thunks/alarms';
-import { LOOK_INTERVAL, rescheduleAll, watchSystem } from '@/store/thunks/reliability';
+import { POLL_INTERVAL, rescheduleAll, watchSystem } from '@/store/thunks/reliability';
 
 import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
 import { alarmNamed, answerAt, save } from '../support/user';
@@ -110,14 +110,14 @@ describe('watching the system', () => {
 
   it('notices a setting that changed unannounced', async () => {
     phone.system.update({ warnings: ['doNotDisturb'] });
-    await wait(LOOK_INTERVAL);
+    await wait(POLL_INTERVAL);
     expect(summary()).toEqual(['mayNotSound', 'doNotDisturb']);
   });
 
   it('notices a drop that native code has already repaired', async () => {
     phone.system.drop();
     await phone.system.scheduler.readActivity();
-    await wait(LOOK_INTERVAL);
+    await wait(POLL_INTERVAL);
     expect(selectTally(phone.state)).toMatchObject({ repaired: 21, booked: 21 });
   });
 
@@ -143,7 +143,7 @@ describe('watching the system', () => {
     expect(summary()).toEqual(['mayNotSound', 'system']);
     expect(await phone.ports.log.read()).toMatchObject([{ type: 'error' }]);
     repair();
-    await wait(LOOK_INTERVAL);
+    await wait(POLL_INTERVAL);
     expect(summary()).toEqual(['willRing']);
   });
 });

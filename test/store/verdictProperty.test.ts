@@ -16,7 +16,7 @@ const SUNDAY = '2027-01-10';
 const CALLS = ['scheduler.getReadiness', 'scheduler.listPending', 'storage.write'];
 
 const label = fc.constantFrom('A', 'B');
-const seldom = (fault, sound) =>
+const rarely = (fault, sound) =>
   fc.oneof({ arbitrary: fc.constant(sound), weight: 6 }, { arbitrary: fault, weight: 1 });
 
 const settings = fc.record({
@@ -28,17 +28,17 @@ const settings = fc.record({
 
 const step = fc.record({
   system: fc.record({
-    permission: seldom(fc.constantFrom('denied', 'undetermined'), 'granted'),
-    warnings: seldom(fc.subarray([...READINESS_WARNINGS], { minLength: 1, maxLength: 2 }), []),
-    capacity: seldom(fc.integer({ min: 0, max: 12 }), 450),
-    failBooking: seldom(fc.constant(true), false),
-    failCancel: seldom(fc.constant(true), false),
+    permission: rarely(fc.constantFrom('denied', 'undetermined'), 'granted'),
+    warnings: rarely(fc.subarray([...READINESS_WARNINGS], { minLength: 1, maxLength: 2 }), []),
+    capacity: rarely(fc.integer({ min: 0, max: 12 }), 450),
+    failBooking: rarely(fc.constant(true), false),
+    failCancel: rarely(fc.constant(true), false),
     vendorHint: fc.boolean(),
   }),
-  dropEvery: seldom(fc.integer({ min: 1, max: 5 }), null),
+  dropEvery: rarely(fc.integer({ min: 1, max: 5 }), null),
   /** The place of one ring that the phone drops and will not take back. */
-  refuses: seldom(fc.nat(5), null),
-  failing: seldom(fc.constantFrom(...CALLS), null),
+  refuses: rarely(fc.nat(5), null),
+  failing: rarely(fc.constantFrom(...CALLS), null),
   command: fc.constantFrom('save', 'save', 'skip', 'switchOff', 'none'),
   label,
   settings,

@@ -1,5 +1,5 @@
 import type { CheckMethod } from '@/domain/alarms/alarm';
-import { selectOpenCheck, selectWaking, selectDealt } from '@/store/selectors/waking';
+import { selectOpenCheck, selectWaking, selectOpenTask } from '@/store/selectors/waking';
 import { selectConfirmedStillRings, selectTally } from '@/store/selectors/rings';
 import { bookTestRing, TEST_RING_DELAY } from '@/store/thunks/reliability';
 import { confirmAwake, stopRinging, updateTask } from '@/store/thunks/wakeUp';
@@ -24,7 +24,7 @@ async function phoneInCheck(checkMethod?: CheckMethod) {
 }
 
 const checkId = ({ state }: TestPhone) => selectOpenCheck(state).id;
-const taskOf = (phone: TestPhone) => selectDealt(phone.state).task;
+const taskOf = (phone: TestPhone) => selectOpenTask(phone.state).task;
 
 const PROGRESS = {
   math: (task) => ({
@@ -45,7 +45,7 @@ describe.each(['math', 'type', 'shake'] as const)('a %s task', (method) => {
   async function halfDone() {
     const phone = await phoneInCheck(method);
     const task = PROGRESS[method](taskOf(phone));
-    await phone.store.dispatch(updateTask(selectDealt(phone.state), task));
+    await phone.store.dispatch(updateTask(selectOpenTask(phone.state), task));
     return { phone, task };
   }
 

@@ -20,10 +20,10 @@ function offsetAt(instant: number, timeZone: string): number {
   return offsets.get(key)!;
 }
 
-const onTheWall = ({ now, zone }: Moment) => now + offsetAt(now, zone);
+const wallClockMs = ({ now, zone }: Moment) => now + offsetAt(now, zone);
 
-export const dayAt = (moment: Moment) => Math.floor(onTheWall(moment) / DAY);
-export const timeAt = (moment: Moment) => Math.floor((onTheWall(moment) % DAY) / MINUTE);
+export const dayAt = (moment: Moment) => Math.floor(wallClockMs(moment) / DAY);
+export const timeAt = (moment: Moment) => Math.floor((wallClockMs(moment) % DAY) / MINUTE);
 export const dayOfDate = (date: string) => Date.parse(date) / DAY;
 export const weekdayOfDay = (day: number) => (day + 4) % 7;
 
@@ -33,7 +33,7 @@ export const dateOfDay = (day: number) => new Date(day * DAY).toISOString().slic
 export function instantsShowing(day: number, time: number, zone: string) {
   const wall = day * DAY + time * MINUTE;
   const guesses = new Set([wall - DAY, wall + DAY].map((near) => wall - offsetAt(near, zone)));
-  return [...guesses].filter((now) => onTheWall({ now, zone }) === wall);
+  return [...guesses].filter((now) => wallClockMs({ now, zone }) === wall);
 }
 
 /** The first instant that shows the time or, in a gap, the one that would have. */

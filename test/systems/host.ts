@@ -48,7 +48,7 @@ export function createHost(platform: string, state, moment, system, readiness) {
     show: (json: string) => void (state.countdown = JSON.parse(json)),
     log() {},
   };
-  const surroundings = () => ({
+  const environment = () => ({
     ...moment,
     uptime: moment.now - state.startedAt,
     bootCount: state.bootCount,
@@ -56,7 +56,7 @@ export function createHost(platform: string, state, moment, system, readiness) {
 
   /** Starts the app's process if it is not running. */
   const call = (name: string, argument?: string | null) =>
-    (core ??= startCore(platform, surroundings, services)).call(name, argument);
+    (core ??= startCore(platform, environment, services)).call(name, argument);
 
   const bridged = [
     'applyChanges',

@@ -12,9 +12,9 @@ export const PHONE = process.env.PHONE ?? 'fake';
 /** The fake counts as Android. */
 export const PLATFORM = PHONE === 'ios' ? 'ios' : 'android';
 
-export function createSystem(kind: string, surroundings) {
+export function createSystem(kind: string, environment) {
   if (!Object.hasOwn(SYSTEMS, kind)) {
     throw new Error(`There is no phone "${kind}". Try: ${Object.keys(SYSTEMS).join(', ')}.`);
   }
-  return SYSTEMS[kind](surroundings);
+  return SYSTEMS[kind](environment);
 }

@@ -37,7 +37,7 @@ const ended = { ios: [], android: [] };
 let processes = 0;
 
 /** One run of the app's process. `system` answers what the core asks of the operating system. */
-export function startCore(platform: string, surroundings: () => object, system: object) {
+export function startCore(platform: string, environment: () => object, system: object) {
   const exchange = (programs[platform] ??= start(platform));
   const process = ++processes;
 
@@ -57,7 +57,7 @@ export function startCore(platform: string, surroundings: () => object, system: 
         argument,
         process,
         ended: ended[platform].splice(0),
-        ...surroundings(),
+        ...environment(),
       });
       while (reply.ask) reply = exchange(answer(reply));
       if (reply.error) throw new (reply.injected ? InjectedError : Error)(reply.error);

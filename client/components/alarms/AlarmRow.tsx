@@ -4,7 +4,7 @@ import { radius, space } from '@/constants/theme';
 import type { Alarm } from '@/domain/alarms/alarm';
 import { isAtRisk, type Verdict } from '@/domain/rings/verdict';
 import { useLocale } from '@/locales/locale';
-import { repeatName, spoken } from '@/locales/phrases';
+import { repeatName, spokenLabel } from '@/locales/phrases';
 import { verdictLabel } from '@/locales/verdictPhrases';
 
 import { AppText } from '../AppText';
@@ -28,7 +28,7 @@ export function AlarmRow(props: AlarmRowProps) {
   const { alarm, nextDate, pausedFrom, verdict, onOpen, onSwitch } = props;
   const locale = useLocale();
   const { t } = locale;
-  const name = spoken(locale.time(alarm), alarm.label);
+  const name = spokenLabel(locale.time(alarm), alarm.label);
   const status = statusLine(locale, props);
   const paused = 'paused' in status;
   const days = repeatName(locale, alarm.repeatDays);
@@ -48,7 +48,7 @@ export function AlarmRow(props: AlarmRowProps) {
   return (
     <View>
       <Touchable
-        label={spoken(name, status.text, days, ...details, risk)}
+        label={spokenLabel(name, status.text, days, ...details, risk)}
         onPress={() => onOpen(alarm)}
         style={styles.target}
       >

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 
 import { Button, type ButtonProps } from '../Button';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 
 /** Two small buttons that share a line, or stack with large text. */
 export function ButtonPair({ buttons }: { buttons: [ButtonProps, ButtonProps] }) {
-  const { largeText } = useRoom();
+  const { largeText } = useScreenLayout();
   return (
     <View style={[styles.pair, !largeText && styles.across]}>
       {buttons.map((button, index) => (

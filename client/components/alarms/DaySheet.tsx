@@ -13,7 +13,7 @@ import { Button, type ButtonProps } from '../Button';
 import { Column, Row } from '../Layout';
 import { MonthGrid } from '../MonthGrid';
 import { Overlay } from '../Overlay';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 import { PickableDay } from './PickableDay';
 
 const MOST_WEEKS = 6;
@@ -41,7 +41,7 @@ interface Props {
 export function DaySheet(props: Props) {
   const { title, hint, moment, first, initial, bandFrom, describe, clear, onClose } = props;
   const { t, firstWeekday } = useLocale();
-  const { top, bottom, short, largeText } = useRoom();
+  const { top, bottom, short, largeText } = useScreenLayout();
   const [chosen, setChosen] = useState(initial);
   const [month, setMonth] = useState(monthOf(initial ?? first));
   // The first date moves on if the alarm's time passes while the sheet is open.

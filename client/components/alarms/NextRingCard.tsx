@@ -7,7 +7,7 @@ import type { Verdict } from '@/domain/rings/verdict';
 import type { Sunrise } from '@/domain/sun/sunrise';
 import { dateAt, localTime, type Moment } from '@/domain/time';
 import { type Locale, useLocale } from '@/locales/locale';
-import { dotted, sunrisePhrase, taskPhrase } from '@/locales/phrases';
+import { joinWithDots, sunrisePhrase, taskPhrase } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { ClockText } from '../ClockText';
@@ -15,8 +15,8 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { VerdictChip } from '../reliability/VerdictChip';
 import { RingLadder } from '../RingLadder';
-import { Eyebrow } from '../Section';
-import { useRoom } from '../useRoom';
+import { CapsHeading } from '../Section';
+import { useScreenLayout } from '../useScreenLayout';
 import { LeadCard } from './LeadCard';
 
 interface Props extends PropsWithChildren {
@@ -26,11 +26,11 @@ interface Props extends PropsWithChildren {
   moment: Moment;
   sunrise: Sunrise;
   /** A pass is under way, so a ring that is not there yet is no fault. */
-  booking: boolean;
+  rebooking: boolean;
 }
 
 /** "Solve 3 problems within 5 min, or it rings louder." */
-function whatItAsks(locale: Locale, alarm: Alarm) {
+function checkSummary(locale: Locale, alarm: Alarm) {
   const { t } = locale;
   const values = {
     task: taskPhrase(locale, alarm),
@@ -41,17 +41,25 @@ function whatItAsks(locale: Locale, alarm: Alarm) {
 }
 
 /** The next morning, and whether it will ring. Children are its actions. */
-export function NextRingCard({ alarm, next, verdict, moment, sunrise, booking, children }: Props) {
+export function NextRingCard({
+  alarm,
+  next,
+  verdict,
+  moment,
+  sunrise,
+  rebooking,
+  children,
+}: Props) {
   const { now, zone } = moment;
   const locale = useLocale();
   const { t } = locale;
-  const { narrow, largeText } = useRoom();
+  const { narrow, largeText } = useScreenLayout();
   const longLabel = alarm.label.length > (narrow ? 10 : 16);
   return (
     <LeadCard>
       <View>
         <Row spread wrap={largeText} style={styles.heading}>
-          <Eyebrow>{dotted(t('alarms.nextRing'), !longLabel && alarm.label)}</Eyebrow>
+          <CapsHeading>{joinWithDots(t('alarms.nextRing'), !longLabel && alarm.label)}</CapsHeading>
           <VerdictChip verdict={verdict} />
         </Row>
         <ClockText time={localTime(next.firstRingAt, zone)} size="display" />
@@ -78,11 +86,11 @@ export function NextRingCard({ alarm, next, verdict, moment, sunrise, booking, c
         </Row>
       </View>
       <RingLadder
-        steps={booking ? next.steps.map((step) => ({ ...step, booked: true })) : next.steps}
+        steps={rebooking ? next.steps.map((step) => ({ ...step, booked: true })) : next.steps}
         zone={zone}
       />
       <AppText size="caption" color="secondary">
-        {whatItAsks(locale, alarm)}
+        {checkSummary(locale, alarm)}
       </AppText>
       {children}
     </LeadCard>

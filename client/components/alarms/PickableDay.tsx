@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, TOUCH_TARGET } from '@/constants/theme';
 import { useLocale } from '@/locales/locale';
-import { spoken } from '@/locales/phrases';
+import { spokenLabel } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -24,7 +24,7 @@ export function PickableDay({ date, isToday, picked, inBand, disabled, onPress }
   return (
     <Touchable
       role="radio"
-      label={spoken(isToday && t('time.today'), longDay(date))}
+      label={spokenLabel(isToday && t('time.today'), longDay(date))}
       aria-checked={picked}
       haptic="tick"
       repeatable

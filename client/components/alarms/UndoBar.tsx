@@ -2,18 +2,18 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
 import { useLocale } from '@/locales/locale';
-import { dotted } from '@/locales/phrases';
+import { joinWithDots } from '@/locales/phrases';
 
 import { useAnnouncement } from '../Announcer';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Row } from '../Layout';
 import { TAB_BAR_CLEARANCE } from '../Page';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 import { type AlarmStatus, statusLine } from './alarmStatus';
 
 /** The room that a list leaves at its end while the bar is up. */
-export const UNDO_BAR_ROOM = 88;
+export const UNDO_BAR_CLEARANCE = 88;
 
 export interface UndoBarProps extends AlarmStatus {
   onUndo(): void;
@@ -24,8 +24,8 @@ export interface UndoBarProps extends AlarmStatus {
 export function UndoBar({ onUndo, onClose, ...status }: UndoBarProps) {
   const locale = useLocale();
   const { t } = locale;
-  const text = dotted(status.alarm.label, statusLine(locale, status).text);
-  const { gutter, bottom } = useRoom();
+  const text = joinWithDots(status.alarm.label, statusLine(locale, status).text);
+  const { gutter, bottom } = useScreenLayout();
   useAnnouncement(text);
   const place = { left: gutter, right: gutter, bottom: bottom + TAB_BAR_CLEARANCE };
   return (

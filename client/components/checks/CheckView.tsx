@@ -9,7 +9,7 @@ import { SECOND } from '@/domain/time';
 import { type Locale, useLocale } from '@/locales/locale';
 
 import { Announcer } from '../Announcer';
-import { buzz } from '../haptics';
+import { playHaptic } from '../haptics';
 import { CheckFrame, type Frame } from './CheckFrame';
 import { isUrgent } from './Countdown';
 import { MathTask } from './MathTask';
@@ -26,7 +26,7 @@ const FLASH_MS = 400;
 const KEYPAD_CLEARANCE = 20;
 
 /** The time left at each whole minute, at 30 seconds and at 10. Otherwise nothing. */
-function milestone({ t }: Locale, leftMs: number) {
+function timeLeftAnnouncement({ t }: Locale, leftMs: number) {
   const seconds = Math.ceil(leftMs / SECOND);
   if (seconds === 30 || seconds === 10) return t('check.secondsLeft', { count: seconds });
   return seconds > 0 && seconds % 60 === 0 ? t('check.minutesLeft', { count: seconds / 60 }) : '';
@@ -60,7 +60,7 @@ export function CheckView(props: Props) {
   function change(next: CheckTask) {
     noteInput();
     if (isComplete(next) && round + 1 < rounds) {
-      buzz('success');
+      playHaptic('success');
       setFlash('green');
     }
     onChange(next);
@@ -84,7 +84,7 @@ export function CheckView(props: Props) {
               notice={method === 'shake' ? locale.t('shake.noSensor') : null}
               random={random}
               onInput={noteInput}
-              onVerdict={setFlash}
+              onFlash={setFlash}
             />
           </CheckFrame>
         );
@@ -113,7 +113,7 @@ export function CheckView(props: Props) {
     <TouchWatcher onTouch={noteInput}>
       {taskView()}
       <Announcer message={round > 0 ? roundInWords(locale, { round, rounds }) : ''} />
-      <Announcer message={milestone(locale, countdown.leftMs)} />
+      <Announcer message={timeLeftAnnouncement(locale, countdown.leftMs)} />
     </TouchWatcher>
   );
 }

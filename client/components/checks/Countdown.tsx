@@ -5,14 +5,14 @@ import { colors, space } from '@/constants/theme';
 import type { Intensity } from '@/domain/alarms/alarm';
 import { MINUTE, SECOND } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
-import { dotted } from '@/locales/phrases';
+import { joinWithDots } from '@/locales/phrases';
 import { countdown } from '@/locales/timeFormats';
 
 import { AppText } from '../AppText';
 import { IntensityBars } from '../IntensityBars';
 import { Column, Row } from '../Layout';
-import { Eyebrow } from '../Section';
-import { useRoom } from '../useRoom';
+import { CapsHeading } from '../Section';
+import { useScreenLayout } from '../useScreenLayout';
 
 export const isUrgent = (leftMs: number) => leftMs <= 30 * SECOND;
 
@@ -29,7 +29,7 @@ export interface CountdownProps {
 const shareLeft = ({ leftMs, totalMs }: CountdownProps) =>
   Math.min(1, Math.max(0, leftMs / totalMs));
 
-function After({ text, ring, tight }: CountdownProps['after'] & { tight?: boolean }) {
+function NextRingNote({ text, ring, tight }: CountdownProps['after'] & { tight?: boolean }) {
   const type = tight
     ? ({ size: 'caption', maxScale: 1.1 } as const)
     : ({ size: 'small', maxScale: 1.3 } as const);
@@ -54,10 +54,10 @@ function After({ text, ring, tight }: CountdownProps['after'] & { tight?: boolea
 export function CountdownBar(props: CountdownProps) {
   const urgent = isUrgent(props.leftMs);
   const { t } = useLocale();
-  const { short, largeText } = useRoom();
+  const { short, largeText } = useScreenLayout();
   return (
     <View>
-      <Eyebrow maxScale={1.2}>{dotted(props.title, !short && props.label)}</Eyebrow>
+      <CapsHeading maxScale={1.2}>{joinWithDots(props.title, !short && props.label)}</CapsHeading>
       <Row spread>
         <Row accessible gap={6} style={styles.timeLeft}>
           <AppText
@@ -79,7 +79,7 @@ export function CountdownBar(props: CountdownProps) {
           </AppText>
         </Row>
         <View accessible style={styles.after}>
-          <After {...props.after} tight={short || largeText} />
+          <NextRingNote {...props.after} tight={short || largeText} />
         </View>
       </Row>
       <View style={[styles.track, { marginTop: short ? space.xs : space.md }]}>
@@ -106,9 +106,9 @@ export function CountdownDial({ size, ...props }: CountdownProps & { size: numbe
   const urgent = isUrgent(props.leftMs);
   return (
     <Column center gap={size / 10}>
-      <Eyebrow maxScale={1.2} center>
-        {dotted(props.title, props.label)}
-      </Eyebrow>
+      <CapsHeading maxScale={1.2} center>
+        {joinWithDots(props.title, props.label)}
+      </CapsHeading>
       <View style={[styles.dial, { width: size, height: size }]}>
         <Svg aria-hidden viewBox="-50 -50 100 100" width={size} height={size} style={styles.ring}>
           <Circle r={RADIUS} fill="none" stroke={colors.border} strokeWidth={4.6} />
@@ -142,7 +142,7 @@ export function CountdownDial({ size, ...props }: CountdownProps & { size: numbe
         </AppText>
       </View>
       <Row accessible wrap style={styles.centered}>
-        <After {...props.after} />
+        <NextRingNote {...props.after} />
       </Row>
     </Column>
   );

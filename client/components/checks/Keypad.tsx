@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 
 const TALLEST_KEY = 56;
 
@@ -19,7 +19,7 @@ interface Props {
 /** Its keys grow into the height that the problems leave. */
 export function Keypad({ onKey }: Props) {
   const { t } = useLocale();
-  const { gutter, short } = useRoom();
+  const { gutter, short } = useScreenLayout();
   const gap = short ? space.xs : space.sm;
   const digitKey = (digit: string) => (
     <Touchable

@@ -7,7 +7,7 @@ import { asciiDigits } from '@/domain/digits';
 import { useLocale } from '@/locales/locale';
 
 import { Announcer } from '../Announcer';
-import { buzz } from '../haptics';
+import { playHaptic } from '../haptics';
 import { Keypad } from './Keypad';
 import { problemInWords, ProblemRow } from './ProblemRow';
 import { TaskBody, type TaskProps } from './TaskBody';
@@ -22,16 +22,16 @@ interface Props extends TaskProps<'math'> {
   notice: string | null;
   random(): number;
   onInput(): void;
-  onVerdict(accent: Accent): void;
+  onFlash(accent: Accent): void;
 }
 
 export function MathTask(props: Props) {
-  const { task, round, rounds, notice, random, onChange, onInput, onVerdict } = props;
+  const { task, round, rounds, notice, random, onChange, onInput, onFlash } = props;
   const locale = useLocale();
   const [chosen, setChosen] = useState(0);
   const [drafts, setDrafts] = useState<Record<number, string>>({});
   const [presses, setPresses] = useState(0);
-  const [said, setSaid] = useState(notice ?? '');
+  const [announcement, setAnnouncement] = useState(notice ?? '');
   const [wasWrong, setWasWrong] = useState(false);
   const active = task.problems[chosen]?.solved
     ? task.problems.findIndex(({ solved }) => !solved)
@@ -50,16 +50,16 @@ export function MathTask(props: Props) {
   }
 
   function submit() {
-    const { verdict, problems } = submitAnswer(task.problems, active, typed, random);
-    if (verdict === 'empty') return;
-    const next = verdict === 'wrong' ? problems[active] : problems.find(({ solved }) => !solved);
+    const { grade, problems } = submitAnswer(task.problems, active, typed, random);
+    if (grade === 'empty') return;
+    const next = grade === 'wrong' ? problems[active] : problems.find(({ solved }) => !solved);
     type('');
     onChange({ ...task, problems });
     if (!next) return;
-    setWasWrong(verdict === 'wrong');
-    buzz(verdict === 'right' ? 'success' : 'error');
-    onVerdict(verdict === 'right' ? 'green' : 'red');
-    setSaid(locale.t(`math.${verdict}`, { problem: problemInWords(locale, next) }));
+    setWasWrong(grade === 'wrong');
+    playHaptic(grade === 'right' ? 'success' : 'error');
+    onFlash(grade === 'right' ? 'green' : 'red');
+    setAnnouncement(locale.t(`math.${grade}`, { problem: problemInWords(locale, next) }));
   }
 
   function press(key: string) {
@@ -94,7 +94,7 @@ export function MathTask(props: Props) {
         ))}
       </TaskBody>
       <Keypad onKey={press} />
-      <Announcer message={said} />
+      <Announcer message={announcement} />
     </>
   );
 }

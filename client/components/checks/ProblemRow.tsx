@@ -9,8 +9,8 @@ import { AppText } from '../AppText';
 import { Field } from '../Field';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
-import { useRoom } from '../useRoom';
-import { useReaction } from './useReaction';
+import { useScreenLayout } from '../useScreenLayout';
+import { useFeedbackMotion } from './useFeedbackMotion';
 
 const OPERATOR_NAMES = { '+': 'plus', '−': 'minus', '×': 'times' } as const;
 
@@ -41,9 +41,9 @@ export function ProblemRow({
 }: Props) {
   const { left, operator, right, solved } = problem;
   const words = problemInWords(useLocale(), problem);
-  const { short } = useRoom();
+  const { short } = useScreenLayout();
   const field = useRef<TextInput>(null);
-  const reaction = useReaction(1.04);
+  const feedback = useFeedbackMotion(1.04);
 
   // The field keeps the focus, also past a press on the keypad, so that a hardware
   // keyboard reaches it.
@@ -53,7 +53,7 @@ export function ProblemRow({
 
   const state = `${words} ${solved}`;
   const shown = useRef(state);
-  const react = useEffectEvent(() => (solved ? reaction.pop() : reaction.wobble()));
+  const react = useEffectEvent(() => (solved ? feedback.pop() : feedback.wobble()));
   useEffect(() => {
     if (shown.current !== state) react();
     shown.current = state;
@@ -64,7 +64,7 @@ export function ProblemRow({
     <Animated.View
       testID="problem"
       onLayout={onLayout}
-      style={[styles.row, short && styles.low, active && styles.active, reaction.style]}
+      style={[styles.row, short && styles.low, active && styles.active, feedback.style]}
     >
       <AppText aria-hidden {...type} color={active ? 'text' : 'secondary'}>
         {left}

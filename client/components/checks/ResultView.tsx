@@ -11,14 +11,14 @@ import { dayAndTime, sentences } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Eyebrow } from '../Section';
+import { CapsHeading } from '../Section';
 import { Stats, streakStat } from '../Stats';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 import { Highlighted } from './Highlighted';
-import { Passed } from './Passed';
+import { PassedView } from './PassedView';
 import { SecondCheckCard, type WakingStatus } from './SecondCheckCard';
 
-const LONG_RISE = 10;
+const LONG_DURATION_TEXT = 10;
 
 interface Props {
   result: Result;
@@ -40,11 +40,11 @@ export function ResultView(props: Props) {
   const { sunrise, zone: sunriseZone } = props.sunrise;
   const locale = useLocale();
   const { t, timeAt } = locale;
-  const { narrow } = useRoom();
+  const { narrow } = useScreenLayout();
   const time = timeAt(result.upAt, zone);
   const duration = locale.duration(Math.floor((result.upAt - result.firstRingAt) / SECOND));
 
-  function howUp() {
+  function outcomeText() {
     if (result.outcome === 'honestExit') return t('result.saidUpAt', { time });
     if (open) return t('result.upAtIn', { time, duration });
     return t(result.wasSecondCheck ? 'result.upAt' : 'result.confirmedAt', { time });
@@ -54,7 +54,7 @@ export function ResultView(props: Props) {
     title: t(localTime(result.upAt, zone).hour < 12 ? 'result.morning' : 'result.otherTime'),
     subtitle: (
       <Highlighted
-        text={sentences(howUp(), backupsCancelled && t('result.backupsCancelled'))}
+        text={sentences(outcomeText(), backupsCancelled && t('result.backupsCancelled'))}
         parts={[
           { text: time, color: 'green' },
           { text: duration, color: 'text' },
@@ -65,22 +65,22 @@ export function ResultView(props: Props) {
   };
   if (open) {
     return (
-      <Passed {...page}>
+      <PassedView {...page}>
         {notices}
         <SecondCheckCard {...open} zone={zone} />
         {dueSoon}
-      </Passed>
+      </PassedView>
     );
   }
 
-  const roomyRise = duration.length > LONG_RISE ? 'numeral' : 'display';
+  const wideSize = duration.length > LONG_DURATION_TEXT ? 'numeral' : 'display';
   return (
-    <Passed {...page}>
+    <PassedView {...page}>
       {notices}
       {dueSoon}
       <Card lead accessible style={styles.rise}>
-        <Eyebrow center>{t('result.timeToRise')}</Eyebrow>
-        <AppText center size={narrow ? 'hero' : roomyRise} maxScale={0.95} color="orange">
+        <CapsHeading center>{t('result.timeToRise')}</CapsHeading>
+        <AppText center size={narrow ? 'hero' : wideSize} maxScale={0.95} color="orange">
           {duration}
         </AppText>
       </Card>
@@ -100,7 +100,7 @@ export function ResultView(props: Props) {
             : t('result.noNextRing')}
         </AppText>
       )}
-    </Passed>
+    </PassedView>
   );
 }
 

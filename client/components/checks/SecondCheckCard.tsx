@@ -8,12 +8,12 @@ import { sentences } from '@/locales/phrases';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ClockText } from '../ClockText';
-import { Eyebrow } from '../Section';
+import { CapsHeading } from '../Section';
 
 export interface WakingStatus {
   waking: WakingSummary;
   /** Rings are being handed to the system, so one that it lacks is no fault yet. */
-  booking: boolean;
+  awaitingPass: boolean;
   canNotify: boolean;
 }
 
@@ -22,17 +22,17 @@ interface Props extends WakingStatus {
 }
 
 /** When the second check comes, and what rings without it. */
-export function SecondCheckCard({ waking, booking, canNotify, zone }: Props) {
+export function SecondCheckCard({ waking, awaitingPass, canNotify, zone }: Props) {
   const { t, timeAt } = useLocale();
   const { secondCheckAt, nextRing: ring } = waking;
   if (secondCheckAt === null) return null;
   const otherwise = ring
     ? t('waking.otherwise', { kind: t(`kind.${ring.kind}`), time: timeAt(ring.fireAt, zone) })
-    : !booking && t('check.backupNotBooked');
+    : !awaitingPass && t('check.backupNotBooked');
   return (
     <Card lead>
       <View>
-        <Eyebrow>{t('check.second')}</Eyebrow>
+        <CapsHeading>{t('check.second')}</CapsHeading>
         <ClockText time={localTime(secondCheckAt, zone)} size="display" />
       </View>
       <AppText color="secondary">

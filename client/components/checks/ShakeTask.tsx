@@ -8,14 +8,14 @@ import { useLocale } from '@/locales/locale';
 
 import { Announcer } from '../Announcer';
 import { AppText } from '../AppText';
-import { buzz } from '../haptics';
+import { playHaptic } from '../haptics';
 import { Column } from '../Layout';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 import { AfterFirstPaint } from './AfterFirstPaint';
 import { ShakingPhone } from './ShakingPhone';
 import { type Meter, StrengthMeter } from './StrengthMeter';
 import { TaskBody, type TaskProps } from './TaskBody';
-import { useReaction } from './useReaction';
+import { useFeedbackMotion } from './useFeedbackMotion';
 import { type Accelerometer, useShakes } from './useShakes';
 
 const RADIUS = 47;
@@ -29,16 +29,16 @@ interface Props extends TaskProps<'shake'> {
 
 export function ShakeTask({ task, round, rounds, sensor, onChange, onNoSensor }: Props) {
   const { t } = useLocale();
-  const { short } = useRoom();
+  const { short } = useScreenLayout();
   const [countAtStart] = useState(task.count);
-  const reaction = useReaction();
+  const feedback = useFeedbackMotion();
   const meter = useRef<Meter>(null);
 
   useShakes(sensor, {
     onNoSensor,
     onCount(count) {
-      buzz('heavy');
-      reaction.pop();
+      playHaptic('heavy');
+      feedback.pop();
       onChange({ ...task, count: Math.min(SHAKES_NEEDED, countAtStart + count) });
     },
     onStrength: (strength) => meter.current?.show(strength),
@@ -58,7 +58,7 @@ export function ShakeTask({ task, round, rounds, sensor, onChange, onNoSensor }:
           aria-valuenow={task.count}
           style={[styles.counter, { width: size, height: size }]}
         >
-          <Svg viewBox="-50 -50 100 100" width={size} height={size} style={styles.ring}>
+          <Svg viewBox="-50 -50 100 100" width={size} height={size} style={styles.circle}>
             {Array.from({ length: SHAKES_NEEDED }, (_, index) => (
               <Circle
                 key={index}
@@ -77,7 +77,7 @@ export function ShakeTask({ task, round, rounds, sensor, onChange, onNoSensor }:
               <ShakingPhone size={size / 6} />
             </AfterFirstPaint>
           </View>
-          <Animated.View style={reaction.style}>
+          <Animated.View style={feedback.style}>
             <AppText digits size={short ? 'display' : 'giant'}>
               {task.count}
             </AppText>
@@ -103,7 +103,7 @@ export function ShakeTask({ task, round, rounds, sensor, onChange, onNoSensor }:
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: 'center' },
   counter: { alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute' },
+  circle: { position: 'absolute' },
   explanation: { maxWidth: 296 },
   meter: { height: 56, alignItems: 'center', justifyContent: 'flex-end' },
 });

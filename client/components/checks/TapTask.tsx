@@ -8,13 +8,13 @@ import { Icon } from '../Icon';
 import { Column } from '../Layout';
 import { PageScroll } from '../Page';
 import { Touchable } from '../Touchable';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 import { CheckFrame, type Frame } from './CheckFrame';
 import { CountdownDial } from './Countdown';
 import { RoundMarker } from './RoundMarker';
 import type { TaskProps } from './TaskBody';
 import { TouchWatcher } from './TouchWatcher';
-import { useArming } from './useArming';
+import { useTapDelay } from './useTapDelay';
 
 interface Props extends TaskProps<'tap'> {
   frame: Frame;
@@ -23,19 +23,19 @@ interface Props extends TaskProps<'tap'> {
 /** The button is at the bottom, then the top, then the middle, so each round needs a look. */
 export function TapTask({ task, round, rounds, frame, onChange }: Props) {
   const { t } = useLocale();
-  const { gutter, short, top } = useRoom();
-  const { armed, touched, progress, onTouch } = useArming();
-  const color = armed ? 'ink' : 'green';
+  const { gutter, short, top } = useScreenLayout();
+  const { ready, touched, progress, onTouch } = useTapDelay();
+  const color = ready ? 'ink' : 'green';
   const waiting = touched ? 'check.letGo' : 'check.oneMoment';
   const button = (
     <Touchable
       label={t('check.awake')}
       haptic={null}
-      disabled={!armed}
+      disabled={!ready}
       onPress={() => onChange(task)}
       style={[
         styles.button,
-        armed && styles.armed,
+        ready && styles.ready,
         { marginHorizontal: gutter, height: short ? 120 : 180 },
       ]}
     >
@@ -47,7 +47,7 @@ export function TapTask({ task, round, rounds, frame, onChange }: Props) {
       </View>
       <Icon name="sun" size={short ? 36 : 46} color={color} />
       <AppText center size="hero" maxScale={1} color={color} selectable={false}>
-        {t(armed ? 'check.awake' : waiting)}
+        {t(ready ? 'check.awake' : waiting)}
       </AppText>
     </Touchable>
   );
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     borderColor: tint('green', 0.5),
     backgroundColor: tint('green', 0.06),
   },
-  armed: { borderColor: colors.green, backgroundColor: colors.green, ...glow('green') },
+  ready: { borderColor: colors.green, backgroundColor: colors.green, ...glow('green') },
   track: { position: 'absolute', inset: 0, borderRadius: radius.sheet - 1, overflow: 'hidden' },
   fill: { flex: 1, backgroundColor: tint('green', 0.18), transformOrigin: 'left' },
 });

@@ -6,7 +6,7 @@ import type { CheckTask } from '@/domain/checks/task';
 
 import { AppText, type Typography } from '../AppText';
 import { Row } from '../Layout';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 import { RoundMarker, type Rounds } from './RoundMarker';
 
 export interface TaskProps<Method extends CheckTask['method']> extends Rounds {
@@ -19,20 +19,20 @@ interface Props extends Rounds, PropsWithChildren {
   /** For a message that takes the title's place. */
   titleType?: Typography;
   /** Takes only the height it needs, so that what follows sits right under it. */
-  snug?: boolean;
+  fitContent?: boolean;
   ref?: Ref<ScrollView>;
 }
 
 /** The part of a task that scrolls when a keyboard or large text leaves it too little room. */
-export function TaskBody({ title, titleType, round, rounds, snug, ref, children }: Props) {
-  const { gutter, short } = useRoom();
+export function TaskBody({ title, titleType, round, rounds, fitContent, ref, children }: Props) {
+  const { gutter, short } = useScreenLayout();
   const spacing = short ? space.xs : 10;
   return (
     <ScrollView
       ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="always"
-      style={snug && styles.snug}
+      style={fitContent && styles.fitContent}
       contentContainerStyle={[
         styles.content,
         { paddingHorizontal: gutter, paddingVertical: spacing, gap: spacing },
@@ -57,7 +57,7 @@ export function TaskBody({ title, titleType, round, rounds, snug, ref, children 
 }
 
 const styles = StyleSheet.create({
-  snug: { flexGrow: 0 },
+  fitContent: { flexGrow: 0 },
   content: { flexGrow: 1 },
   title: { marginTop: space.sm },
   lowTitle: { minHeight: 26 },

@@ -15,19 +15,19 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Field } from '../Field';
-import { buzz } from '../haptics';
+import { playHaptic } from '../haptics';
 import { Row } from '../Layout';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 import { TaskBody, type TaskProps } from './TaskBody';
-import { useReaction } from './useReaction';
+import { useFeedbackMotion } from './useFeedbackMotion';
 
 export function TypeTask({ task, round, rounds, onChange }: TaskProps<'type'>) {
   const { sentence, typed } = task;
   const { t } = useLocale();
-  const { short } = useRoom();
-  const reaction = useReaction();
+  const { short } = useScreenLayout();
+  const feedback = useFeedbackMotion();
   // A controlled field breaks Korean and Chinese composition, so text is put back by a new field.
-  const [field, setField] = useState({ edition: 0, text: typed, fresh: true });
+  const [field, setField] = useState({ version: 0, text: typed, fresh: true });
   const accepted = useRef(typed);
   const [pasted, setPasted] = useState(false);
 
@@ -41,13 +41,13 @@ export function TypeTask({ task, round, rounds, onChange }: TaskProps<'type'>) {
   }
 
   const restoreField = () =>
-    setField({ edition: field.edition + 1, text: accepted.current, fresh: true });
+    setField({ version: field.version + 1, text: accepted.current, fresh: true });
 
   function change(text: string) {
     const refused = looksPasted(accepted.current, text, sentence);
     if (refused || (!wrong && typingProgress(text, sentence).wrong)) {
-      buzz('error');
-      reaction.wobble();
+      playHaptic('error');
+      feedback.wobble();
     }
     if (!refused) return accept(text);
     setPasted(true);
@@ -75,7 +75,7 @@ export function TypeTask({ task, round, rounds, onChange }: TaskProps<'type'>) {
     selectable: false,
   } as const;
   return (
-    <TaskBody snug round={round} rounds={rounds} title={t('typing.title')}>
+    <TaskBody fitContent round={round} rounds={rounds} title={t('typing.title')}>
       <Card style={short ? styles.low : styles.tall}>
         <AppText {...type} testID="sentence">
           <AppText {...type} color="green">
@@ -88,9 +88,9 @@ export function TypeTask({ task, round, rounds, onChange }: TaskProps<'type'>) {
         </AppText>
       </Card>
       <Row>
-        <Animated.View style={[styles.entry, reaction.style]}>
+        <Animated.View style={[styles.entry, feedback.style]}>
           <Field
-            key={field.edition}
+            key={field.version}
             label={t('typing.field')}
             placeholder={t('typing.placeholder')}
             typography={{ size: 'heading', weight: 'regular', maxScale: 1.3 }}

@@ -12,7 +12,7 @@ import { Chip } from '../Chip';
 import { ClockText } from '../ClockText';
 import { Row } from '../Layout';
 import { RingLadder } from '../RingLadder';
-import { Eyebrow } from '../Section';
+import { CapsHeading } from '../Section';
 import { SecondCheckCard, type WakingStatus } from './SecondCheckCard';
 
 interface Props extends WakingStatus {
@@ -44,7 +44,7 @@ export function WakingCard({ moment: { zone }, onStop, onCheckNow, ...status }: 
     <Card lead style={styles.card}>
       <View>
         <Row spread wrap>
-          <Eyebrow>{heading}</Eyebrow>
+          <CapsHeading>{heading}</CapsHeading>
           {snoozesLeft === 0 && <Chip accent="orange" label={t('waking.noSnoozes')} />}
           {!!snoozesLeft && <Chip label={t('waking.snoozesLeft', { count: snoozesLeft })} />}
         </Row>

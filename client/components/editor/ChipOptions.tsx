@@ -5,7 +5,7 @@ import { radius, TOUCH_TARGET } from '@/constants/theme';
 import { Chip } from '../Chip';
 import { OptionGroup } from '../Option';
 import { Touchable } from '../Touchable';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 
 interface Props {
   label: string;
@@ -14,7 +14,7 @@ interface Props {
 
 /** Shortcuts that fill in a larger control, as a row of chips. */
 export function ChipOptions({ label, options }: Props) {
-  const twoByTwo = useRoom().narrow && options.length === 4;
+  const twoByTwo = useScreenLayout().narrow && options.length === 4;
   return (
     <OptionGroup label={label} style={styles.group}>
       {options.map(({ text, selected, onPress }) => (

@@ -4,7 +4,7 @@ import type { Alarm } from '@/domain/alarms/alarm';
 import { nextDateWith } from '@/domain/alarms/arm';
 import { dateAt, type Moment } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
-import { dotted } from '@/locales/phrases';
+import { joinWithDots } from '@/locales/phrases';
 
 import { DaySheet } from '../alarms/DaySheet';
 import { CardList } from '../Card';
@@ -31,7 +31,7 @@ export function DateRow({ alarm, date, moment, onChange }: Props) {
         <ListRow
           icon="calendar"
           title={t('editor.date')}
-          value={near ? dotted(near, locale.monthDay(date)) : locale.relativeDay(date, today)}
+          value={near ? joinWithDots(near, locale.monthDay(date)) : locale.relativeDay(date, today)}
           onPress={() => setPicking(true)}
         />
       </CardList>

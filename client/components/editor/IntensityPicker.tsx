@@ -6,7 +6,7 @@ import { useLocale } from '@/locales/locale';
 
 import { IntensityBars } from '../IntensityBars';
 import { Option, OptionGroup } from '../Option';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 
 interface Props {
   intensity: Intensity;
@@ -15,7 +15,7 @@ interface Props {
 
 export function IntensityPicker({ intensity, onChange }: Props) {
   const { t } = useLocale();
-  const { narrow, largeText } = useRoom();
+  const { narrow, largeText } = useScreenLayout();
   return (
     <OptionGroup label={t('editor.intensity')}>
       {INTENSITIES.map((level) => (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { toneGroup } from '@/domain/alarms/alarm';
 import { useLocale } from '@/locales/locale';
-import { spoken, toneName } from '@/locales/phrases';
+import { spokenLabel, toneName } from '@/locales/phrases';
 
 import { CardList } from '../Card';
 import { Column, Row } from '../Layout';
@@ -27,7 +27,7 @@ export function SoundCard(props: SoundProps) {
             <ListRow
               title={toneName(locale, toneId)}
               detail={t(`editor.${toneGroup(toneId)}`)}
-              label={spoken(t('editor.tone'), toneName(locale, toneId))}
+              label={spokenLabel(t('editor.tone'), toneName(locale, toneId))}
               onPress={() => setPicking(true)}
             />
           </Column>

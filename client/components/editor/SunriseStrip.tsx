@@ -6,7 +6,7 @@ import { colors } from '@/constants/theme';
 import type { Sunrise } from '@/domain/sun/sunrise';
 import { localTime, type TimeOfDay } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
-import { spoken, sunrisePhrase } from '@/locales/phrases';
+import { spokenLabel, sunrisePhrase } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -74,7 +74,7 @@ export function SunriseStrip({ alarm, sunrise, zone }: Props) {
     <View
       accessible
       role="img"
-      aria-label={spoken(sunriseText, t('sunrise.alarmAt', { time: locale.time(alarm) }))}
+      aria-label={spokenLabel(sunriseText, t('sunrise.alarmAt', { time: locale.time(alarm) }))}
       onLayout={measure('strip')}
     >
       <View

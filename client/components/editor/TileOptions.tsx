@@ -4,7 +4,7 @@ import { space } from '@/constants/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Option, OptionGroup } from '../Option';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 
 interface Props {
   label: string;
@@ -13,7 +13,7 @@ interface Props {
 
 /** Four tiles across, or two by two with large text. */
 export function TileOptions({ label, options }: Props) {
-  const { largeText } = useRoom();
+  const { largeText } = useScreenLayout();
   return (
     <OptionGroup label={label} style={largeText && styles.twoRows}>
       {options.map(({ icon, ...option }) => (

@@ -8,7 +8,7 @@ import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';
 import { Field } from '../Field';
-import { buzz } from '../haptics';
+import { playHaptic } from '../haptics';
 import { adjustable } from '../keys';
 import { Row } from '../Layout';
 import { Notice } from '../Notice';
@@ -63,7 +63,7 @@ export function TimeWheel({ time, onChange }: Props) {
     const from = typing?.from ?? time;
     const entry = enterTime(field, text, from, uses24Hours);
     if ('refused' in entry) {
-      buzz('error');
+      playHaptic('error');
       return set(from, entry.refused);
     }
     setRefused(null);

@@ -12,7 +12,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../AppText';
-import { buzz } from '../haptics';
+import { playHaptic } from '../haptics';
 import { wheelRow } from './wheelRow';
 
 const { height: ROW_HEIGHT, snapInterval: SNAP_INTERVAL } = wheelRow(PixelRatio.get());
@@ -83,7 +83,7 @@ export function WheelColumn({ value, count, textOf, onChange, onPressCurrent }: 
     const nearest = Math.max(0, Math.round(y / ROW_HEIGHT));
     if (nearest !== rowInView.current) {
       rowInView.current = nearest;
-      buzz('tick');
+      playHaptic('tick');
       setIndex(nearest);
       onChange(nearest % count);
     }

@@ -4,7 +4,7 @@ import { colors, radius } from '@/constants/theme';
 import type { RecordedDay } from '@/domain/record/day';
 import { localTime } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
-import { spoken, sunrisePhrase } from '@/locales/phrases';
+import { spokenLabel, sunrisePhrase } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -26,7 +26,7 @@ export function CalendarDay({ day, isToday, isSettled, marked, onPress }: Props)
   const locale = useLocale();
   const { t } = locale;
   const { date, outcome, sunrise, beforeSunrise, zone } = day;
-  const label = spoken(
+  const label = spokenLabel(
     isToday && t('time.today'),
     locale.longDay(date),
     (outcome || isSettled) && t(`record.${outcome ?? 'noAlarm'}`),

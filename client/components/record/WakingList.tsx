@@ -8,7 +8,7 @@ import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { CardList } from '../Card';
 import { Row } from '../Layout';
-import { Eyebrow } from '../Section';
+import { CapsHeading } from '../Section';
 import { WakingRow } from './WakingRow';
 
 interface Props {
@@ -24,7 +24,7 @@ export function WakingList({ title, action, wakings, today }: Props) {
   return (
     <View role="group" aria-label={title} style={styles.list}>
       <Row spread wrap>
-        <Eyebrow>{title}</Eyebrow>
+        <CapsHeading>{title}</CapsHeading>
         <Button small look="link" {...action} />
       </Row>
       {wakings.length === 0 ? (

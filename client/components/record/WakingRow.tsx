@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
-import { type RecordedWaking, roundRise } from '@/domain/record/record';
+import { type RecordedWaking, roundTimeToRise } from '@/domain/record/record';
 import { useLocale } from '@/locales/locale';
-import { dotted } from '@/locales/phrases';
+import { joinWithDots } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Icon, IconTile } from '../Icon';
 import { Column, Row } from '../Layout';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 
 interface Props {
   waking: RecordedWaking;
@@ -18,7 +18,7 @@ interface Props {
 export function WakingRow({ waking, today }: Props) {
   const locale = useLocale();
   const { t } = locale;
-  const { largeText } = useRoom();
+  const { largeText } = useScreenLayout();
   const { date, label, otherAlarms, outcome, snoozes, backupsUsed, timeToRiseSec, zone } = waking;
   const alarms = otherAlarms > 0 ? `${label || t('common.alarm')} +\u00A0${otherAlarms}` : label;
   const time = locale.timeAt(waking.confirmedAt ?? waking.firstRingAt, zone);
@@ -32,16 +32,16 @@ export function WakingRow({ waking, today }: Props) {
     );
   const rise = timeToRiseSec !== null && (
     <AppText weight="heavy" style={styles.rise}>
-      {locale.duration(roundRise(timeToRiseSec))}
+      {locale.duration(roundTimeToRise(timeToRiseSec))}
     </AppText>
   );
   return (
     <Row accessible testID="morning" gap={space.md} style={styles.row}>
       {!largeText && mark}
       <Column fill>
-        <AppText weight="semibold">{dotted(locale.relativeDay(date, today), alarms)}</AppText>
+        <AppText weight="semibold">{joinWithDots(locale.relativeDay(date, today), alarms)}</AppText>
         <AppText size="small" color="secondary">
-          {dotted(
+          {joinWithDots(
             t(`record.${outcome}At`, { time }),
             snoozes > 0 && t('record.snoozes', { count: snoozes }),
             backupsUsed > 0 && t('record.backupsUsed', { count: backupsUsed }),

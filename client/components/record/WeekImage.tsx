@@ -2,7 +2,7 @@ import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, type Weight } from '@/constants/theme';
 import { localTime, weekdayOf } from '@/domain/time';
-import { roundRise } from '@/domain/record/record';
+import { roundTimeToRise } from '@/domain/record/record';
 import type { WeekChart } from '@/domain/record/weekChart';
 import { useLocale } from '@/locales/locale';
 
@@ -57,7 +57,7 @@ export function WeekImage({ chart, median, streak }: WeekImageProps) {
     </Row>
   );
   const rise = (seconds: number | null) =>
-    seconds === null ? '–' : locale.duration(roundRise(seconds));
+    seconds === null ? '–' : locale.duration(roundTimeToRise(seconds));
   const hasSunrise = chart.days.some(({ sunrise }) => sunrise !== null);
   const spans = chart.days.flatMap((day) => day.spans);
   // Past noon the digits alone would not say which half of the day they are in.

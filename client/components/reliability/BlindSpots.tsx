@@ -10,13 +10,13 @@ import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
-import { Eyebrow } from '../Section';
-import { useRoom } from '../useRoom';
+import { CapsHeading } from '../Section';
+import { useScreenLayout } from '../useScreenLayout';
 
 type Action = Pick<ButtonProps, 'label' | 'onPress'>;
 
 function Spot({ icon, text, action }: { icon: IconName; text: string; action?: Action }) {
-  const { largeText } = useRoom();
+  const { largeText } = useScreenLayout();
   return (
     <Row gap={space.md} style={styles.spot}>
       {!largeText && <Icon name={icon} />}
@@ -43,7 +43,7 @@ export function BlindSpots({ platform, standIns, vendorSettings }: Props) {
   const { t } = useLocale();
   return (
     <Card>
-      <Eyebrow>{t('cannotSee.title')}</Eyebrow>
+      <CapsHeading>{t('cannotSee.title')}</CapsHeading>
       {vendorSettings && (
         <Spot icon="smartphone" text={t('cannotSee.vendor')} action={vendorSettings} />
       )}

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 
 import { useLocale } from '@/locales/locale';
-import { dotted } from '@/locales/phrases';
+import { joinWithDots } from '@/locales/phrases';
 
 import { Section } from '../Section';
 
@@ -12,5 +12,5 @@ export function DaySection({
   children,
 }: PropsWithChildren<{ date: string; today: string }>) {
   const { nearDay, day } = useLocale();
-  return <Section title={dotted(nearDay(date, today), day(date))}>{children}</Section>;
+  return <Section title={joinWithDots(nearDay(date, today), day(date))}>{children}</Section>;
 }

@@ -5,12 +5,12 @@ import { isFault, type LogLine } from '@/domain/log';
 import type { Platform } from '@/domain/rings/readiness';
 import { useLocale } from '@/locales/locale';
 import { logPhrases } from '@/locales/logPhrases';
-import { spoken } from '@/locales/phrases';
+import { spokenLabel } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
-import { useRoom } from '../useRoom';
+import { useScreenLayout } from '../useScreenLayout';
 
 const ICONS: Partial<Record<LogLine['type'], IconName>> = {
   rang: 'bell',
@@ -31,7 +31,7 @@ interface Props {
 
 export function LogRow({ line, zone, platform }: Props) {
   const locale = useLocale();
-  const { largeText } = useRoom();
+  const { largeText } = useScreenLayout();
   const { title, detail } = logPhrases(locale, line, platform);
   const at = locale.timeAt(line.at, zone);
   const time = (
@@ -43,7 +43,7 @@ export function LogRow({ line, zone, platform }: Props) {
     <Row
       accessible
       role="group"
-      aria-label={spoken(at, title, detail)}
+      aria-label={spokenLabel(at, title, detail)}
       testID="log-line"
       gap={space.md}
       style={styles.row}

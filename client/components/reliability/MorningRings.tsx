@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space, tint } from '@/constants/theme';
 import type { ReportedMorning, ReportedRing } from '@/domain/rings/report';
 import { useLocale } from '@/locales/locale';
-import { dotted, spoken, toneName } from '@/locales/phrases';
+import { joinWithDots, spokenLabel, toneName } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -29,7 +29,7 @@ function RingLine({ ring, zone, allClear }: LineProps) {
     <Row
       accessible
       role="group"
-      aria-label={spoken(time, kind, intensity, status)}
+      aria-label={spokenLabel(time, kind, intensity, status)}
       testID="ring"
       spread
       wrap
@@ -67,15 +67,15 @@ interface Props extends Omit<LineProps, 'ring'> {
 /** The rings that the system holds, or should hold, for one morning. */
 export function MorningRings({ morning, label, ...line }: Props) {
   const locale = useLocale();
-  const amiss = morning.rings.some(({ status }) => status !== 'booked');
+  const faulty = morning.rings.some(({ status }) => status !== 'booked');
   return (
-    <Card style={[styles.card, amiss && styles.amiss]}>
+    <Card style={[styles.card, faulty && styles.faulty]}>
       <Row spread wrap>
         <AppText weight="heavy">{label}</AppText>
         <Row gap={5}>
           <Icon name="music" size={13} />
           <AppText size="small" color="secondary">
-            {dotted(...new Set(morning.rings.map(({ toneId }) => toneName(locale, toneId))))}
+            {joinWithDots(...new Set(morning.rings.map(({ toneId }) => toneName(locale, toneId))))}
           </AppText>
         </Row>
       </Row>
@@ -88,5 +88,5 @@ export function MorningRings({ morning, label, ...line }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: 11, paddingTop: space.md },
-  amiss: { borderColor: tint('red', 0.5) },
+  faulty: { borderColor: tint('red', 0.5) },
 });

@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 import { glow, space, tint } from '@/constants/theme';
 import { isStale, type Verdict } from '@/domain/rings/verdict';
 import { useLocale } from '@/locales/locale';
-import { spoken } from '@/locales/phrases';
+import { spokenLabel } from '@/locales/phrases';
 
 import { useAnnouncement } from '../Announcer';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
-import { Eyebrow } from '../Section';
+import { CapsHeading } from '../Section';
 import { accentOf, VerdictChip } from './VerdictChip';
 
 interface Props {
@@ -49,7 +49,7 @@ export function VerdictCard({ verdict, checked, cause, remedy, test }: Props) {
   const accent = accentOf(verdict);
   const label = t(`verdict.${outlook}`);
   const title = cause?.title ?? t('verdict.allClear');
-  useAnnouncement(spoken(label, title));
+  useAnnouncement(spokenLabel(label, title));
   return (
     <Card
       lead
@@ -57,7 +57,7 @@ export function VerdictCard({ verdict, checked, cause, remedy, test }: Props) {
       style={accent && { borderColor: tint(accent, 0.4), ...glow(accent, 0.1) }}
     >
       <Row spread wrap>
-        <Eyebrow maxScale={1.3}>{checked}</Eyebrow>
+        <CapsHeading maxScale={1.3}>{checked}</CapsHeading>
         <VerdictChip verdict={verdict} label={label} />
       </Row>
       <AppText role="heading" aria-level={2} size="title" maxScale={1.15}>

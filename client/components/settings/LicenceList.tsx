@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { useLocale } from '@/locales/locale';
-import { spoken } from '@/locales/phrases';
+import { spokenLabel } from '@/locales/phrases';
 
 import licences from '../../../assets/licences.json';
 import { AppText } from '../AppText';
@@ -33,7 +33,7 @@ function Licence({ name, licence, text: index }: (typeof licences.packages)[numb
     <CardList>
       {text ? (
         <Touchable
-          label={spoken(name, licence)}
+          label={spokenLabel(name, licence)}
           aria-expanded={open}
           onPress={() => setOpen(!open)}
           style={styles.row}

@@ -8,7 +8,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Row } from '../Layout';
-import { Eyebrow } from '../Section';
+import { CapsHeading } from '../Section';
 
 interface Props {
   unlocked: boolean;
@@ -26,7 +26,7 @@ export function TrialCard(props: Props) {
   if (unlocked) {
     return (
       <Card lead>
-        <Eyebrow>{t('settings.purchase')}</Eyebrow>
+        <CapsHeading>{t('settings.purchase')}</CapsHeading>
         <AppText size="hero">{t('settings.unlocked')}</AppText>
         <AppText size="small" color="secondary">
           {t('settings.unlockedBody')}
@@ -34,10 +34,10 @@ export function TrialCard(props: Props) {
       </Card>
     );
   }
-  const pitch = price ? t('settings.pitchWithPrice', { price }) : t('settings.pitch');
+  const offer = price ? t('settings.offerWithPrice', { price }) : t('settings.offer');
   return (
     <Card lead>
-      <Eyebrow>{t('settings.trial')}</Eyebrow>
+      <CapsHeading>{t('settings.trial')}</CapsHeading>
       <AppText size="hero">
         {daysLeft > 0 ? t('settings.daysLeft', { count: daysLeft }) : t('settings.trialEnded')}
       </AppText>
@@ -47,7 +47,7 @@ export function TrialCard(props: Props) {
         ))}
       </Row>
       <AppText size="small" color="secondary">
-        {unsettled ? t(`ownership.${unsettled}`) : pitch}
+        {unsettled ? t(`ownership.${unsettled}`) : offer}
       </AppText>
       <Button label={t('settings.unlock')} onPress={onUnlock} style={styles.unlock} />
       <Button

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space, TOUCH_TARGET } from '@/constants/theme';
 import { REMINDER_DAYS } from '@/domain/trial';
 import { useLocale } from '@/locales/locale';
-import { spoken } from '@/locales/phrases';
+import { spokenLabel } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -20,7 +20,11 @@ export function TrialLine({ unlocked, daysLeft, onUnlock }: Props) {
   if (unlocked || daysLeft > REMINDER_DAYS) return null;
   const text = daysLeft > 0 ? t('settings.endsSoon', { count: daysLeft }) : t('settings.hasEnded');
   return (
-    <Touchable label={spoken(text, t('settings.unlock'))} onPress={onUnlock} style={styles.line}>
+    <Touchable
+      label={spokenLabel(text, t('settings.unlock'))}
+      onPress={onUnlock}
+      style={styles.line}
+    >
       <AppText size="small" color="secondary">
         {text}
       </AppText>

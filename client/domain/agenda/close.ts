@@ -1,6 +1,6 @@
 /** Ends mornings and writes their events. */
 import { type Alarm, BACKUP_RANGE, occurrenceOn } from '../alarms/alarm';
-import { unspentPause } from '../alarms/pause';
+import { remainingPause } from '../alarms/pause';
 import type { Success, WakeEvent } from '../record/wakeEvent';
 import { DAY, type Moment, SECOND } from '../time';
 import {
@@ -88,7 +88,7 @@ export function closeEnded(agenda: Agenda, now: number, sounding: MorningKey[] =
 export function retireAlarms(agenda: Agenda, moment: Moment): Agenda {
   const { waking, confirmed } = agenda;
   function retire(alarm: Alarm): Alarm {
-    if (alarm.pause && !unspentPause(alarm, moment)) return { ...alarm, pause: null };
+    if (alarm.pause && !remainingPause(alarm, moment)) return { ...alarm, pause: null };
     if (!alarm.enabled || alarm.onceDate === null) return alarm;
     const isLive = waking?.mornings.some(({ alarmId }) => alarmId === alarm.id);
     if (isLive || nextMorning(alarm, confirmed, moment)) return alarm;

@@ -1,7 +1,7 @@
 /** What the user does to alarms. */
 import { type Alarm, type AlarmSettings, type Pause, repeats } from '../alarms/alarm';
 import { armAlarm } from '../alarms/arm';
-import { pauseThrough, pauseUntil, unspentPause } from '../alarms/pause';
+import { pauseThrough, pauseUntil, remainingPause } from '../alarms/pause';
 import type { Moment } from '../time';
 import { nextMorning } from '../waking/morning';
 import { type Agenda, findAlarm, withEvidence } from './agenda';
@@ -43,7 +43,7 @@ export function saveAlarm(agenda: Agenda, draft: AlarmDraft, moment: Moment): Ag
 export function alarmFrom(agenda: Agenda, draft: AlarmDraft, moment: Moment): Alarm {
   const { now } = moment;
   const old = findAlarm(agenda, draft.id);
-  const { id, settings, pause = old ? unspentPause(old, moment) : null } = draft;
+  const { id, settings, pause = old ? remainingPause(old, moment) : null } = draft;
   const armed = armAlarm({ id, createdAt: old?.createdAt ?? now, pause }, settings, moment);
   // Saving a one-time alarm during its morning, with the same time, does not set it again.
   const underWay = liveMornings(agenda, id).find(

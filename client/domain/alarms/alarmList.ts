@@ -6,7 +6,7 @@ import { isHeld, type PendingRing } from '../rings/ring';
 import type { Moment } from '../time';
 import { type MorningKey, nextMorning } from '../waking/morning';
 import { type Alarm, type Occurrence, type Pause, repeats } from './alarm';
-import { unspentPause } from './pause';
+import { remainingPause } from './pause';
 
 export interface ListedStep extends LadderStep {
   booked: boolean;
@@ -45,16 +45,16 @@ export function listAlarm(
       ...next,
       steps: ladder(alarm, next.firstRingAt).map((step) => listStep(step, alarm.id, rings)),
     },
-    pause: unspentPause(alarm, moment),
+    pause: remainingPause(alarm, moment),
   };
 }
 
 export const byTimeOfDay = (a: Alarm, b: Alarm) => a.hour - b.hour || a.minute - b.minute;
 
 /** The ids of the one-time alarms that are off. */
-export const spentIds = (list: ListedAlarm[]) =>
+export const oneTimeOffIds = (list: ListedAlarm[]) =>
   list.flatMap(({ alarm }) => (alarm.enabled || repeats(alarm) ? [] : alarm.id));
 
 /** Moves these alarms to the end of the list. */
-export const sink = (list: ListedAlarm[], ids: string[]) =>
+export const moveToEnd = (list: ListedAlarm[], ids: string[]) =>
   [...list].sort((a, b) => Number(ids.includes(a.alarm.id)) - Number(ids.includes(b.alarm.id)));

@@ -7,7 +7,7 @@ import {
   repeats,
   settingsOf,
 } from './alarm';
-import { unspentPause } from './pause';
+import { remainingPause } from './pause';
 
 /** The last date that can be picked, for a one-time alarm or as the end of a pause. */
 export const lastPickableDate = ({ now, zone }: Moment) =>
@@ -39,5 +39,5 @@ export function armAlarm(
     pause: base.pause,
     unansweredAt: null,
   };
-  return { ...alarm, pause: unspentPause(alarm, moment) };
+  return { ...alarm, pause: remainingPause(alarm, moment) };
 }

@@ -9,7 +9,7 @@ function unpausedFrom(alarm: Alarm, date: string, { now, zone }: Moment) {
 }
 
 /** The pause, until the last morning that it leaves out has passed. */
-export function unspentPause(alarm: Alarm, moment: Moment): Pause | null {
+export function remainingPause(alarm: Alarm, moment: Moment): Pause | null {
   const { pause } = alarm;
   const leftOut = pause && repeats(alarm) ? unpausedFrom(alarm, pause.from, moment) : null;
   return pause && leftOut && leftOut.date < pause.until ? pause : null;
@@ -31,22 +31,22 @@ export function morningsOff(alarm: Alarm, { from, until }: Pause, moment: Moment
 
 /** The first morning that a pause set now leaves out, however long it is. */
 export function firstMorningOff(alarm: Alarm, nextDate: string, moment: Moment) {
-  const running = unspentPause(alarm, moment);
+  const running = remainingPause(alarm, moment);
   const first = running && unpausedFrom(alarm, running.from, moment)?.date;
   return first && first < nextDate ? first : nextDate;
 }
 
 /** The pause that leaves out every date from the next morning, `nextDate`, up to `until`. */
 export function pauseUntil(alarm: Alarm, nextDate: string, until: string, moment: Moment) {
-  const running = unspentPause(alarm, moment);
+  const running = remainingPause(alarm, moment);
   const start =
     running && running.from < nextDate ? running : { from: nextDate, zone: moment.zone };
-  return unspentPause({ ...alarm, pause: { ...start, until } }, moment);
+  return remainingPause({ ...alarm, pause: { ...start, until } }, moment);
 }
 
 /** The pause that also leaves out the next morning. A later one that does not adjoin it ends. */
 export function pauseThrough(alarm: Alarm, nextDate: string, moment: Moment) {
-  const later = unspentPause(alarm, moment);
+  const later = remainingPause(alarm, moment);
   const dayAfter = addDays(nextDate, 1);
   const following = unpausedFrom(alarm, dayAfter, moment)?.date ?? dayAfter;
   const adjoins = later && later.from > nextDate && following >= later.from;

@@ -54,6 +54,6 @@ export function lettersOf(text: string): Letter[] {
   return letters;
 }
 
-export const spell = (letters: Letter[]) => letters.map(({ plain }) => plain).join('');
+export const textOf = (letters: Letter[]) => letters.map(({ plain }) => plain).join('');
 
-export const plainText = (text: string) => spell(lettersOf(text)).trimEnd();
+export const plainText = (text: string) => textOf(lettersOf(text)).trimEnd();

@@ -17,7 +17,7 @@ export const problemSchema = v.object({
 });
 
 export type Problem = v.InferOutput<typeof problemSchema>;
-export type Verdict = 'right' | 'wrong' | 'empty';
+export type Grade = 'right' | 'wrong' | 'empty';
 
 const numbersIn = ({ min, max }: Range) =>
   Array.from({ length: max - min + 1 }, (_, index) => min + index);
@@ -82,17 +82,17 @@ export function submitAnswer(
   index: number,
   typed: string,
   random: () => number,
-): { verdict: Verdict; problems: Problem[] } {
+): { grade: Grade; problems: Problem[] } {
   const problem = problems[index];
   const answer = asciiDigits(typed).trim();
-  if (!problem || problem.solved || answer === '') return { verdict: 'empty', problems };
+  if (!problem || problem.solved || answer === '') return { grade: 'empty', problems };
 
   const right = /^\d+$/.test(answer) && Number(answer) === answerTo(problem);
   const next = right
     ? { ...problem, solved: true }
     : dealProblem(problem.operator, problems, random);
   return {
-    verdict: right ? 'right' : 'wrong',
+    grade: right ? 'right' : 'wrong',
     problems: problems.map((other, position) => (position === index ? next : other)),
   };
 }

@@ -76,7 +76,7 @@ export interface Progress {
  * What follows handing in a task: more of it, the next round, or null for a passed check. A Shake
  * check that became Math for lack of a sensor stays Math.
  */
-export function handIn(
+export function submitTask(
   { round, task }: Progress,
   rounds: number,
   options: Omit<DealOptions, 'lastSentence'>,

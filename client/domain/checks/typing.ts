@@ -1,6 +1,6 @@
 import { isComposing } from './composing';
 import { jamoOf } from './hangul';
-import { hasChinese, lettersOf, plainText, spell } from './letters';
+import { hasChinese, lettersOf, plainText, textOf } from './letters';
 
 /** A keyboard commits one word at a time, and may revise the word before it as it does. */
 const MAX_WORDS_AT_ONCE = 2;
@@ -32,8 +32,8 @@ export function typingProgress(typed: string, sentence: string): TypingProgress 
   if (matchesSentence(typed, sentence)) return { matched: sentence.length, wrong: false };
 
   const { given, wanted, right } = compare(typed, sentence);
-  const pending = spell(given.slice(right));
-  const composing = isComposing(pending, spell(wanted.slice(right)));
+  const pending = textOf(given.slice(right));
+  const composing = isComposing(pending, textOf(wanted.slice(right)));
   // 아 stays matched while it holds the first consonant of 침 as 앛, or its colour would flicker.
   const next = wanted[right];
   const borrowing = composing && next && jamoOf(pending).startsWith(jamoOf(next.plain));

@@ -79,7 +79,7 @@ export const medianSpan = (today: string): DateSpan => ({
 });
 
 /** A time to rise as the Record gives it: past the first minute, to the nearest minute. */
-export const roundRise = (seconds: number) =>
+export const roundTimeToRise = (seconds: number) =>
   seconds < 60 ? seconds : Math.round(seconds / 60) * 60;
 
 export const within = <Event extends WakeEvent>(events: Event[], { first, last }: DateSpan) =>

@@ -8,7 +8,7 @@ import { wakingsWithin } from './record';
 export const WEEK_IMAGE = { width: 1080, height: 1350 };
 
 /** What an empty week with no sunrise shows: 07:00. */
-const A_MORNING = 7 * 60;
+const DEFAULT_MINUTE = 7 * 60;
 const MARGIN = 10;
 const TICK_STEPS = [15, 30, 60, 120, 180, 240, 360];
 const MAX_TICKS = 6;
@@ -43,7 +43,7 @@ export function chartWeek(week: DateSpan, source: DaySource) {
   const minutes = days
     .flatMap(({ sunrise, spans }) => [sunrise, ...spans.flatMap(({ from, to }) => [from, to])])
     .filter((minute) => minute !== null);
-  const shown = minutes.length > 0 ? minutes : [A_MORNING];
+  const shown = minutes.length > 0 ? minutes : [DEFAULT_MINUTE];
   const earliest = Math.max(0, Math.min(...shown) - MARGIN);
   const latest = Math.max(...shown) + MARGIN;
   const ticksEvery = (step: number) => {

@@ -88,5 +88,5 @@ export function tally({ slots, surplus }: RingDifference, lost: number): Tally {
 export type RebookFailure = 'booking' | 'cancel' | 'system' | 'app';
 
 /** The pass ended in an error, so what the system last said may no longer hold. */
-export const passBroke = (failure: string | null): failure is 'system' | 'app' =>
+export const passErrored = (failure: string | null): failure is 'system' | 'app' =>
   failure === 'system' || failure === 'app';

@@ -2,7 +2,7 @@
 import { type Alarm, isPaused } from '../alarms/alarm';
 import type { RingDifference, Slot } from './difference';
 import type { Readiness, SystemSetting } from './readiness';
-import { passBroke, type RebookFailure, statusOf } from './report';
+import { passErrored, type RebookFailure, statusOf } from './report';
 import { byFireTime, type Firing } from './ring';
 
 /** `checking` lasts until the system has answered about the latest change. */
@@ -83,7 +83,7 @@ export interface Conditions {
   failure: RebookFailure | null;
   unsaved: boolean;
   /** A pass is under way, and the one before it did not fail. */
-  settling: boolean;
+  awaitingPass: boolean;
 }
 
 /** A ring that the phone will sound although it is no longer wanted. */
@@ -99,7 +99,7 @@ export const isAtRisk = ({ outlook }: { outlook: Outlook }) =>
   outlook === 'wontRing' || outlook === 'mayNotSound';
 
 /** The latest look at the system failed, so the counts are from an earlier one. */
-export const isStale = ({ faults }: Verdict) => faults.some(({ cause }) => passBroke(cause));
+export const isStale = ({ faults }: Verdict) => faults.some(({ cause }) => passErrored(cause));
 
 /** Soonest first. */
 export function strayRings({ surplus }: RingDifference, alarms: Alarm[]): StrayRing[] {
@@ -120,19 +120,19 @@ function causeOf(slot: Slot): Cause | null {
 }
 
 /** The verdict on these wanted rings. */
-export function judge(slots: Slot[], strays: StrayRing[], conditions: Conditions): Verdict {
-  const { readiness, failure, unsaved, settling } = conditions;
+export function verdictOn(slots: Slot[], strays: StrayRing[], conditions: Conditions): Verdict {
+  const { readiness, failure, unsaved, awaitingPass } = conditions;
   const found = new Map<Cause, number | null>();
   const note = (cause: Cause) => found.set(cause, null);
 
   function noteRing(cause: Cause | null, { fireAt }: Firing) {
     // After a pass that broke off, the system may hold more than it last said.
-    if (!cause || (passBroke(failure) && isAtRisk(CAUSES[cause]))) return;
-    if (!readiness || (settling && cause !== 'noRoom')) note('checking');
+    if (!cause || (passErrored(failure) && isAtRisk(CAUSES[cause]))) return;
+    if (!readiness || (awaitingPass && cause !== 'noRoom')) note('checking');
     else found.set(cause, Math.min(fireAt, found.get(cause) ?? Infinity));
   }
 
-  if (passBroke(failure)) note(failure);
+  if (passErrored(failure)) note(failure);
   else if (!readiness) note('checking');
   if (readiness && readiness.permission !== 'granted') note('permission');
   readiness?.warnings.forEach(note);

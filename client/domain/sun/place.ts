@@ -21,7 +21,7 @@ export type SavedLocation = v.InferOutput<typeof savedLocationSchema>;
 const twoDecimals = (degrees: number) => Math.round(degrees * 100) / 100;
 
 /** Rounds a reading to about a kilometre, which is all that is ever kept of it. */
-export const coarsen = ({ lat, lon }: Place, { now, zone }: Moment): SavedLocation => ({
+export const roundedLocation = ({ lat, lon }: Place, { now, zone }: Moment): SavedLocation => ({
   lat: twoDecimals(lat),
   lon: twoDecimals(lon),
   takenAt: now,

@@ -64,10 +64,13 @@ export const selectTestRingBooked = ({ system }: RootState) =>
   system.rings.some((ring) => ring.kind === 'test' && ring.next !== undefined && isHeld(ring));
 
 /** The alarms with a ring that is missing, wrong or left over. */
-export const selectAlarmsAmiss = createSelector([selectDifference], ({ slots, surplus }) => {
-  const wrong = slots.flatMap((slot) => (statusOf(slot) === 'booked' ? [] : slot.wanted.ring));
-  return new Set([...wrong, ...surplus].map(({ alarmId }) => alarmId));
-});
+export const selectAlarmsWithWrongRings = createSelector(
+  [selectDifference],
+  ({ slots, surplus }) => {
+    const wrong = slots.flatMap((slot) => (statusOf(slot) === 'booked' ? [] : slot.wanted.ring));
+    return new Set([...wrong, ...surplus].map(({ alarmId }) => alarmId));
+  },
+);
 
 export const selectReport = createSelector([selectDifference], reportMornings);
 

@@ -1,4 +1,4 @@
-import { type Conditions, judge, nextMorningSlots, strayRings } from '@/domain/rings/verdict';
+import { type Conditions, verdictOn, nextMorningSlots, strayRings } from '@/domain/rings/verdict';
 
 import type { RootState } from '../state';
 import { createSelector } from './createSelector';
@@ -11,11 +11,11 @@ const selectConditions = createSelector(
     (state) => state.session.unsaved,
     (state) => state.system.rebooking && !state.system.failure,
   ],
-  (readiness, failure, unsaved, settling): Conditions => ({
+  (readiness, failure, unsaved, awaitingPass): Conditions => ({
     readiness,
     failure,
     unsaved,
-    settling,
+    awaitingPass,
   }),
 );
 
@@ -29,7 +29,7 @@ const selectNextMorningSlots = createSelector([selectDifference, selectPlanTime]
 /** The verdict on every ring. */
 export const selectVerdict = createSelector(
   [selectDifference, selectStrayRings, selectConditions],
-  ({ slots }, strays, conditions) => judge(slots, strays, conditions),
+  ({ slots }, strays, conditions) => verdictOn(slots, strays, conditions),
 );
 
 const selectStraysOf = (state: RootState, id: string) =>
@@ -38,9 +38,9 @@ const selectStraysOf = (state: RootState, id: string) =>
 /** The verdict on one alarm's next morning, or null if it has none. */
 export function selectAlarmVerdict(state: RootState, id: string) {
   const slots = selectNextMorningSlots(state).get(id);
-  return slots ? judge(slots, selectStraysOf(state, id), selectConditions(state)) : null;
+  return slots ? verdictOn(slots, selectStraysOf(state, id), selectConditions(state)) : null;
 }
 
 /** When the phone will still ring for a morning that this alarm no longer has. */
 export const selectStrayRingAt = (state: RootState, id: string) =>
-  selectConditions(state).settling ? null : (selectStraysOf(state, id)[0]?.fireAt ?? null);
+  selectConditions(state).awaitingPass ? null : (selectStraysOf(state, id)[0]?.fireAt ?? null);

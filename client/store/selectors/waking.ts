@@ -21,10 +21,10 @@ export const selectOpenCheck = ({ agenda, clock }: RootState) =>
   openCheck(agenda.waking, clock.now);
 
 /** The open check's task. */
-export const selectDealt = (state: RootState) =>
+export const selectOpenTask = (state: RootState) =>
   state.tasks.dealt?.checkId === selectOpenCheck(state)?.id ? state.tasks.dealt : null;
 
-const turningPoints = (waking: Waking) => [
+const changeInstants = (waking: Waking) => [
   ...ringsOf(waking).map(({ step }) => step.fireAt),
   ...waking.mornings.map((morning) => lastStepAt(morning) + MORNING_SPAN),
   ...(waking.check ? [waking.check.startedAt, waking.check.deadline] : []),
@@ -37,7 +37,7 @@ export function selectNextChange(state: RootState): number | null {
   const { agenda, clock } = state;
   const ahead = [
     selectNextAlarm(state)?.next.firstRingAt ?? 0,
-    ...(agenda.waking ? turningPoints(agenda.waking) : []),
+    ...(agenda.waking ? changeInstants(agenda.waking) : []),
   ].filter((instant) => instant > clock.now);
   return ahead.length > 0 ? Math.min(...ahead) : null;
 }

@@ -1,6 +1,6 @@
 import type { Ports } from '@/ports';
 
-import { ASIDE, asideKey, type Document, isDocumentKey, partKey } from './documents';
+import { DAMAGED_PREFIX, damagedCopyKey, type Document, isDocumentKey, partKey } from './documents';
 import { decode, encode, partsOf } from './format';
 import { withoutSunrises } from './upgrades';
 
@@ -72,9 +72,9 @@ export function createDocumentStore({
     const old = stored.get(key);
     if (!old || (old.value === value && !old.damaged)) return;
     const parts = encode(value, document);
-    const aside = asideKey(key, clock.now());
+    const copyKey = damagedCopyKey(key, clock.now());
     for (const [index, part] of old.damaged ? old.parts.entries() : []) {
-      await storage.write(partKey(aside, index), part);
+      await storage.write(partKey(copyKey, index), part);
     }
     // The first part counts the others, so it goes last.
     for (const [index, part] of [...parts.entries()].reverse()) {
@@ -85,7 +85,9 @@ export function createDocumentStore({
 
   /** Deletes a document of one part and its damaged copies, which takes no room to write. */
   async function erase<T extends object>({ key, empty }: Document<T>) {
-    const copies = (await storage.keys()).filter((one) => one.startsWith(`${ASIDE}${key}/`));
+    const copies = (await storage.keys()).filter((one) =>
+      one.startsWith(`${DAMAGED_PREFIX}${key}/`),
+    );
     for (const one of [...copies, key]) await storage.remove(one);
     stored.set(key, { value: empty, parts: [], damaged: false });
   }
@@ -99,7 +101,7 @@ export function createDocumentStore({
     if (text === undefined) return false;
     if (text === null || withoutSunrises(text) === text) return true;
     const written = storage.write(key, withoutSunrises(text));
-    await (key.startsWith(ASIDE) ? written.catch(() => storage.remove(key)) : written);
+    await (key.startsWith(DAMAGED_PREFIX) ? written.catch(() => storage.remove(key)) : written);
     return true;
   }
 

@@ -82,9 +82,9 @@ export const monthsAmong = (keys: readonly string[]) =>
     .map((key) => key.slice(EVENTS_PREFIX.length));
 
 /** The start of the keys under which damaged bytes are kept aside. */
-export const ASIDE = 'damaged/';
+export const DAMAGED_PREFIX = 'damaged/';
 
-export const asideKey = (key: string, at: number) => `${ASIDE}${key}/${at}`;
+export const damagedCopyKey = (key: string, at: number) => `${DAMAGED_PREFIX}${key}/${at}`;
 
 export const isDocumentKey = (key: string) => key.includes('surerise/');
 

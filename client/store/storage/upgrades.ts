@@ -15,7 +15,7 @@ const SETTINGS_ADDED_IN_2 = {
   secondCheckMin: null,
 };
 
-const seen1 = v.object({ now: instantField, zone: zoneField });
+const lastClock1 = v.object({ now: instantField, zone: zoneField });
 
 const morning1 = v.looseObject({
   alarmId: v.string(),
@@ -29,14 +29,17 @@ const morning1 = v.looseObject({
 });
 
 /** Each morning had its own check. The waking takes the one that was started last. */
-function wakingFrom(mornings: v.InferOutput<typeof morning1>[], seen: v.InferOutput<typeof seen1>) {
+function wakingFrom(
+  mornings: v.InferOutput<typeof morning1>[],
+  lastClock: v.InferOutput<typeof lastClock1>,
+) {
   const checks = mornings.flatMap(({ check, settings }) =>
     check ? { ...check, method: settings.checkMethod, rounds: 1 } : [],
   );
   return {
     mornings: mornings.map(({ rungs, rang, settings, ...morning }) => ({
       ...morning,
-      zone: seen.zone,
+      zone: lastClock.zone,
       obstacle: null,
       settings: { ...settings, ...SETTINGS_ADDED_IN_2 },
       // A snooze moved the main ring, so its first sounding has to be put back.
@@ -45,7 +48,7 @@ function wakingFrom(mornings: v.InferOutput<typeof morning1>[], seen: v.InferOut
           ? []
           : [{ kind: 'main', fireAt: morning.firstRingAt }]),
         ...rungs,
-      ].map((step) => ({ ...step, sounded: rang && step.fireAt <= seen.now ? 'yes' : 'no' })),
+      ].map((step) => ({ ...step, sounded: rang && step.fireAt <= lastClock.now ? 'yes' : 'no' })),
       snoozes: Number(rungs[0]?.fireAt !== morning.firstRingAt),
     })),
     answeredAt: Math.max(...mornings.map(({ answeredAt }) => answeredAt ?? 0)) || null,
@@ -56,8 +59,8 @@ function wakingFrom(mornings: v.InferOutput<typeof morning1>[], seen: v.InferOut
 
 /** A record that is not what format 1 wrote passes through, and validation then counts it. */
 function fromFormat1(records: StoredRecord[]): StoredRecord[] {
-  const found = v.safeParse(seen1, records.find(([field]) => field === 'seen')?.[1]);
-  const seen = found.success ? found.output : { now: 0, zone: 'UTC' };
+  const found = v.safeParse(lastClock1, records.find(([field]) => field === 'seen')?.[1]);
+  const lastClock = found.success ? found.output : { now: 0, zone: 'UTC' };
   const mornings: v.InferOutput<typeof morning1>[] = [];
   const notices: Record<string, unknown> = {};
   let lastEntryId = '';
@@ -76,14 +79,14 @@ function fromFormat1(records: StoredRecord[]): StoredRecord[] {
         return as(v.looseObject({ skipDate: v.nullable(dateField) }), ({ skipDate, ...alarm }) => ({
           ...alarm,
           ...SETTINGS_ADDED_IN_2,
-          pause: skipDate && { from: skipDate, until: addDays(skipDate, 1), zone: seen.zone },
+          pause: skipDate && { from: skipDate, until: addDays(skipDate, 1), zone: lastClock.zone },
           unansweredAt: alarm.lapsedAt,
         }));
       case 'confirmed':
         return as(v.looseObject({ firstRingAt: instantField }), (morning) => ({
           ...morning,
-          date: dateAt(morning.firstRingAt, seen.zone),
-          zone: seen.zone,
+          date: dateAt(morning.firstRingAt, lastClock.zone),
+          zone: lastClock.zone,
         }));
       case 'events':
       case 'unfiled':
@@ -104,7 +107,7 @@ function fromFormat1(records: StoredRecord[]): StoredRecord[] {
       case 'orphans':
         return as(v.unknown(), (notice) => void (notices[field] = notice));
       case 'seen':
-        return as(seen1, () => undefined);
+        return as(lastClock1, () => undefined);
       // Native code now keeps track of what the system holds.
       case 'bookings':
       case 'observedAt':
@@ -115,7 +118,7 @@ function fromFormat1(records: StoredRecord[]): StoredRecord[] {
     }
   });
 
-  if (mornings.length > 0) upgraded.push(['waking', wakingFrom(mornings, seen)]);
+  if (mornings.length > 0) upgraded.push(['waking', wakingFrom(mornings, lastClock)]);
   if (Object.keys(notices).length > 0) {
     upgraded.push([
       'notices',
@@ -123,7 +126,7 @@ function fromFormat1(records: StoredRecord[]): StoredRecord[] {
     ]);
   }
   if (found.success) {
-    const { now } = seen;
+    const { now } = lastClock;
     upgraded.push([
       'evidence',
       { until: now, highest: now, lastEntryId, edits: [], relived: null },

@@ -9,7 +9,7 @@ import { choicesOf } from '@/domain/alarms/lastChoices';
 import type { Moment } from '@/domain/time';
 
 import { selectIsLockedOut } from '../selectors/profile';
-import { selectAlarmsAmiss, selectPermission } from '../selectors/rings';
+import { selectAlarmsWithWrongRings, selectPermission } from '../selectors/rings';
 import { selectIsLoaded } from '../selectors/session';
 import {
   alarmDeleted,
@@ -55,7 +55,7 @@ export const saveAlarm =
     const tidy = { ...settings, label: tidyLabel(settings.label) };
     const failure = await dispatch(commit(alarmSaved({ id, settings: tidy, pause, moment })));
     if (getState().session.unsaved) return 'notStored';
-    if (!failure || !selectAlarmsAmiss(getState()).has(id)) return 'saved';
+    if (!failure || !selectAlarmsWithWrongRings(getState()).has(id)) return 'saved';
     return failure === 'cancel' ? 'notCancelled' : 'notBooked';
   };
 

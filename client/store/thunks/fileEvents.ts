@@ -40,8 +40,8 @@ export const fileEvents = (): AsyncThunk => async (dispatch, getState) => {
   const { agenda, history } = getState();
   // A new miss that was filed now would be taken for an old one.
   if (agenda.evidence.relived) return;
-  const gaining = agenda.unfiled.map(({ date }) => monthOf(date));
-  for (const month of new Set([...gaining, ...history.damaged])) {
+  const unfiledMonths = agenda.unfiled.map(({ date }) => monthOf(date));
+  for (const month of new Set([...unfiledMonths, ...history.damaged])) {
     const filed = agenda.unfiled.filter(({ date }) => monthOf(date) === month);
     await dispatch(rewriteMonth(month, filed, () => true));
   }

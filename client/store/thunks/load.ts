@@ -38,7 +38,7 @@ const readDocuments =
   (): AsyncThunk =>
   async (dispatch, getState, { documents, secureStorage, clock, log }) => {
     if (selectIsLoaded(getState())) return;
-    const [keys, agenda, tasks, profile, place, secured] = await Promise.all([
+    const [keys, agenda, tasks, profile, place, secureInstallAt] = await Promise.all([
       documents.keys(),
       documents.read(agendaDocument),
       documents.read(tasksDocument),
@@ -53,7 +53,7 @@ const readDocuments =
 
     const known = Math.min(
       profile.value.installAt ?? Infinity,
-      v.parse(installDateSchema, secured),
+      v.parse(installDateSchema, secureInstallAt),
     );
     const installAt = Number.isFinite(known) ? known : clock.now();
     dispatch(agendaLoaded({ agenda: agenda.value, damaged: agenda.damaged > 0 }));
@@ -74,7 +74,11 @@ const readDocuments =
     dispatch(syncClock());
     dispatch(statusChanged('loaded'));
 
-    if (!profile.problem && secured !== undefined && secured !== String(installAt)) {
+    if (
+      !profile.problem &&
+      secureInstallAt !== undefined &&
+      secureInstallAt !== String(installAt)
+    ) {
       // The profile holds the date too, and the next launch tries again.
       secureStorage
         .write(INSTALL_DATE_KEY, String(installAt))

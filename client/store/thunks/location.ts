@@ -1,4 +1,4 @@
-import { coarsen } from '@/domain/sun/place';
+import { roundedLocation } from '@/domain/sun/place';
 import { SECOND } from '@/domain/time';
 import type { Clock } from '@/ports/device';
 
@@ -13,7 +13,7 @@ export type LocationResult =
   'taken' | 'refused' | 'switchedOff' | 'unavailable' | 'erased' | 'notErased';
 
 /** Null if the work fails or takes too long. */
-function inTime<T>(work: Promise<T>, clock: Clock) {
+function withTimeLimit<T>(work: Promise<T>, clock: Clock) {
   return new Promise<T | null>((resolve) => {
     const cancel = clock.wakeAt(clock.now() + TIME_LIMIT, () => resolve(null));
     work.then(resolve, () => resolve(null)).finally(cancel);
@@ -24,12 +24,12 @@ export const takeLocation =
   (): AsyncThunk<LocationResult> =>
   async (dispatch, _, { location, clock }) => {
     const allowed = await location.requestPermission().catch(() => false);
-    const place = allowed && (await inTime(location.read(), clock));
+    const place = allowed && (await withTimeLimit(location.read(), clock));
     if (!place) {
       if ((await location.access().catch(() => null)) === 'switchedOff') return 'switchedOff';
       return allowed ? 'unavailable' : 'refused';
     }
-    dispatch(placeChanged({ location: coarsen(place, dispatch(syncClock())) }));
+    dispatch(placeChanged({ location: roundedLocation(place, dispatch(syncClock())) }));
     return 'taken';
   };
 

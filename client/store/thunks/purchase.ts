@@ -5,7 +5,7 @@ import { selectIsLoaded } from '../selectors/session';
 import { purchaseLeftUnconfirmed, storeUnreachable } from '../slices/purchase';
 import type { AsyncThunk, Thunk } from '../state';
 
-const learn =
+const recordOwnership =
   (ownership: Ownership): Thunk =>
   (dispatch, _, { clock }) =>
     void dispatch(ownershipLearned({ ownership, at: clock.now() }));
@@ -19,7 +19,7 @@ const askStore =
     const ownership = await billing[question]().catch(() => null);
     // A purchase made while the question was open is newer than the answer.
     if (!unlocked && getState().profile.unlocked) return 'owned';
-    if (ownership) dispatch(learn(ownership));
+    if (ownership) dispatch(recordOwnership(ownership));
     else dispatch(storeUnreachable());
     return ownership;
   };
@@ -31,8 +31,8 @@ export const purchase =
   (): AsyncThunk<PurchaseResult | 'unconfirmed'> =>
   async (dispatch, _, { billing }) => {
     const result = await billing.purchase().catch(() => 'notStarted' as const);
-    if (result === 'success') dispatch(learn('owned'));
-    if (result === 'pending') dispatch(learn('pending'));
+    if (result === 'success') dispatch(recordOwnership('owned'));
+    if (result === 'pending') dispatch(recordOwnership('pending'));
     if (result !== 'error' && result !== 'notStarted') return result;
 
     // Stores report errors for purchases that went through, and "nothing was charged" must be true.

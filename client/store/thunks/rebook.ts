@@ -12,13 +12,13 @@ import { persist } from './persist';
 import { presentWaking } from './presentWaking';
 import { syncClock } from './syncClock';
 
-type Round = 'settled' | 'changed' | 'superseded' | { failed: RebookFailure };
+type Attempt = 'settled' | 'changed' | 'superseded' | { failed: RebookFailure };
 
 /** The system and the user can both act mid-pass, and each change is checked by another round. */
-const MAX_ROUNDS = 6;
+const MAX_ATTEMPTS = 6;
 
-const handOver =
-  (changes: WantedChanges, lastEntryId: string): AsyncThunk<Round> =>
+const applyChanges =
+  (changes: WantedChanges, lastEntryId: string): AsyncThunk<Attempt> =>
   async (dispatch, _, { scheduler, random, clock, log }) => {
     const { cancel, silence, cancelAnyway } = changes;
     const book = changes.book.map((ring) => ({ ...ring, systemId: random.uuid() }));
@@ -33,14 +33,14 @@ const handOver =
   };
 
 /** Rings can stay because storing failed, and native code can be refused one that it retries. */
-function whenNothingIsToDo(state: RootState): Round {
+function resultWithoutChanges(state: RootState): Attempt {
   const { slots, surplus } = selectDifference(state);
   if (surplus.length > 0 || slots.some(({ matches }) => !matches)) return { failed: 'cancel' };
   return selectTally(state).missing > 0 ? { failed: 'booking' } : 'settled';
 }
 
-const runRound =
-  (userArrived: boolean): AsyncThunk<Round> =>
+const runAttempt =
+  (userArrived: boolean): AsyncThunk<Attempt> =>
   async (dispatch, getState, { scheduler, log }) => {
     const { journal, countdown } = await dispatch(observeSystem(userArrived));
     // The changes follow from the state before storing, so that nothing unstored is acted on.
@@ -58,17 +58,17 @@ const runRound =
     const { sounding } = observed.system;
     const changes = changesFor(selectDifference(observed), { waking, confirmed, sounding, stored });
     return changesNothing(changes)
-      ? whenNothingIsToDo(observed)
-      : dispatch(handOver(changes, evidence.lastEntryId));
+      ? resultWithoutChanges(observed)
+      : dispatch(applyChanges(changes, evidence.lastEntryId));
   };
 
-const runRounds =
+const runAttempts =
   (reasons: Set<RebookReason>): AsyncThunk<RebookFailure | null> =>
   async (dispatch) => {
-    for (let count = 0; count < MAX_ROUNDS; count++) {
-      const round = await dispatch(runRound(count === 0 && reasons.has('userArrived')));
-      if (round === 'settled') return null;
-      if (typeof round === 'object') return round.failed;
+    for (let count = 0; count < MAX_ATTEMPTS; count++) {
+      const attempt = await dispatch(runAttempt(count === 0 && reasons.has('userArrived')));
+      if (attempt === 'settled') return null;
+      if (typeof attempt === 'object') return attempt.failed;
     }
     return 'system';
   };
@@ -76,7 +76,7 @@ const runRounds =
 const runPass =
   (reasons: Set<RebookReason>): AsyncThunk<RebookFailure | null> =>
   async (dispatch, _, { rebookQueue, log }) => {
-    const failure = await dispatch(runRounds(reasons)).catch((error: unknown) => {
+    const failure = await dispatch(runAttempts(reasons)).catch((error: unknown) => {
       const isOurs = !(error instanceof SchedulerError);
       log.error(isOurs ? 'rebook' : 'scheduler', isOurs ? error : error.cause);
       dispatch(presentWaking());

@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/domain/alarms/alarm';
 import { soundName } from '@/domain/rings/ladder';
 import type { SystemSetting } from '@/domain/rings/readiness';
-import { passBroke } from '@/domain/rings/report';
+import { passErrored } from '@/domain/rings/report';
 import { sameValue } from '@/domain/sameValue';
 import { dateAt, SECOND } from '@/domain/time';
 import { ringTexts } from '@/locales/ringTexts';
@@ -18,7 +18,7 @@ import { rebook } from './rebook';
 import { syncClock } from './syncClock';
 
 export const TEST_RING_DELAY = 10 * SECOND;
-export const LOOK_INTERVAL = 5 * SECOND;
+export const POLL_INTERVAL = 5 * SECOND;
 
 /** Shows the system's prompt. Whatever the answer, the first run is over. */
 export const askPermission =
@@ -52,7 +52,7 @@ export const watchSystem =
     let cancel = () => {};
     let lastAnswer: unknown = null;
 
-    async function look() {
+    async function poll() {
       const read = await readSystem(scheduler).catch(() => null);
       const { system, agenda } = getState();
       const { lastEntryId } = agenda.evidence;
@@ -62,18 +62,18 @@ export const watchSystem =
         read.rings,
         read.activity.journal.at(-1)?.id ?? lastEntryId,
       ];
-      const known = passBroke(system.failure)
+      const known = passErrored(system.failure)
         ? lastAnswer
         : [system.readiness, system.rings, lastEntryId];
       lastAnswer = answer;
       if (!sameValue(answer, known)) await dispatch(rebook('command'));
     }
-    function lookLater() {
+    function pollLater() {
       if (watching)
-        cancel = clock.wakeAt(clock.now() + LOOK_INTERVAL, () => look().then(lookLater));
+        cancel = clock.wakeAt(clock.now() + POLL_INTERVAL, () => poll().then(pollLater));
     }
 
-    void dispatch(rebook('command')).then(lookLater);
+    void dispatch(rebook('command')).then(pollLater);
     return () => {
       watching = false;
       cancel();

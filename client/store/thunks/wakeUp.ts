@@ -1,6 +1,6 @@
 import { repeats } from '@/domain/alarms/alarm';
 import type { PracticeSettings } from '@/domain/checks/rehearsal';
-import { type CheckTask, handIn } from '@/domain/checks/task';
+import { type CheckTask, submitTask } from '@/domain/checks/task';
 import { wakingsIn } from '@/domain/record/record';
 import { isSuccess, type Success } from '@/domain/record/wakeEvent';
 import { resultOf } from '@/domain/waking/result';
@@ -10,7 +10,7 @@ import { selectNextAlarm } from '../selectors/alarms';
 import { selectEvents } from '../selectors/record';
 import { selectAlarmsDueSoon } from '../selectors/result';
 import { selectLocale } from '../selectors/session';
-import { selectDealt, selectOpenCheck, selectWaking } from '../selectors/waking';
+import { selectOpenTask, selectOpenCheck, selectWaking } from '../selectors/waking';
 import { checkTakenEarly } from '../slices/agenda';
 import { ratingRequested } from '../slices/profile';
 import { rehearsalHandled, wakeUpLeft } from '../slices/session';
@@ -24,7 +24,7 @@ import { presentWaking } from './presentWaking';
 import { rebook } from './rebook';
 import { syncClock } from './syncClock';
 
-const MORNINGS_BEFORE_RATING = 5;
+const WAKINGS_BEFORE_RATING = 5;
 
 /** The app's own Stop. */
 export const stopRinging =
@@ -77,9 +77,9 @@ export const updateTask =
   ({ checkId, round }: { checkId: string; round: number }, task: CheckTask): AsyncThunk =>
   async (dispatch, getState, { random }) => {
     const check = selectOpenCheck(getState());
-    if (check?.id !== checkId || selectDealt(getState())?.round !== round) return;
+    if (check?.id !== checkId || selectOpenTask(getState())?.round !== round) return;
     const { language } = selectLocale(getState());
-    const next = handIn({ round, task }, check.rounds, { language, random: random.fraction });
+    const next = submitTask({ round, task }, check.rounds, { language, random: random.fraction });
     if (next) dispatch(taskChanged({ checkId, ...next }));
     else await dispatch(confirmAwake(checkId, 'confirmed'));
   };
@@ -113,7 +113,7 @@ export const leaveWakeUp =
     if (session.wakeUp?.view !== 'result' || agenda.waking || profile.ratingAsked) return;
 
     const isDue = (state: RootState) =>
-      wakingsIn(selectEvents(state)).filter(isSuccess).length >= MORNINGS_BEFORE_RATING;
+      wakingsIn(selectEvents(state)).filter(isSuccess).length >= WAKINGS_BEFORE_RATING;
     await dispatch(readBackUntil(isDue));
     if (!isDue(getState())) return;
     dispatch(ratingRequested());

@@ -11,7 +11,7 @@ export async function reliability({ phone, page, t, press, tab, stop, open }) {
 
   await open('slept-through');
   await stop('alarms-unconfirmed', t('verdict.booked', { count: 3 }));
-  await press(t('trouble.dismiss'));
+  await press(t('common.dismiss'));
   await tab(t('tabs.reliability'));
   await stop('reliability', t('verdict.allClear'));
   await phone.set('Make', 'strict');
@@ -49,5 +49,5 @@ export async function reliability({ phone, page, t, press, tab, stop, open }) {
   await phone.control('Force-quit');
   await page.evaluate(() => localStorage.setItem('surerise/agenda', '{"format":99}'));
   await press('Open Surerise');
-  await stop('newer-data', t('trouble.newerTitle'));
+  await stop('newer-data', t('errors.newerTitle'));
 }

@@ -4,6 +4,7 @@ export const common = {
     alarm: 'Alarm',
     cancel: 'Cancel',
     close: 'Close',
+    dismiss: 'Dismiss',
     done: 'Done',
     ok: 'OK',
     retry: 'Retry',

@@ -1,6 +1,5 @@
 export const reliability = {
-  trouble: {
-    dismiss: 'Dismiss',
+  errors: {
     damaged: 'Some stored data was damaged. A copy is kept on your phone, and the rest is intact.',
     orphans: 'An alarm could not be read. Its rings stay booked until you cancel them.',
     cancelOrphans: 'Cancel its rings',

@@ -7,6 +7,7 @@ export const common: Translated<typeof source> = {
     alarm: 'Sveglia',
     cancel: 'Annulla',
     close: 'Chiudi',
+    dismiss: 'Nascondi',
     done: 'Fine',
     ok: 'OK',
     retry: 'Riprova',

@@ -2,8 +2,7 @@ import type { Translated } from '../../catalogue';
 import type { reliability as source } from '../en/reliability';
 
 export const reliability: Translated<typeof source> = {
-  trouble: {
-    dismiss: 'Nascondi',
+  errors: {
     damaged:
       'Alcuni dati salvati erano danneggiati. Ne rimane una copia sul telefono e il resto è intatto.',
     orphans:

@@ -7,6 +7,7 @@ export const common: Translated<typeof source> = {
     alarm: '알람',
     cancel: '취소',
     close: '닫기',
+    dismiss: '알림 닫기',
     done: '완료',
     ok: '확인',
     retry: '다시 시도',

@@ -2,8 +2,7 @@ import type { Translated } from '../../catalogue';
 import type { reliability as source } from '../en/reliability';
 
 export const reliability: Translated<typeof source> = {
-  trouble: {
-    dismiss: '알림 닫기',
+  errors: {
     damaged:
       '저장된 데이터 일부가 손상되었습니다. 사본은 휴대폰에 보관되며 나머지는 이상이 없습니다.',
     orphans: '읽을 수 없는 알람이 있습니다. 이 알람의 벨은 취소할 때까지 예약된 상태로 남습니다.',

@@ -7,6 +7,7 @@ export const common: Translated<typeof source> = {
     alarm: 'Alarme',
     cancel: 'Cancelar',
     close: 'Fechar',
+    dismiss: 'Dispensar',
     done: 'Concluir',
     ok: 'OK',
     retry: 'Tentar de novo',

@@ -2,8 +2,7 @@ import type { Translated } from '../../catalogue';
 import type { reliability as source } from '../en/reliability';
 
 export const reliability: Translated<typeof source> = {
-  trouble: {
-    dismiss: 'Dispensar',
+  errors: {
     damaged: 'Alguns dados estavam danificados. Há uma cópia no telefone, e o resto está intacto.',
     orphans:
       'Não foi possível ler um alarme. Os toques dele continuam agendados até que você os cancele.',

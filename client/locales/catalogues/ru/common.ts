@@ -7,6 +7,7 @@ export const common: Translated<typeof source> = {
     alarm: 'Будильник',
     cancel: 'Отмена',
     close: 'Закрыть',
+    dismiss: 'Скрыть',
     done: 'Готово',
     ok: 'ОК',
     retry: 'Повторить',

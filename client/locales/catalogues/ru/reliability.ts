@@ -2,8 +2,7 @@ import type { Translated } from '../../catalogue';
 import type { reliability as source } from '../en/reliability';
 
 export const reliability: Translated<typeof source> = {
-  trouble: {
-    dismiss: 'Скрыть',
+  errors: {
     damaged: 'Часть данных повреждена. Их копия осталась на телефоне, остальное в порядке.',
     orphans:
       'Не удалось загрузить один будильник. Его сигналы будут звучать, пока вы их не отмените.',

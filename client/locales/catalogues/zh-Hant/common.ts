@@ -7,6 +7,7 @@ export const common: Translated<typeof source> = {
     alarm: '鬧鐘',
     cancel: '取消',
     close: '關閉',
+    dismiss: '關閉提示',
     done: '完成',
     ok: '好',
     retry: '重試',

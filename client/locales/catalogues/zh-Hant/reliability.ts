@@ -2,8 +2,7 @@ import type { Translated } from '../../catalogue';
 import type { reliability as source } from '../en/reliability';
 
 export const reliability: Translated<typeof source> = {
-  trouble: {
-    dismiss: '關閉提示',
+  errors: {
     damaged: '部分資料已損毀。手機上留有一份副本，其餘資料不受影響。',
     orphans: '有一個鬧鐘無法讀取。在你取消之前，已排定的響鈴仍會保留。',
     cancelOrphans: '取消這些響鈴',

@@ -4,7 +4,7 @@ import { MAX_PAGE_WIDTH, space } from '@/constants/theme';
 import { useLocale } from '@/locales/locale';
 
 /** How much room the screen and the text size leave. */
-export function useRoom() {
+export function useScreenLayout() {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const { textScale } = useLocale();

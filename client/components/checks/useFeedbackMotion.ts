@@ -4,7 +4,7 @@ import { Animated } from 'react-native';
 import { ease } from '../motion';
 
 /** A short motion for a right or a wrong step. */
-export function useReaction(popScale = 1.1) {
+export function useFeedbackMotion(popScale = 1.1) {
   const [translateX] = useState(() => new Animated.Value(0));
   const [scale] = useState(() => new Animated.Value(1));
   return {

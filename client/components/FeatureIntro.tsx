@@ -8,8 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { ListRow } from './ListRow';
 import { Mark } from './Mark';
-import { Rise } from './Rise';
-import { useRoom } from './useRoom';
+import { SlideIn } from './SlideIn';
+import { useScreenLayout } from './useScreenLayout';
 
 interface Props {
   title: string;
@@ -19,7 +19,7 @@ interface Props {
 
 /** The points in one card and smaller type, for a short screen. */
 function CompactPoints({ points }: Pick<Props, 'points'>) {
-  const { largeText } = useRoom();
+  const { largeText } = useScreenLayout();
   return (
     <CardList>
       {points.map(({ icon, title, detail }) => (
@@ -40,10 +40,10 @@ function CompactPoints({ points }: Pick<Props, 'points'>) {
 }
 
 /** The mark, a headline and three points. */
-export function Pitch({ title, subtitle, points }: Props) {
-  const { short } = useRoom();
+export function FeatureIntro({ title, subtitle, points }: Props) {
+  const { short } = useScreenLayout();
   return (
-    <Column gap={space.md} style={[styles.pitch, short && styles.centered]}>
+    <Column gap={space.md} style={[styles.intro, short && styles.centered]}>
       <Column center gap={space.sm} style={!short && styles.roomy}>
         <Mark size={short ? 48 : 88} />
         <AppText
@@ -64,11 +64,11 @@ export function Pitch({ title, subtitle, points }: Props) {
         <CompactPoints points={points} />
       ) : (
         points.map((point, index) => (
-          <Rise key={point.icon} order={index}>
+          <SlideIn key={point.icon} order={index}>
             <CardList>
               <ListRow strong {...point} />
             </CardList>
-          </Rise>
+          </SlideIn>
         ))
       )}
     </Column>
@@ -76,7 +76,7 @@ export function Pitch({ title, subtitle, points }: Props) {
 }
 
 const styles = StyleSheet.create({
-  pitch: { flexGrow: 1 },
+  intro: { flexGrow: 1 },
   centered: { justifyContent: 'center' },
   roomy: { paddingTop: space.xl, paddingBottom: space.md, paddingHorizontal: space.lg },
   title: { marginTop: space.sm },

@@ -3,7 +3,7 @@ import { SHAKES_NEEDED } from '../checks/shake';
 import type { AlarmSettings } from './alarm';
 
 /** How many taps, problems, sentences or shakes an alarm's check asks for in all. */
-export const stepsAsked = ({
+export const actionsRequired = ({
   checkMethod,
   rounds,
 }: Pick<AlarmSettings, 'checkMethod' | 'rounds'>) =>

@@ -7,12 +7,12 @@ import { useLocale } from '@/locales/locale';
 import { useAnnouncement } from '../Announcer';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { buzz } from '../haptics';
+import { playHaptic } from '../haptics';
 import { Icon } from '../Icon';
 import { Column } from '../Layout';
 import { Page, PageScroll } from '../Page';
-import { useRoom } from '../useRoom';
-import { useReaction } from './useReaction';
+import { useScreenLayout } from '../useScreenLayout';
+import { useFeedbackMotion } from './useFeedbackMotion';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -21,13 +21,13 @@ interface Props extends PropsWithChildren {
 }
 
 /** The page that follows a passed check. */
-export function Passed({ title, subtitle, onDone, children }: Props) {
+export function PassedView({ title, subtitle, onDone, children }: Props) {
   const { t } = useLocale();
-  const { short, top } = useRoom();
-  const reaction = useReaction();
+  const { short, top } = useScreenLayout();
+  const feedback = useFeedbackMotion();
   const arrive = useEffectEvent(() => {
-    buzz('success');
-    reaction.pop();
+    playHaptic('success');
+    feedback.pop();
   });
   useEffect(() => arrive(), []);
   useAnnouncement(title);
@@ -41,7 +41,7 @@ export function Passed({ title, subtitle, onDone, children }: Props) {
     >
       <PageScroll foot="footer">
         <Column center gap={space.xs} style={{ paddingTop: above, paddingBottom: above / 2 }}>
-          <Animated.View style={[styles.disc, { width: size, height: size }, reaction.style]}>
+          <Animated.View style={[styles.disc, { width: size, height: size }, feedback.style]}>
             <Icon name="check" size={size / 2} color="green" />
           </Animated.View>
           <AppText center role="heading" size="hero">

@@ -12,28 +12,28 @@ interface Props {
 }
 
 /** Takes the app's place when it cannot go on. */
-export function Trouble({ cause, onRetry }: Props) {
+export function ErrorPage({ cause, onRetry }: Props) {
   const { t } = useLocale();
   return (
     <Page footer={<Button label={t('common.retry')} onPress={onRetry} />}>
       <PageScroll foot="footer">
         <EmptyState
           icon="alert-triangle"
-          title={t(`trouble.${cause}Title`)}
-          body={t(`trouble.${cause}Body`)}
+          title={t(`errors.${cause}Title`)}
+          body={t(`errors.${cause}Body`)}
         />
       </PageScroll>
     </Page>
   );
 }
 
-export class CrashGuard extends Component<PropsWithChildren> {
+export class ErrorBoundary extends Component<PropsWithChildren> {
   state = { crashed: false };
 
   static getDerivedStateFromError = () => ({ crashed: true });
 
   render() {
     if (!this.state.crashed) return this.props.children;
-    return <Trouble cause="crash" onRetry={() => this.setState({ crashed: false })} />;
+    return <ErrorPage cause="crash" onRetry={() => this.setState({ crashed: false })} />;
   }
 }

@@ -12,9 +12,9 @@ import { useAppDispatch, useAppSelector } from './useStore';
 import { useFaults, useRemedy } from './useVerdict';
 
 /** A rebooking pass is under way. */
-export const useIsBooking = () => useAppSelector((state) => state.system.rebooking);
+export const useIsRebooking = () => useAppSelector((state) => state.system.rebooking);
 
-interface Trouble {
+interface Notice {
   title?: string;
   text: string;
   accent?: 'red' | 'orange' | 'neutral';
@@ -23,7 +23,7 @@ interface Trouble {
   onDismiss?(): void;
 }
 
-const present = (items: (Trouble | false | null)[]) => items.flatMap((item) => item || []);
+const compact = (items: (Notice | false | null)[]) => items.flatMap((item) => item || []);
 
 /** Words a fault, with the button for its remedy. */
 export function useFaultNotice() {
@@ -39,45 +39,45 @@ export function useFaultNotice() {
 }
 
 /** Stored data that could not be read, with what the user can do about it. */
-export function useDamageTrouble() {
+export function useDamageNotices() {
   const { t } = useLocale();
   const dispatch = useAppDispatch();
   const readProblem = useAppSelector(selectReadProblem);
   const damaged = useAppSelector((state) => state.agenda.notices.damage !== null);
   const orphaned = useAppSelector((state) => Boolean(state.agenda.notices.orphans?.length));
   const accept = () => dispatch(acceptDamage());
-  return present([
+  return compact([
     readProblem && {
-      text: t(readProblem === 'newer' ? 'trouble.partNewer' : 'trouble.partUnreadable'),
+      text: t(readProblem === 'newer' ? 'errors.partNewer' : 'errors.partUnreadable'),
     },
     orphaned && {
-      text: t('trouble.orphans'),
-      action: { label: t('trouble.cancelOrphans'), onPress: accept },
+      text: t('errors.orphans'),
+      action: { label: t('errors.cancelOrphans'), onPress: accept },
     },
     damaged &&
       !orphaned && {
-        text: t('trouble.damaged'),
+        text: t('errors.damaged'),
         action: { label: t('common.ok'), onPress: accept },
       },
   ]);
 }
 
 /** What has gone wrong with storing and reading. */
-export function useStorageTrouble() {
+export function useStorageNotices() {
   const noticeFor = useFaultNotice();
   const unsaved = useFaults(({ cause }) => cause === 'unsaved');
-  return present([...unsaved.map(noticeFor), ...useDamageTrouble()]);
+  return compact([...unsaved.map(noticeFor), ...useDamageNotices()]);
 }
 
 /** The faults that cannot wait for a visit to Reliability, and damaged data. */
-export function useTrouble() {
+export function useUrgentNotices() {
   const noticeFor = useFaultNotice();
   const faults = useFaults(({ urgent }) => urgent).map((fault) => {
     const notice = noticeFor(fault);
     const banner = { text: notice.title, onPress: notice.action?.onPress };
     return fault.cause === 'permission' ? banner : notice;
   });
-  return present([...faults, ...useDamageTrouble()]);
+  return compact([...faults, ...useDamageNotices()]);
 }
 
 /** The same, and then the latest morning if it was unconfirmed or silent, until it is dismissed. */
@@ -87,8 +87,8 @@ export function useListNotices() {
   const { platform } = usePorts().device.about();
   const morning = useAppSelector(({ agenda }) => !agenda.waking && agenda.notices.unconfirmed);
   const today = useAppSelector(({ clock }) => dateAt(clock.now, clock.zone));
-  return present([
-    ...useTrouble(),
+  return compact([
+    ...useUrgentNotices(),
     morning && {
       text: unconfirmedPhrase(locale, morning, { today, platform }),
       accent: 'neutral',

@@ -1,14 +1,14 @@
 import type { PropsWithChildren } from 'react';
 
 import { useLocale } from '@/locales/locale';
-import { dotted } from '@/locales/phrases';
+import { joinWithDots } from '@/locales/phrases';
 
 import { useAnnouncement } from '../Announcer';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../Icon';
 import { Page, PageScroll } from '../Page';
-import { Eyebrow } from '../Section';
+import { CapsHeading } from '../Section';
 
 interface Props extends PropsWithChildren {
   label: string | undefined;
@@ -19,15 +19,15 @@ interface Props extends PropsWithChildren {
 }
 
 /** The check's frame with no check to take: what comes next, or that nothing does. */
-export function LapsedView({ label, onClose, ...message }: Props) {
+export function NoCheckView({ label, onClose, ...message }: Props) {
   const { t } = useLocale();
   useAnnouncement(message.title);
   return (
     <Page
       header={
-        <Eyebrow center maxScale={1.2}>
-          {dotted(t('check.title'), label)}
-        </Eyebrow>
+        <CapsHeading center maxScale={1.2}>
+          {joinWithDots(t('check.title'), label)}
+        </CapsHeading>
       }
       footer={<Button look="secondary" label={t('common.close')} onPress={onClose} />}
     >
