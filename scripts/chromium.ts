@@ -13,7 +13,7 @@ function isProgram(file: string) {
   }
 }
 
-export function chromiumPath(): string {
+function chromiumPath(): string {
   if (process.env.CHROMIUM) return process.env.CHROMIUM;
   const folders: string[] = (process.env.PATH ?? '').split(path.delimiter).filter(Boolean);
   const found = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(

@@ -1,3 +1,4 @@
+import { clamp } from '@/domain/range';
 import { getCalendars } from 'expo-localization';
 
 import { SECOND } from '@/domain/time';
@@ -20,7 +21,7 @@ export const clock: Clock = {
     return lastRead.zone;
   },
   wakeAt(instant, handler) {
-    const timer = setTimeout(handler, Math.min(Math.max(instant - Date.now(), 0), LONGEST_DELAY));
+    const timer = setTimeout(handler, clamp(instant - Date.now(), 0, LONGEST_DELAY));
     return () => clearTimeout(timer);
   },
 };

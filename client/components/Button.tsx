@@ -31,6 +31,8 @@ export interface ButtonProps extends Pick<TouchableProps, 'label' | 'onPress' | 
   style?: StyleProp<ViewStyle>;
 }
 
+export type ButtonAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'busy'>;
+
 export function Button(props: ButtonProps) {
   const { label, look = 'primary', icon, small, iconOnly, disabled, busy, inert, style } = props;
   const { weight, haptic } = LOOKS[look];

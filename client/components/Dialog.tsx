@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { type Accent, colors, radius, space, tint } from '@/constants/theme';
 
 import { AppText } from './AppText';
-import { Button, type ButtonProps } from './Button';
+import { Button, type ButtonAction } from './Button';
 import { type IconName, IconTile } from './Icon';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
@@ -12,16 +12,14 @@ import { useScreenLayout } from './useScreenLayout';
 
 const FIRST_LOOKS = { orange: 'primary', green: 'confirm', red: 'danger' } as const;
 
-type Action = Pick<ButtonProps, 'label' | 'onPress'>;
-
 interface Props extends PropsWithChildren {
   icon: IconName;
   accent?: Accent;
   title: string;
   body: string;
-  confirm?: Action;
+  confirm?: ButtonAction;
   /** A second action, between the first and closing. */
-  alternative?: Action;
+  alternative?: ButtonAction;
   closeLabel: string;
   onClose(): void;
   /** Makes closing the first, filled button. */

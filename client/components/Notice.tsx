@@ -6,7 +6,7 @@ import { spokenLabel } from '@/locales/phrases';
 
 import { useAnnouncement } from './Announcer';
 import { AppText } from './AppText';
-import { Button, type ButtonProps } from './Button';
+import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Touchable } from './Touchable';
@@ -23,7 +23,7 @@ interface Props {
   title?: string;
   text: string;
   accent?: Accent | 'neutral';
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'busy'>;
+  action?: ButtonAction;
   /** Makes the whole notice the button. */
   onPress?(): void;
   onDismiss?(): void;

@@ -1,12 +1,8 @@
 /** Field types shared by the stored records. */
+import type { Range } from './range';
 import * as v from 'valibot';
 
 import { zoneOffset } from './time';
-
-export interface Range {
-  min: number;
-  max: number;
-}
 
 export const wholeNumber = ({ min, max }: Range) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));

@@ -22,7 +22,7 @@ export interface TimeOfDay {
   minute: number;
 }
 
-export interface LocalTime extends TimeOfDay {
+interface LocalTime extends TimeOfDay {
   date: string;
   weekday: number;
 }

@@ -1,3 +1,4 @@
+import { clamp } from './range';
 import { DAY } from './time';
 
 export const TRIAL_DAYS = 14;
@@ -16,12 +17,12 @@ export function advanceTrialClock(
   { highestClock, lastClock }: TrialClock,
   now: number,
 ): TrialClock {
-  const passed = Math.min(DAY, Math.max(0, now - (lastClock ?? now)));
+  const passed = clamp(now - (lastClock ?? now), 0, DAY);
   return { highestClock: now < highestClock ? highestClock + passed : now, lastClock: now };
 }
 
 /** Whole days, rounded up. It takes the highest clock seen, so setting the clock back adds none. */
 export function trialDaysLeft(installAt: number, highestClock: number): number {
   const left = Math.ceil((installAt + TRIAL_DAYS * DAY - highestClock) / DAY);
-  return Math.min(TRIAL_DAYS, Math.max(0, left));
+  return clamp(left, 0, TRIAL_DAYS);
 }

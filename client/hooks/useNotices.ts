@@ -1,8 +1,7 @@
 import type { Fault } from '@/domain/rings/verdict';
-import { dateAt } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { faultPhrases, unconfirmedPhrase } from '@/locales/verdictPhrases';
-import { selectReadProblem } from '@/store/selectors/record';
+import { selectReadProblem, selectToday } from '@/store/selectors/record';
 import { unconfirmedCleared } from '@/store/slices/agenda';
 import { acceptDamage } from '@/store/thunks/reliability';
 
@@ -86,7 +85,7 @@ export function useListNotices() {
   const dispatch = useAppDispatch();
   const { platform } = usePorts().device.about();
   const morning = useAppSelector(({ agenda }) => !agenda.waking && agenda.notices.unconfirmed);
-  const today = useAppSelector(({ clock }) => dateAt(clock.now, clock.zone));
+  const today = useAppSelector(selectToday);
   return compact([
     ...useUrgentNotices(),
     morning && {

@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { type DaySunrise, recordedDay } from '@/domain/record/day';
 import { sunriseOn } from '@/domain/sun/sunrise';
-import { dateAt } from '@/domain/time';
-import { selectDaySource } from '@/store/selectors/record';
+import { selectDaySource, selectToday } from '@/store/selectors/record';
 import { eraseLocation, type LocationResult, takeLocation } from '@/store/thunks/location';
 
 import { useBusy } from './useBusy';
@@ -22,7 +21,7 @@ export function useSunrise() {
 
 /** Gives a day's sunrise and its zone, as the Record has them. */
 export function useDaySunrise() {
-  const today = useAppSelector(({ clock }) => dateAt(clock.now, clock.zone));
+  const today = useAppSelector(selectToday);
   const source = useAppSelector((state) => selectDaySource(state, today));
   return (date: string): DaySunrise => recordedDay(date, source);
 }

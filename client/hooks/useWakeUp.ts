@@ -4,7 +4,7 @@ import type { PracticeSettings } from '@/domain/checks/rehearsal';
 import type { CheckTask } from '@/domain/checks/task';
 import { resultClosesAt } from '@/domain/waking/result';
 import { selectAlarmsDueSoon, selectResult } from '@/store/selectors/result';
-import { selectConfirmedStillRings } from '@/store/selectors/rings';
+import { selectConfirmedStillRings, selectAwaitingPass } from '@/store/selectors/rings';
 import { selectOpenTask, selectOpenCheck, selectWaking } from '@/store/selectors/waking';
 import { syncClock } from '@/store/thunks/syncClock';
 import {
@@ -44,7 +44,7 @@ export const useShownLabel = () =>
 export function useWaking() {
   const dispatch = useAppDispatch();
   const waking = useAppSelector(selectWaking);
-  const awaitingPass = useAppSelector(({ system }) => system.rebooking && !system.failure);
+  const awaitingPass = useAppSelector(selectAwaitingPass);
   const canNotify = useAppSelector(
     ({ system }) => !system.readiness?.warnings.includes('notifications'),
   );

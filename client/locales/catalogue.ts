@@ -17,7 +17,7 @@ type Paths<T> = {
   [K in keyof T & string]: T[K] extends string | Plural ? K : `${K}.${Paths<T[K]>}`;
 }[keyof T & string];
 
-export type TextKey = Paths<Source>;
+type TextKey = Paths<Source>;
 
 type At<T, Path> = Path extends `${infer Head extends keyof T & string}.${infer Rest}`
   ? At<T[Head], Rest>

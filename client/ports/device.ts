@@ -18,7 +18,7 @@ export interface Random {
   fraction(): number;
 }
 
-export interface About {
+interface About {
   platform: 'ios' | 'android';
   systemVersion: string;
   appVersion: string;

@@ -1,3 +1,4 @@
+import { practiceSettingsOf } from '@/domain/checks/rehearsal';
 import { type NavigationAction, useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
@@ -110,10 +111,7 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
     setSettings((current) => ({ ...current, ...values }));
   }
 
-  function practise() {
-    const { checkMethod, rounds, windowMin, backupCount } = settings;
-    navigation.navigate('Practice', { checkMethod, rounds, windowMin, backupCount });
-  }
+  const practise = () => navigation.navigate('Practice', practiceSettingsOf(settings));
 
   const problem = permission.granted ? refusal : 'noPermission';
   const retry = { label: t('common.retry'), onPress: save };

@@ -55,7 +55,7 @@ export const newAlarmSystemState = (): AlarmSystemState => ({
   failCancel: false,
 });
 
-export interface PhoneEnvironment {
+interface PhoneEnvironment {
   moment(): Moment;
   uuid(): string;
   /** The user's answer to the permission prompt. */
@@ -258,5 +258,3 @@ export function createAlarmSystem(state: AlarmSystemState, phone: PhoneEnvironme
     onRang: rang.subscribe,
   };
 }
-
-export type AlarmSystem = ReturnType<typeof createAlarmSystem>;

@@ -6,7 +6,7 @@ import { createSignal } from './signal';
  * `errorButCharged` reports an error for a purchase that went through. `chargedThenOffline` does
  * the same, and then cannot be reached.
  */
-export type StoreAnswer = PurchaseResult | 'errorButCharged' | 'chargedThenOffline' | 'offline';
+type StoreAnswer = PurchaseResult | 'errorButCharged' | 'chargedThenOffline' | 'offline';
 
 export interface AppStoreState {
   ownership: Ownership;

@@ -21,7 +21,7 @@ export function save(phone: TestPhone, label: string, settings: Partial<AlarmSet
   return phone.store.dispatch(saveAlarm(id, { ...DEFAULT_SETTINGS, ...old, label, ...settings }));
 }
 
-export function completed(task: CheckTask): CheckTask {
+function completed(task: CheckTask): CheckTask {
   if (task.method === 'math') {
     return { ...task, problems: task.problems.map((problem) => ({ ...problem, solved: true })) };
   }

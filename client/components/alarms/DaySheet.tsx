@@ -9,7 +9,7 @@ import { useLocale } from '@/locales/locale';
 
 import { useAnnouncement } from '../Announcer';
 import { AppText } from '../AppText';
-import { Button, type ButtonProps } from '../Button';
+import { Button, type ButtonAction } from '../Button';
 import { Column, Row } from '../Layout';
 import { MonthGrid } from '../MonthGrid';
 import { Overlay } from '../Overlay';
@@ -33,7 +33,7 @@ interface Props {
   confirmLabel: string;
   onConfirm(date: string): void;
   /** Takes back a date picked earlier. */
-  clear: Pick<ButtonProps, 'label' | 'onPress'> | null;
+  clear: ButtonAction | null;
   onClose(): void;
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '@/domain/range';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -26,8 +27,7 @@ export interface CountdownProps {
   after: { text: string; ring?: { time: string; intensity: Intensity } };
 }
 
-const shareLeft = ({ leftMs, totalMs }: CountdownProps) =>
-  Math.min(1, Math.max(0, leftMs / totalMs));
+const shareLeft = ({ leftMs, totalMs }: CountdownProps) => clamp(leftMs / totalMs, 0, 1);
 
 function NextRingNote({ text, ring, tight }: CountdownProps['after'] & { tight?: boolean }) {
   const type = tight
@@ -110,7 +110,7 @@ export function CountdownDial({ size, ...props }: CountdownProps & { size: numbe
         {joinWithDots(props.title, props.label)}
       </CapsHeading>
       <View style={[styles.dial, { width: size, height: size }]}>
-        <Svg aria-hidden viewBox="-50 -50 100 100" width={size} height={size} style={styles.ring}>
+        <Svg aria-hidden viewBox="-50 -50 100 100" width={size} height={size} style={styles.circle}>
           <Circle r={RADIUS} fill="none" stroke={colors.border} strokeWidth={4.6} />
           <Circle
             r={RADIUS}
@@ -155,6 +155,6 @@ const styles = StyleSheet.create({
   track: { height: 8, borderRadius: 4, backgroundColor: colors.border },
   fill: { height: 8, borderRadius: 4 },
   dial: { alignItems: 'center', justifyContent: 'center', padding: space.lg },
-  ring: { position: 'absolute' },
+  circle: { position: 'absolute' },
   centered: { justifyContent: 'center' },
 });

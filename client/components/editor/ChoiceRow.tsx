@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import type { Range } from '@/domain/fields';
+import { numbersIn, type Range } from '@/domain/range';
 
 import { ListRow } from '../ListRow';
 import { Option, OptionGroup } from '../Option';
@@ -14,11 +14,11 @@ interface Props {
 }
 
 /** A row that sets one of a few small numbers. */
-export function ChoiceRow({ name, detail, value, range: { min, max }, onChange }: Props) {
+export function ChoiceRow({ name, detail, value, range, onChange }: Props) {
   return (
     <ListRow title={name} detail={detail}>
       <OptionGroup label={name}>
-        {Array.from({ length: max - min + 1 }, (_, step) => min + step).map((choice) => (
+        {numbersIn(range).map((choice) => (
           <Option
             key={choice}
             text={String(choice)}

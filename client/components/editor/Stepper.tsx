@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, TOUCH_TARGET, typeScale } from '@/constants/theme';
-import type { Range } from '@/domain/fields';
+import type { Range } from '@/domain/range';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';

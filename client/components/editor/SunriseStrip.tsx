@@ -1,3 +1,4 @@
+import { clamp } from '@/domain/range';
 import { useId, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -10,7 +11,7 @@ import { spokenLabel, sunrisePhrase } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { AXIS_HOURS, axisShare, clamp, labelStarts, sideOffAxis } from './stripLayout';
+import { AXIS_HOURS, axisShare, labelStarts, sideOffAxis } from './stripLayout';
 
 const INSET = 12;
 const HEIGHT = 30;

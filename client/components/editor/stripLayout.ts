@@ -1,10 +1,11 @@
+import { clamp, numbersIn } from '@/domain/range';
 import type { TimeOfDay } from '@/domain/time';
 
 const FIRST_HOUR = 4;
 const HOURS_SHOWN = 6;
 const LABEL_GAP = 14;
 
-export const AXIS_HOURS = Array.from({ length: HOURS_SHOWN + 1 }, (_, step) => FIRST_HOUR + step);
+export const AXIS_HOURS = numbersIn({ min: FIRST_HOUR, max: FIRST_HOUR + HOURS_SHOWN });
 
 /** Where a time lies along the axis: from 0 to 1 if it is on it. */
 export const axisShare = ({ hour, minute }: TimeOfDay) =>
@@ -15,9 +16,6 @@ export function sideOffAxis(time: TimeOfDay) {
   if (axisShare(time) < 0) return 'left';
   return axisShare(time) > 1 ? 'right' : null;
 }
-
-export const clamp = (value: number, min: number, max: number) =>
-  Math.max(min, Math.min(max, value));
 
 interface Label {
   /** Its marker. */

@@ -5,7 +5,7 @@ import type { RecordedWaking } from '@/domain/record/record';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';
-import { Button, type ButtonProps } from '../Button';
+import { Button, type ButtonAction } from '../Button';
 import { CardList } from '../Card';
 import { Row } from '../Layout';
 import { CapsHeading } from '../Section';
@@ -13,7 +13,7 @@ import { WakingRow } from './WakingRow';
 
 interface Props {
   title: string;
-  action: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+  action: ButtonAction;
   wakings: RecordedWaking[];
   today: string;
 }

@@ -6,16 +6,14 @@ import { useLocale } from '@/locales/locale';
 import { sentences } from '@/locales/phrases';
 
 import { AppText } from '../AppText';
-import { Button, type ButtonProps } from '../Button';
+import { Button, type ButtonAction } from '../Button';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
 import { CapsHeading } from '../Section';
 import { useScreenLayout } from '../useScreenLayout';
 
-type Action = Pick<ButtonProps, 'label' | 'onPress'>;
-
-function Spot({ icon, text, action }: { icon: IconName; text: string; action?: Action }) {
+function Spot({ icon, text, action }: { icon: IconName; text: string; action?: ButtonAction }) {
   const { largeText } = useScreenLayout();
   return (
     <Row gap={space.md} style={styles.spot}>
@@ -35,7 +33,7 @@ interface Props {
   /** How many rings would not follow a change of zone. */
   standIns: number;
   /** Opens the maker's own settings, on a phone that has such. */
-  vendorSettings?: Action;
+  vendorSettings?: ButtonAction;
 }
 
 /** What could stop a ring without the app knowing. None of it enters the verdict. */

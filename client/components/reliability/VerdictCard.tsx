@@ -7,7 +7,7 @@ import { spokenLabel } from '@/locales/phrases';
 
 import { useAnnouncement } from '../Announcer';
 import { AppText } from '../AppText';
-import { Button, type ButtonProps } from '../Button';
+import { Button, type ButtonAction } from '../Button';
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
 import { CapsHeading } from '../Section';
@@ -19,7 +19,7 @@ interface Props {
   checked: string;
   /** The worst fault in words, if there is one. */
   cause?: { title: string; text: string };
-  remedy?: Pick<ButtonProps, 'label' | 'onPress' | 'busy'>;
+  remedy?: ButtonAction;
   /** Absent while no ring can be booked. */
   test?: { book(): void; busy: boolean; booked: boolean; failed: boolean };
 }

@@ -4,7 +4,7 @@ import type { TimeOfDay } from '../time';
 
 export type TimePart = keyof TimeOfDay;
 
-export type TimeEntry =
+type TimeEntry =
   | {
       time: TimeOfDay;
       /** The part that another digit would go to, or null if none can follow. */

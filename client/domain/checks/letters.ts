@@ -1,6 +1,6 @@
 /** Reads text as its typist meant it, without the changes that keyboards make unasked. */
 
-export interface Letter {
+interface Letter {
   /** Composed, in lower case and at half width. A run of whitespace is one space. */
   plain: string;
   /** Where it ends in the original text, in UTF-16 units. */

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { asciiDigits } from '../digits';
-import { type Range, wholeNumber } from '../fields';
+import { wholeNumber } from '../fields';
+import { numbersIn, type Range } from '../range';
 import { pick } from './pick';
 
 const OPERATORS = ['+', '−', '×'] as const;
@@ -18,9 +19,6 @@ export const problemSchema = v.object({
 
 export type Problem = v.InferOutput<typeof problemSchema>;
 export type Grade = 'right' | 'wrong' | 'empty';
-
-const numbersIn = ({ min, max }: Range) =>
-  Array.from({ length: max - min + 1 }, (_, index) => min + index);
 
 interface Operation {
   operands: Range;

@@ -11,6 +11,11 @@ export type PracticeSettings = Pick<
   'checkMethod' | 'rounds' | 'windowMin' | 'backupCount'
 >;
 
+export function practiceSettingsOf(settings: AlarmSettings): PracticeSettings {
+  const { checkMethod, rounds, windowMin, backupCount } = settings;
+  return { checkMethod, rounds, windowMin, backupCount };
+}
+
 /** The test ring that was stopped a moment ago, if any. */
 export const stoppedTestRing = (journal: JournalEntry[], now: number) =>
   journal.findLast(

@@ -1,3 +1,5 @@
+import { clamp } from '../range';
+
 export const SHAKES_NEEDED = 15;
 export const SHAKE_THRESHOLD_G = 2.5;
 
@@ -29,8 +31,7 @@ interface Reading {
   counted: boolean;
 }
 
-const levelAt = (force: number) =>
-  Math.min(1, Math.max(0, (force - REST_G) / (FULL_METER_G - REST_G)));
+const levelAt = (force: number) => clamp((force - REST_G) / (FULL_METER_G - REST_G), 0, 1);
 
 /** The meter's level at the threshold. */
 export const METER_MARK = levelAt(SHAKE_THRESHOLD_G);

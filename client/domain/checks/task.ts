@@ -27,7 +27,7 @@ export const checkTaskSchema = v.variant('method', [
 
 export type CheckTask = v.InferOutput<typeof checkTaskSchema>;
 
-export interface DealOptions {
+interface DealOptions {
   language: Language;
   /** The sentence of the previous Type check, which is not dealt twice running. */
   lastSentence: string | null;

@@ -12,7 +12,7 @@ export function matchesSentence(typed: string, sentence: string): boolean {
   return text !== '' && text === plainText(sentence);
 }
 
-export interface TypingProgress {
+interface TypingProgress {
   /** How many UTF-16 units of the sentence are shown as right. */
   matched: number;
   /** The character after them was mistyped. */

@@ -1,4 +1,5 @@
 /** A week's mornings on an axis of minutes since midnight. */
+import { numbersIn } from '../range';
 import { type DateSpan, datesOf } from '../calendar';
 import { localTime, MINUTE } from '../time';
 import { type DaySource, type RecordedDay, recordedDay } from './day';
@@ -46,13 +47,10 @@ export function chartWeek(week: DateSpan, source: DaySource) {
   const shown = minutes.length > 0 ? minutes : [DEFAULT_MINUTE];
   const earliest = Math.max(0, Math.min(...shown) - MARGIN);
   const latest = Math.max(...shown) + MARGIN;
-  const ticksEvery = (step: number) => {
-    const first = Math.floor(earliest / step);
-    return Array.from(
-      { length: Math.ceil(latest / step) - first + 1 },
-      (_, index) => (first + index) * step,
+  const ticksEvery = (step: number) =>
+    numbersIn({ min: Math.floor(earliest / step), max: Math.ceil(latest / step) }).map(
+      (index) => index * step,
     );
-  };
   const ticks =
     TICK_STEPS.map(ticksEvery).find(({ length }) => length <= MAX_TICKS) ?? ticksEvery(720);
   return { week, days, ticks, from: Math.min(...ticks), to: Math.max(...ticks) };

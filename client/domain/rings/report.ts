@@ -3,7 +3,7 @@ import { morningId } from '../waking/morning';
 import type { RingDifference, Slot } from './difference';
 import { byFireTime, type Firing, isHeld, type PendingRing, type RingSpec } from './ring';
 
-export type RingStatus = 'booked' | 'missing' | 'noRoom' | 'wrongTime' | 'wrongSound' | 'unknown';
+type RingStatus = 'booked' | 'missing' | 'noRoom' | 'wrongTime' | 'wrongSound' | 'unknown';
 
 /** A ring that differs only in form or wording will be heard alike, so it counts as booked. */
 export function statusOf({ wanted, pending }: Slot): RingStatus {
@@ -58,7 +58,7 @@ export function reportMornings({ slots, surplus, spared }: RingDifference) {
   return [...mornings.values()];
 }
 
-export interface Tally {
+interface Tally {
   wanted: number;
   booked: number;
   missing: number;

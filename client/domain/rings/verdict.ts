@@ -6,7 +6,7 @@ import { passErrored, type RebookFailure, statusOf } from './report';
 import { byFireTime, type Firing } from './ring';
 
 /** `checking` lasts until the system has answered about the latest change. */
-export type Outlook = 'willRing' | 'checking' | 'mayNotSound' | 'wontRing';
+type Outlook = 'willRing' | 'checking' | 'mayNotSound' | 'wontRing';
 
 /** A page of the system's settings, another rebooking pass, or the list of alarms. */
 export type Remedy = SystemSetting | 'retry' | 'alarms';
@@ -34,7 +34,7 @@ const CAUSES = {
   liveActivities: { outlook: 'willRing', remedy: 'liveActivities' },
 } as const satisfies Record<string, { outlook: Outlook; remedy: Remedy }>;
 
-export type Cause = keyof typeof CAUSES;
+type Cause = keyof typeof CAUSES;
 
 /** Outside Reliability these get no notice, and show only in the verdict of an alarm they touch. */
 const QUIET: Cause[] = [
@@ -87,7 +87,7 @@ export interface Conditions {
 }
 
 /** A ring that the phone will sound although it is no longer wanted. */
-export interface StrayRing extends Firing {
+interface StrayRing extends Firing {
   /** It falls on a date that the user has skipped or paused. */
   paused: boolean;
 }

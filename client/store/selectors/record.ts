@@ -66,11 +66,13 @@ export const selectStreakOn = (state: RootState, date: string) =>
     selectMissingMonths(state).filter((month) => month <= monthOf(date)),
   );
 
-const selectToday = (_: RootState, today: string) => today;
+export const selectToday = ({ clock }: RootState) => dateAt(clock.now, clock.zone);
+
+const todayArgument = (_: RootState, today: string) => today;
 
 /** Null with no success in its days, and while one of their months is missing. */
 export const selectMedian = createSelector(
-  [selectCountedEvents, selectMissingMonths, selectToday],
+  [selectCountedEvents, selectMissingMonths, todayArgument],
   (events, missing, today) => {
     const span = medianSpan(today);
     if (monthsOf(span).some((month) => missing.includes(month))) return null;
@@ -79,7 +81,7 @@ export const selectMedian = createSelector(
 );
 
 export const selectDaySource = createSelector(
-  [selectEvents, selectToday, (state) => state.clock.zone, (state) => state.place.location],
+  [selectEvents, todayArgument, (state) => state.clock.zone, (state) => state.place.location],
   (events, today, zone, location): DaySource => ({ events, today, zone, location }),
 );
 
@@ -88,7 +90,7 @@ export function selectWeekImage(state: RootState, date: string) {
   const week = weekOf(date);
   if (monthsOf(week).some((month) => selectMissingMonths(state).includes(month))) return null;
   return {
-    chart: chartWeek(week, selectDaySource(state, dateAt(state.clock.now, state.clock.zone))),
+    chart: chartWeek(week, selectDaySource(state, selectToday(state))),
     median: medianTimeToRise(wakingsWithin(selectCountedEvents(state), week)),
     streak: selectStreakOn(state, week.last),
   };

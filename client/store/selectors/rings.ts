@@ -60,6 +60,9 @@ export const selectConfirmedStillRings = ({ system, agenda }: RootState) =>
     isAmong(firing, agenda.confirmed),
   );
 
+/** A pass is under way, and the one before it did not fail. */
+export const selectAwaitingPass = ({ system }: RootState) => system.rebooking && !system.failure;
+
 export const selectTestRingBooked = ({ system }: RootState) =>
   system.rings.some((ring) => ring.kind === 'test' && ring.next !== undefined && isHeld(ring));
 

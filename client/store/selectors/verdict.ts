@@ -2,14 +2,14 @@ import { type Conditions, verdictOn, nextMorningSlots, strayRings } from '@/doma
 
 import type { RootState } from '../state';
 import { createSelector } from './createSelector';
-import { selectDifference, selectPlanTime } from './rings';
+import { selectDifference, selectPlanTime, selectAwaitingPass } from './rings';
 
 const selectConditions = createSelector(
   [
     (state) => state.system.readiness,
     (state) => state.system.failure,
     (state) => state.session.unsaved,
-    (state) => state.system.rebooking && !state.system.failure,
+    selectAwaitingPass,
   ],
   (readiness, failure, unsaved, awaitingPass): Conditions => ({
     readiness,

@@ -1,3 +1,4 @@
+import { sameValue } from '@/domain/sameValue';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { stoppedTestRing } from '@/domain/checks/rehearsal';
@@ -40,8 +41,7 @@ const slice = createSlice({
     },
     preferencesRead(state, { payload }: PayloadAction<Preferences>) {
       // A new object would render every screen again on each resume.
-      if (JSON.stringify(payload) !== JSON.stringify(state.preferences))
-        state.preferences = payload;
+      if (!sameValue(payload, state.preferences)) state.preferences = payload;
     },
     readFailed(state, { payload }: PayloadAction<ReadProblem>) {
       state.readProblem = payload;

@@ -5,7 +5,7 @@ import { dateField, instantField, zoneField } from '@/domain/fields';
 import { addDays, dateAt } from '@/domain/time';
 
 /** A field's name, and one value or item of it. */
-export type StoredRecord = [field: string, value: unknown];
+type StoredRecord = [field: string, value: unknown];
 
 /** Format 1 had no snooze limit, rounds, second check or picked date. */
 const SETTINGS_ADDED_IN_2 = {

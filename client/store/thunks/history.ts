@@ -1,8 +1,13 @@
 import { monthsOf, weekOf } from '@/domain/calendar';
 import { medianSpan, withDaysBeside } from '@/domain/record/record';
-import { dateAt, monthOf } from '@/domain/time';
+import { monthOf } from '@/domain/time';
 
-import { selectMissingMonths, selectStreakOn, selectWeekImage } from '../selectors/record';
+import {
+  selectMissingMonths,
+  selectStreakOn,
+  selectWeekImage,
+  selectToday,
+} from '../selectors/record';
 import { monthsRead } from '../slices/history';
 import type { AsyncThunk, RootState } from '../state';
 import { monthDocument } from '../storage/documents';
@@ -60,8 +65,8 @@ const readStreakOn = (date: string) =>
 
 /** Reads what the streak and the median need. */
 export const readRecent = (): AsyncThunk => async (dispatch, getState) => {
-  const { history, clock } = getState();
-  const span = medianSpan(dateAt(clock.now, clock.zone));
+  const { history } = getState();
+  const span = medianSpan(selectToday(getState()));
   const first = monthOf(withDaysBeside(span).first);
   await dispatch(readMonths(history.unread.filter((month) => month >= first)));
   await dispatch(readStreakOn(span.last));

@@ -1,5 +1,5 @@
 import { repeats } from '@/domain/alarms/alarm';
-import type { PracticeSettings } from '@/domain/checks/rehearsal';
+import { type PracticeSettings, practiceSettingsOf } from '@/domain/checks/rehearsal';
 import { type CheckTask, submitTask } from '@/domain/checks/task';
 import { wakingsIn } from '@/domain/record/record';
 import { isSuccess, type Success } from '@/domain/record/wakeEvent';
@@ -100,8 +100,7 @@ export const takeRehearsal = (): Thunk<PracticeSettings | null> => (dispatch, ge
   dispatch(rehearsalHandled());
   const alarm = selectNextAlarm(state)?.alarm;
   if (!alarm || !session.rehearsal?.due || agenda.waking || session.wakeUp) return null;
-  const { checkMethod, rounds, windowMin, backupCount } = alarm;
-  return { checkMethod, rounds, windowMin, backupCount };
+  return practiceSettingsOf(alarm);
 };
 
 /** Leaves the result, or a check that ran out. */
