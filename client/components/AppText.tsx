@@ -1,4 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
@@ -22,20 +21,24 @@ export interface Typography {
   maxScale?: number;
 }
 
-/**
- * One style for each combination. A new one for each text would be resolved again on every render.
- */
-const textStyle = weakMapMemoize(
-  (font: TextStyle, size: TextSize, scale: number, color: ColorName) =>
-    StyleSheet.create({
-      text: {
-        ...font,
-        fontSize: typeScale[size].size * scale,
-        lineHeight: Math.round(typeScale[size].line * scale),
-        color: colors[color],
-      },
-    }).text,
-);
+const textStyles = new Map<string, TextStyle>();
+
+/** Cached, since a new style object would be resolved again on every render. */
+function textStyle(font: TextStyle, size: TextSize, scale: number, color: ColorName) {
+  const key = `${font.fontFamily ?? font.fontWeight} ${size} ${scale} ${color}`;
+  const cached = textStyles.get(key);
+  if (cached) return cached;
+  const { text } = StyleSheet.create({
+    text: {
+      ...font,
+      fontSize: typeScale[size].size * scale,
+      lineHeight: Math.round(typeScale[size].line * scale),
+      color: colors[color],
+    },
+  });
+  textStyles.set(key, text);
+  return text;
+}
 
 /** The app applies the phone's text size itself, so that layouts can follow the same figure. */
 export function useTypography({
