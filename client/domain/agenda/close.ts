@@ -65,18 +65,17 @@ export function closeEnded(agenda: Agenda, now: number, sounding: MorningKey[] =
   const { waking } = agenda;
   if (!waking) return agenda;
   const { mornings, secondCheck } = waking;
-  const end = sounding.some((ring) => isAmong(ring, mornings)) ? Infinity : endsAt(waking);
+  const end = endsAt(waking);
+  const goesOn = now < end || sounding.some((ring) => isAmong(ring, mornings));
   // With a second check still pending, nothing has rung since the success, so that stands.
-  if (secondCheck.state === 'pending') {
-    return now < end ? agenda : closeAsSuccess(agenda, secondCheck);
-  }
+  if (secondCheck.state === 'pending') return goesOn ? agenda : closeAsSuccess(agenda, secondCheck);
 
-  const closesAt = (morning: Morning) => Math.min(end, lastStepAt(morning) + MORNING_SPAN);
-  const live = mornings.filter((morning) => now < closesAt(morning));
+  const waitsUntil = (morning: Morning) => lastStepAt(morning) + MORNING_SPAN;
+  const live = mornings.filter((morning) => goesOn && now < waitsUntil(morning));
   if (live.length === mornings.length) return agenda;
   const misses = mornings
     .filter((morning) => !live.includes(morning) && morning.steps.some(hasSounded))
-    .map((morning) => eventFor(morning, 'missed', closesAt(morning)));
+    .map((morning) => eventFor(morning, 'missed', Math.min(end, waitsUntil(morning))));
   return {
     ...(live.length > 0 ? agenda : withNotices(agenda, { unconfirmed: noticeOf(waking) })),
     waking: live.length > 0 ? { ...waking, mornings: live } : null,

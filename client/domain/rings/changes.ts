@@ -37,7 +37,7 @@ export function changesFor(
   // A weekly ring that is late would take this morning's firing with it, so a copy stays.
   const late = leaving.flatMap((ring): RingSpec[] => {
     const firing = awaitedFiring(ring, waking);
-    if (!firing) return [];
+    if (!firing || firing.fireAt <= (waking?.answeredAt ?? 0)) return [];
     const { alarmId: _alarm, kind: _kind, ...when } = firing;
     return [{ ...specOf(ring), timing: { type: 'fixed', ...when } }];
   });

@@ -73,18 +73,16 @@ export function createModel(moment, isSounding) {
     const last = rings.sort(inOrder).at(-1);
     const deadline = waking.check?.deadline ?? 0;
     const unanswered = last.at + (15 + last.morning.settings.windowMin) * MINUTE;
-    const silentEnd =
+    const end =
       waking.check && waking.answeredAt >= last.at ? deadline : Math.max(deadline, unanswered);
-    const end = stillSounds ? Infinity : silentEnd;
-    if (waking.firstSuccess) return void (now >= end && succeed(null));
+    const isOver = now >= end && !stillSounds;
+    if (waking.firstSuccess) return void (isOver && succeed(null));
 
     waking.mornings = waking.mornings.filter((morning) => {
-      const closesAt = Math.min(
-        end,
-        rings.findLast((ring) => ring.morning === morning).at + 3 * HOUR,
-      );
-      if (now >= closesAt) record(morning, 'missed', closesAt);
-      return now < closesAt;
+      const waitsUntil = rings.findLast((ring) => ring.morning === morning).at + 3 * HOUR;
+      const stays = !isOver && now < waitsUntil;
+      if (!stays) record(morning, 'missed', Math.min(end, waitsUntil));
+      return stays;
     });
     if (waking.mornings.length === 0) model.waking = null;
   }
