@@ -24,7 +24,7 @@ const FONTS = { Nunito_400Regular, Nunito_600SemiBold, Nunito_800ExtraBold, ...F
 // The fonts load while the store starts. `useFonts` joins this request and reports how it ended.
 void Promise.allSettled([loadAsync(FONTS)]);
 
-/** Shows nothing, and so leaves the splash up, until the state and the fonts are there. */
+/** Renders nothing, which keeps the splash screen up, until the state and fonts have loaded. */
 function Shell() {
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => state.session.status);

@@ -9,8 +9,8 @@ const OUTPUT = path.join(__dirname, '../client/domain/sun/zoneTable.ts');
 const LINE_WIDTH = 100;
 
 /**
- * A link promises the same clocks, not the same sky: tzdb sends Iceland to Abidjan. These go to
- * their own city instead. The last two are gone from tzdb, though phones still know them.
+ * A tzdb link shares clocks but not location: Iceland links to Abidjan. These ids map to their own
+ * city instead. The last two are gone from tzdb, though phones still know them.
  */
 const OWN_LINKS = {
   'Africa/Asmera': 'Africa/Asmara',

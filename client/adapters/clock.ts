@@ -12,7 +12,7 @@ let lastRead = { zone: '', at: -Infinity };
 export const clock: Clock = {
   now: () => Date.now(),
   zone() {
-    // Asking the phone blocks on native code, so one answer serves for a second.
+    // The native call is synchronous, so its result is cached for a second.
     const at = Date.now();
     if (Math.abs(at - lastRead.at) >= SECOND) {
       // The zone is null only in a browser.

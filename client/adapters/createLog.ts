@@ -16,14 +16,14 @@ const entriesIn = (text: string) =>
     .map((line) => v.safeParse(lineSchema, line))
     .flatMap((line) => (line.success ? line.output : []));
 
-/** Other errors' messages can quote what the user typed. A TypeError's names only code. */
+/** Only a TypeError's message is logged, since others can quote what the user typed. */
 function describe(error: unknown) {
   if (!(error instanceof Error)) return typeof error;
   if (error instanceof TypeError) return `${error.name}: ${error.message}`;
   return 'code' in error ? String(error.code) : error.name;
 }
 
-/** A log that cannot reach its file carries on in memory, as there is nowhere to report that. */
+/** If the file fails, the log continues in memory, since there is nowhere to report the failure. */
 export function createLog(file: LogFile, now: () => number): Log {
   let entries: Promise<LogEntry[]> | undefined;
   const read = () => (entries ??= file.read().then(entriesIn, () => []));

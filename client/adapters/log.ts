@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { createLog } from './createLog';
 
-/** Apart from AsyncStorage, whose failures it records. No backup takes the cache folder. */
+/** Kept outside AsyncStorage, whose failures it records. The cache folder is not backed up. */
 const file = () => new File(Paths.cache, 'log.jsonl');
 
 export const log = createLog(

@@ -3,7 +3,7 @@ import type { AlarmScheduler } from '@/ports/alarmScheduler';
 
 import type { SureriseAlarm } from '../../modules/surerise-alarm';
 
-/** The alarm module as a port. */
+/** Adapts the native alarm module to the scheduler port. */
 export function schedulerOn(module: typeof SureriseAlarm): AlarmScheduler {
   const apply = (changes: Partial<RingChanges>) =>
     module.applyChanges(JSON.stringify({ book: [], cancel: [], silence: [], ...changes }));

@@ -13,7 +13,7 @@ const CIRCLES = [
 
 export interface BackdropProps extends PropsWithChildren {
   accent?: Accent;
-  /** How far down the page its centre lies. */
+  /** The distance from the top of the page to its centre. */
   centerY?: number;
 }
 

@@ -13,7 +13,7 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
-/** A page to read and then close. Its content may load lazily. */
+/** A read-only page with a Close button. Its content may load lazily. */
 export function ClosablePage({ icon, title, onClose, children }: Props) {
   const { t } = useLocale();
   const close = (

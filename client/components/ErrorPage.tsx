@@ -11,7 +11,7 @@ interface Props {
   onRetry(): void;
 }
 
-/** Takes the app's place when it cannot go on. */
+/** Replaces the whole app after an error that it cannot recover from. */
 export function ErrorPage({ cause, onRetry }: Props) {
   const { t } = useLocale();
   return (

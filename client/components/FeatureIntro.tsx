@@ -39,7 +39,7 @@ function CompactPoints({ points }: Pick<Props, 'points'>) {
   );
 }
 
-/** The mark, a headline and three points. */
+/** The logo, a headline and three features, for Welcome and the Paywall. */
 export function FeatureIntro({ title, subtitle, points }: Props) {
   const { short } = useScreenLayout();
   return (

@@ -11,7 +11,7 @@ interface Props extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** A bare text input in the app's type. Whoever frames it shows that it has the focus. */
+/** An unframed text input in the app's typography. The parent draws the focus state. */
 export function Field({ label, typography = {}, style, ...rest }: Props) {
   // A line height pushes a single line of input off centre on iOS.
   const { lineHeight, ...font } = useTypography(typography);

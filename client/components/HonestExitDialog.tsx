@@ -4,14 +4,14 @@ import { sentences } from '@/locales/phrases';
 import { Dialog } from './Dialog';
 
 interface Props {
-  /** What else confirming does. */
+  /** An extra sentence about a side effect of confirming. */
   also?: string | false;
   secondCheckFollows?: boolean;
   onConfirm(): void;
   onClose(): void;
 }
 
-/** The confirm tap behind "I'm really up". Going back is the filled button. */
+/** Confirms "I'm really up". The primary button goes back. */
 export function HonestExitDialog({ also, secondCheckFollows, onConfirm, onClose }: Props) {
   const { t } = useLocale();
   return (

@@ -11,7 +11,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Always decoration: whatever it means is also said in text. */
+/** Hidden from screen readers, so its meaning must also be given in text. */
 export function Icon({ name, size = 18, color = 'secondary' }: IconProps) {
   return <Feather aria-hidden name={name} size={size} color={colors[color]} />;
 }

@@ -20,7 +20,7 @@ export function Row({ gap = space.sm, spread, wrap, style, ...rest }: RowProps) 
 
 interface ColumnProps extends ViewProps {
   gap?: number;
-  /** Takes the room that its siblings leave. */
+  /** Grows into the remaining space. */
   fill?: boolean;
   center?: boolean;
 }

@@ -41,7 +41,7 @@ export function Page({ backdrop, header, footer, children }: PageProps) {
   );
 }
 
-/** What lies under the end of a page's content. */
+/** What is at the bottom of a page, which the content must stay clear of. */
 type Foot = 'tabBar' | 'footer' | 'screenEdge';
 
 /** The content style of a page's scroll view or list. */

@@ -3,7 +3,7 @@ import { Animated } from 'react-native';
 
 import { useEased } from './motion';
 
-/** Rises and fades in when it first appears, `order` steps after the first of its kind. */
+/** Slides up and fades in on mount. `order` staggers siblings. */
 export function SlideIn({ order = 0, children }: PropsWithChildren<{ order?: number }>) {
   const shown = useEased(1, { from: 0, duration: 400, delay: order * 60 });
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [16, 0] });

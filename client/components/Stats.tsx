@@ -23,7 +23,7 @@ export const streakStat = ({ t }: Locale, days: number | null): Stat => ({
   value: days === null ? null : t('record.days', { count: days }),
 });
 
-/** Figures side by side, each on its own card. */
+/** Statistics side by side, each on its own card. */
 export function Stats({ stats }: { stats: Stat[] }) {
   const { narrow, largeText } = useScreenLayout();
   const small = narrow || stats.some(({ value }) => (value?.length ?? 0) > LONG_VALUE);

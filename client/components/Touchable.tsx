@@ -22,7 +22,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   children?: ReactNode;
 }
 
-/** Everything that can be pressed: it has a name and a role, and shows and feels the press. */
+/** The base of every pressable control: label, role, pressed style and haptic. */
 export function Touchable({
   label,
   role = 'button',

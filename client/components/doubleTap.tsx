@@ -6,7 +6,7 @@ import { useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { type NativeTouchEvent, StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_MS = 450;
-/** How far a second tap can stray from the first. */
+/** How far a second tap can land from the first. */
 const BLOCKED_RADIUS = 32;
 
 interface Point {

@@ -5,8 +5,8 @@ import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 export const NATIVE_DRIVER = { useNativeDriver: Platform.OS !== 'web' };
 
 /**
- * Moves a value through its stops, or straight to the last with reduced motion. What the first screen
- * needs moves with this, since the navigators load `Animated` anyway and Reanimated is slow to load.
+ * Animates a value through its stops, or jumps to the last with reduced motion. The first screen
+ * uses this, since the navigators load `Animated` anyway and Reanimated is slow to load.
  */
 export async function ease(value: Animated.Value, stops: number[], duration: number, delay = 0) {
   const reduced = await AccessibilityInfo.isReduceMotionEnabled();
@@ -21,7 +21,7 @@ export async function ease(value: Animated.Value, stops: number[], duration: num
   Animated.sequence(steps).start();
 }
 
-/** A value that follows `target`. */
+/** An animated value that eases to `target` whenever that changes. */
 export function useEased(target: number, { from = target, duration = 200, delay = 0 } = {}) {
   const [value] = useState(() => new Animated.Value(from));
   const lastTarget = useRef(from);

@@ -3,7 +3,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { MAX_PAGE_WIDTH, space } from '@/constants/theme';
 import { useLocale } from '@/locales/locale';
 
-/** How much room the screen and the text size leave. */
+/** Breakpoints and margins for the current screen size and text size. */
 export function useScreenLayout() {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();

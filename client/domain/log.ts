@@ -1,4 +1,6 @@
-/** What happened lately, kept so that someone who overslept can learn why. No labels, no places. */
+/**
+ * A log of recent activity, so that a user who overslept can see why. It has no labels or places.
+ */
 import * as v from 'valibot';
 
 import { instantField } from './fields';

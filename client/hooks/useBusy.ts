@@ -1,8 +1,6 @@
 import { useRef, useState } from 'react';
 
-/**
- * Runs one piece of work at a time, so that a double tap starts it once, and tells while it runs.
- */
+/** Ignores calls while one is running, so that a double tap starts the work once. */
 export function useBusy() {
   const [busy, setBusy] = useState(false);
   const running = useRef(false);

@@ -7,9 +7,7 @@ import { useAppSelector } from './useStore';
 
 export const useZone = () => useAppSelector((state) => state.clock.zone);
 
-/**
- * The present, renewed every `step` counted from `origin`, and whenever the store reads the clock.
- */
+/** The current time, updated every `step` from `origin` and whenever the store reads the clock. */
 export function useMoment(step = MINUTE, origin = 0): Moment {
   const { clock } = usePorts();
   const lastRead = useAppSelector((state) => state.clock);

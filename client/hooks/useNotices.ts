@@ -24,7 +24,7 @@ interface Notice {
 
 const compact = (items: (Notice | false | null)[]) => items.flatMap((item) => item || []);
 
-/** Words a fault, with the button for its remedy. */
+/** Returns a function that turns a fault into a notice, with the button for its remedy. */
 export function useFaultNotice() {
   const locale = useLocale();
   const zone = useZone();
@@ -61,14 +61,14 @@ export function useDamageNotices() {
   ]);
 }
 
-/** What has gone wrong with storing and reading. */
+/** Notices for write errors, then for unreadable or damaged data. */
 export function useStorageNotices() {
   const noticeFor = useFaultNotice();
   const unsaved = useFaults(({ cause }) => cause === 'unsaved');
   return compact([...unsaved.map(noticeFor), ...useDamageNotices()]);
 }
 
-/** The faults that cannot wait for a visit to Reliability, and damaged data. */
+/** Notices for urgent faults, then for unreadable or damaged data. */
 export function useUrgentNotices() {
   const noticeFor = useFaultNotice();
   const faults = useFaults(({ urgent }) => urgent).map((fault) => {
@@ -79,7 +79,7 @@ export function useUrgentNotices() {
   return compact([...faults, ...useDamageNotices()]);
 }
 
-/** The same, and then the latest morning if it was unconfirmed or silent, until it is dismissed. */
+/** The urgent notices, then a dismissible one if the latest morning was unconfirmed or silent. */
 export function useListNotices() {
   const locale = useLocale();
   const dispatch = useAppDispatch();

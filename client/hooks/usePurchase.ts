@@ -32,7 +32,7 @@ export function usePurchase() {
   const [answer, setAnswer] = useState<Ownership | 'unreachable' | 'error' | null>(null);
   return {
     busy,
-    /** What the store said last, while that needs telling. */
+    /** The app store's last answer, if it should be shown. */
     answer: busy || (answer === 'unreachable' && reachable) ? null : answer,
     buy: () =>
       run(async () => setAnswer((await dispatch(purchase())) === 'error' ? 'error' : null)),
@@ -46,7 +46,7 @@ export function usePurchase() {
   };
 }
 
-/** Null until the store has named it. It is asked for again whenever the store has answered. */
+/** Null until it has loaded. A failed request is retried after each ownership check. */
 export function usePrice() {
   const { billing } = usePorts();
   const answeredAt = useAppSelector((state) => state.profile.lastReceiptCheck);

@@ -17,7 +17,7 @@ export function useReliability() {
   };
 }
 
-/** Keeps looking at the system while mounted. */
+/** Polls the system while mounted. */
 export function useSystemWatch() {
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(watchSystem()), [dispatch]);

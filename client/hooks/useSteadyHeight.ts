@@ -21,7 +21,7 @@ export function useSteadyHeight() {
       void (height.current = nativeEvent.layout.height),
     /** The view does not shrink for the rest of the visit. */
     stopShrinking: () => setLimits({ minHeight: height.current }),
-    /** Nor does it grow for a moment. */
+    /** Fixes the height for a moment, and then acts as `stopShrinking`. */
     hold: () => setLimits({ minHeight: height.current, maxHeight: height.current }),
   };
 }

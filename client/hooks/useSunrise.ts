@@ -33,7 +33,7 @@ export function useLocationOnce() {
   const [result, setResult] = useState<LocationResult | null>(null);
   const failure = locating || result === 'taken' || result === 'erased' ? null : result;
 
-  // The cause of either is fixed in the phone's settings.
+  // The user fixes both failures in the phone's settings, so check again on resume.
   useEffect(() => {
     if (failure !== 'refused' && failure !== 'switchedOff') return;
     return device.onResume(async () => {

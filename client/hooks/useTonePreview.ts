@@ -5,7 +5,7 @@ import { type Sound, soundName } from '@/domain/rings/ladder';
 
 import { usePorts } from './usePorts';
 
-/** Plays one tone at a time, while the screen is in front. A preview that fails only ends. */
+/** Plays one tone at a time while the screen is focused. A failed preview shows no error. */
 export function useTonePreview() {
   const { tones } = usePorts();
   const [playing, setPlaying] = useState<Sound | null>(null);

@@ -6,9 +6,7 @@ import { useTrial } from './usePurchase';
 import type { StackProps, StackRoutes } from '@/constants/routes';
 import { useOnFocus } from './useOnFocus';
 
-/**
- * Runs an action that the trial's end gates: at once, or on coming back from the Paywall unlocked.
- */
+/** Runs an action now or, if the trial has ended, after the user unlocks on the Paywall. */
 export function useUnlockGate() {
   const navigation = useNavigation<StackProps<'Tabs'>['navigation']>();
   const { checkLockedOut } = useTrial();

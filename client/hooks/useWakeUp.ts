@@ -75,7 +75,7 @@ export function useOpenCheck() {
   };
 }
 
-/** The result on show. The store drops a stale one when it reads the clock, which this prompts. */
+/** The result on screen. A timer reads the clock when it expires, so that the store drops it. */
 export function useResult() {
   const dispatch = useAppDispatch();
   const { clock } = usePorts();

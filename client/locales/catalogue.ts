@@ -1,4 +1,4 @@
-/** The types that hold every catalogue, and every call for a text, to the English one. */
+/** Types that check every catalogue, and every call to `t`, against the English one. */
 import type { en } from './catalogues/en';
 
 type Source = typeof en;

@@ -8,10 +8,7 @@ import { chooseLanguage } from './language';
 import { createTimeFormats } from './timeFormats';
 import { createTranslate } from './translate';
 
-/**
- * The app's words and formats for one set of phone settings. Where the phone is silent, ISO 8601
- * rules.
- */
+/** Texts and formats for one set of phone settings. Missing settings default to ISO 8601. */
 export function createLocale(preferences: Preferences) {
   const { language, tag } = chooseLanguage(preferences.languageTags);
   const t = createTranslate(language);

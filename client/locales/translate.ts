@@ -31,7 +31,7 @@ export function createTranslate(language: Language): Translate {
   const { catalogue, pluralizer } = PACKS[language]();
   const i18n = new I18n({ [language]: catalogue }, { locale: language });
   i18n.pluralization.register(language, pluralsBy({ pluralizer }));
-  // In one sweep, so that a label that looks like a placeholder stays the user's text.
+  // One replacement pass, so that a label that looks like a placeholder stays the user's text.
   i18n.interpolate = (_, message, values) =>
     message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
   return (key, ...[values]) => i18n.t(key, values);

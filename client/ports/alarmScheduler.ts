@@ -15,11 +15,11 @@ export interface AlarmScheduler {
   schedule(ring: Ring): Promise<ChangeResult>;
   /** Removes a ring, a whole weekly series included. An unknown id is a success. */
   cancel(systemId: string): Promise<ChangeResult>;
-  /** Many of both as one step, booking first, so that the system is asked for the difference. */
+  /** Books and cancels in one call, booking first, so that the system gets only the difference. */
   apply(changes: RingChanges): Promise<ChangeResult>;
-  /** Every ring handed over and still to fire, with how the system really holds it. */
+  /** Every scheduled ring still to fire, with its status in the system. */
   listPending(): Promise<PendingRing[]>;
-  /** A nudge to read the activity: a ring started, was stopped or snoozed, or fell silent. */
+  /** Signals new activity: a ring started, was stopped or snoozed, or timed out. */
   onStopped(handler: () => void): () => void;
   readActivity(): Promise<Activity>;
   /** Drops the journal up to and including this entry. */

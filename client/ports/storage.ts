@@ -1,4 +1,4 @@
-/** Text by key. A read that fails rejects; it never passes for an empty one. */
+/** Key-value storage. A failed read rejects, and is never reported as empty. */
 export interface Storage {
   keys(): Promise<readonly string[]>;
   read(key: string): Promise<string | null>;

@@ -158,7 +158,7 @@ function Record({ today }: { today: string }) {
   );
 }
 
-/** On a new day it starts again, at that day. */
+/** The key resets the screen when the date changes. */
 export default function RecordScreen() {
   const { now, zone } = useMoment();
   const today = dateAt(now, zone);

@@ -65,7 +65,7 @@ function Summary({ verdict, navigation }: Props) {
     return { label, busy: fixing, onPress: () => runFix(onPress) };
   }
 
-  // The page keeps looking, so what it shows is old only while the looks fail.
+  // The page polls, so its data is out of date only while polling fails.
   function checked() {
     if (checkedAt === null) return t('reliability.notChecked');
     return isStale(verdict)
@@ -163,7 +163,7 @@ function Report({ verdict, navigation }: Props) {
   );
 }
 
-/** The report covers every ring and keeps looking, so it runs only while the screen is in front. */
+/** The report covers every ring and polls, so it is mounted only while the screen is focused. */
 export default function ReliabilityScreen({ navigation }: TabProps<'Reliability'>) {
   const { t } = useLocale();
   const focused = useIsFocused();

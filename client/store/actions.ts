@@ -1,4 +1,4 @@
-/** The events that more than one slice answers. Reducers take the time from them. */
+/** Actions that several slices handle. Reducers take the time from the payload. */
 import { createAction } from '@reduxjs/toolkit';
 
 import type { Observation } from '@/domain/agenda/observe';

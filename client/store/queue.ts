@@ -4,8 +4,8 @@ export interface Queue<Result, Reason = void> {
 }
 
 /**
- * Runs one job at a time. A job reads the latest state when it starts, so all who ask while one is
- * waiting for its turn share that run and its result. It is given all their reasons.
+ * Runs one job at a time. A job reads the latest state when it starts, so calls made while one is
+ * waiting share that run and its result. The job receives the reasons of all of them.
  */
 export function createQueue<Result, Reason = void>(): Queue<Result, Reason> {
   let last: Promise<unknown> = Promise.resolve();

@@ -14,7 +14,7 @@ const showsOtherScreen = ({ session }: RootState) => session.status === 'ready' 
 
 /** Opens the app and follows the phone until the returned function is called. */
 export function run({ dispatch, getState, subscribe }: Store, ports: Ports): () => void {
-  // The one timer, set for the next ring or deadline. It only prompts a look at the clock.
+  // The only timer, set for the next ring or deadline. It just starts a rebooking pass.
   let timer: { at: number; cancel: () => void } | null = null;
   const setTimer = () => {
     const at = selectNextChange(getState());

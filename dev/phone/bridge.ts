@@ -2,7 +2,7 @@ import type { Interceptor } from '../../test/fakes/process';
 
 let calls = 0;
 
-/** The browser tests wait for none to be left before they kill the app or move the clock. */
+/** The browser tests wait until no call is pending before they kill the app or move the clock. */
 function countCalls(change: number) {
   calls += change;
   document.documentElement.dataset.calls = String(calls);

@@ -5,7 +5,7 @@ export type LocationAnswer = 'allowed' | 'refused' | 'slow';
 
 const GREENWICH = { lat: 51.4779, lon: 0 };
 
-/** Finds the phone some way out of its zone's city, so that sunrise visibly moves. */
+/** Reports a place away from the zone's city, so that sunrise visibly moves. */
 export const createLocation = (answer: () => LocationAnswer, zone: () => string): LocationOnce => ({
   access: async () => (answer() === 'refused' ? 'refused' : 'allowed'),
   requestPermission: async () => answer() !== 'refused',

@@ -6,7 +6,7 @@ const SAMPLES_PER_SHAKE = 16;
 export const FIRM_G = 3.2;
 export const WEAK_G = 1.7;
 
-/** An accelerometer at 50 Hz. The phone lies still, feeling gravity alone, until it is shaken. */
+/** An accelerometer at 50 Hz. It reports only gravity until it is shaken. */
 export function createMotion(present: () => boolean) {
   const sideways: number[] = [];
 

@@ -52,7 +52,7 @@ const LOG_KEY = 'surerise.log';
 export const savePhoneState = (state: PhoneState) =>
   localStorage.setItem(PHONE_KEY, JSON.stringify(state));
 
-/** The phone as it was left. Whatever it lacks is as on a new one. */
+/** The saved state, with defaults for missing fields. */
 export function savedPhoneState(): PhoneState {
   const saved: Partial<PhoneState> = JSON.parse(localStorage.getItem(PHONE_KEY) ?? '{}');
   const { settings, system, appStore } = newPhoneState();

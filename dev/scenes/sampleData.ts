@@ -39,7 +39,7 @@ export const THREE_ALARMS: SampleAlarm[] = [
   },
 ];
 
-/** The three, and then shifts spread over the week. */
+/** The three sample alarms, then shift alarms spread over the week. */
 export const manyAlarms = (count: number): SampleAlarm[] => [
   ...THREE_ALARMS,
   ...Array.from({ length: count - THREE_ALARMS.length }, (_, index) => ({

@@ -2,7 +2,7 @@
 import { sentencesIn } from '@/domain/checks/sentences';
 import { looksPasted, matchesSentence, typingProgress } from '@/domain/checks/typing';
 
-/** No step is rejected or marked wrong, the light never goes back, and the last step passes. */
+/** No step is rejected or marked wrong, the highlight never shrinks, and the last step passes. */
 function expectSmoothTyping(sentence: string, steps: string[]) {
   const stumbles = steps.filter((text, index) => {
     const before = steps[index - 1] ?? '';

@@ -27,7 +27,7 @@ const { sin, cos, asin, atan2, PI } = Math;
 const DEGREE = PI / 180;
 const J2000 = Date.UTC(2000, 0, 1, 12);
 
-/** A second opinion, from the low-precision formula for the sun's position (about 0.01°). */
+/** An independent reference: the low-precision formula for the sun's position (about 0.01°). */
 function sunIsUp(instant: number, { lat, lon }: Place) {
   const days = (instant - J2000) / DAY;
   const anomaly = (357.528 + 0.9856003 * days) * DEGREE;

@@ -1,6 +1,6 @@
 import type { Ports } from '@/ports';
 
-/** Stands between the app and one asynchronous call, such as `scheduler.cancel`. */
+/** Intercepts one asynchronous call, such as `scheduler.cancel`. */
 export type Interceptor = (
   name: string,
   call: () => Promise<unknown>,

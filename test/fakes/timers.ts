@@ -1,6 +1,6 @@
 import type { Clock } from '@/ports/device';
 
-/** The app's timers, on a clock that someone else moves. */
+/** The app's timers, on a clock that the caller advances. */
 export function createTimers() {
   const timers = new Set<{ at: number; handler: () => void }>();
 

@@ -1,4 +1,4 @@
-/** What the Swift and the Kotlin core both do, and the fake has no need to. */
+/** Behaviour that both native cores have and the fake does not. */
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 

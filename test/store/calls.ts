@@ -29,11 +29,11 @@ export function watch(phone: TestPhone, name: RegExp | string) {
   return calls;
 }
 
-/** Returns the repair. */
+/** Returns a function that ends the failures. */
 export const fail = (phone: TestPhone, name: string, first?: unknown) =>
   takeOver(phone, [name, first], () => Promise.reject(new InjectedError(`${name} failed`)));
 
-/** Returns the release, which lets the app finish. */
+/** Returns a function that releases the calls and lets the app finish. */
 export function holdUp(phone: TestPhone, name: string) {
   let release: () => void;
   const released = new Promise<void>((resolve) => (release = resolve));

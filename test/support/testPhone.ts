@@ -141,7 +141,7 @@ export function createTestPhone(
       };
       await settle();
     },
-    /** The same phone with the app closed, to look into without disturbing this one. */
+    /** A copy of this phone with the app closed, which can be inspected without side effects. */
     copy() {
       const copy = createTestPhone(moment.now, moment.zone, kind);
       Object.assign(copy.system.state, structuredClone(system.state));

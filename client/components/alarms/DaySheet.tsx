@@ -32,7 +32,7 @@ interface Props {
   describe(date: string): string;
   confirmLabel: string;
   onConfirm(date: string): void;
-  /** Takes back a date picked earlier. */
+  /** Clears a date picked earlier. */
   clear: ButtonAction | null;
   onClose(): void;
 }

@@ -25,7 +25,7 @@ interface Props extends PropsWithChildren {
   verdict: Verdict | null;
   moment: Moment;
   sunrise: Sunrise;
-  /** A pass is under way, so a ring that is not there yet is no fault. */
+  /** A rebooking pass is running, so a ring that is not booked yet is not shown as missing. */
   rebooking: boolean;
 }
 

@@ -25,7 +25,7 @@ function shortDay(locale: Locale, date: string, { now, zone }: Moment) {
   return name.length <= 3 ? name : locale.weekdayShort(weekdayOf(date));
 }
 
-/** A repeating alarm's two ways to take days off. */
+/** The Skip and Pause buttons of a repeating alarm. */
 export function SkipAndPause({ alarm, nextDate, moment, onSkip, onPause, onEndPause }: Props) {
   const locale = useLocale();
   const { t } = locale;

@@ -12,7 +12,7 @@ import { TAB_BAR_CLEARANCE } from '../Page';
 import { useScreenLayout } from '../useScreenLayout';
 import { type AlarmStatus, statusLine } from './alarmStatus';
 
-/** The room that a list leaves at its end while the bar is up. */
+/** The space that a list leaves at its end while the bar is shown. */
 export const UNDO_BAR_CLEARANCE = 88;
 
 export interface UndoBarProps extends AlarmStatus {

@@ -6,7 +6,7 @@ export interface AlarmStatus {
   alarm: Alarm;
   nextDate: string | null;
   pausedFrom: string | null;
-  /** When the phone will still ring for a morning that was called off. */
+  /** When the phone will still ring for a morning that was skipped or switched off. */
   strayRingAt: number | null;
   today: string;
   zone: string;

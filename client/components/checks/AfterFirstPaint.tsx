@@ -1,8 +1,6 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
-/**
- * Holds back what only decorates a check, so that the task is on screen before Reanimated loads.
- */
+/** Delays decoration by a frame, so that the task is on screen before Reanimated loads. */
 export function AfterFirstPaint({ children }: PropsWithChildren) {
   const [painted, setPainted] = useState(false);
   useEffect(() => {

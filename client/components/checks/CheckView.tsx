@@ -25,7 +25,7 @@ const FLASH_MS = 400;
 /** So that a thumb aiming at 0 does not land on the exit. */
 const KEYPAD_CLEARANCE = 20;
 
-/** The time left at each whole minute, at 30 seconds and at 10. Otherwise nothing. */
+/** The time left at each whole minute, at 30 seconds and at 10. Empty at other times. */
 function timeLeftAnnouncement({ t }: Locale, leftMs: number) {
   const seconds = Math.ceil(leftMs / SECOND);
   if (seconds === 30 || seconds === 10) return t('check.secondsLeft', { count: seconds });

@@ -8,7 +8,7 @@ interface Props {
   parts: { text: string; color: ColorName }[];
 }
 
-/** Goes inside a text. */
+/** Emphasises parts of a text. It must be rendered inside an `AppText`. */
 export function Highlighted({ text, parts: [part, ...others] }: Props) {
   const at = part ? text.indexOf(part.text) : -1;
   if (!part || at < 0) return text;

@@ -18,7 +18,7 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
-/** The check's frame with no check to take: what comes next, or that nothing does. */
+/** Shown when no check is open. It says what rings next, or that nothing does. */
 export function NoCheckView({ label, onClose, ...message }: Props) {
   const { t } = useLocale();
   useAnnouncement(message.title);

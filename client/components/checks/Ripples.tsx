@@ -9,7 +9,7 @@ const SPREAD = {
   to: { opacity: 0, transform: [{ scale: 1 }] },
 };
 
-/** Rings that spread from the backdrop's centre. They move only during a check. */
+/** Circles that spread from the backdrop's centre. They move only during a check. */
 export function Ripples({ accent }: { accent: Accent }) {
   if (useReducedMotion()) return null;
   return [0, 1, 2].map((order) => (

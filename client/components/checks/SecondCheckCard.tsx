@@ -12,7 +12,7 @@ import { CapsHeading } from '../Section';
 
 export interface WakingStatus {
   waking: WakingSummary;
-  /** Rings are being handed to the system, so one that it lacks is no fault yet. */
+  /** A rebooking pass is running, so a ring that is not booked yet is not shown as missing. */
   awaitingPass: boolean;
   canNotify: boolean;
 }

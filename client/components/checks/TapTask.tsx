@@ -20,7 +20,7 @@ interface Props extends TaskProps<'tap'> {
   frame: Frame;
 }
 
-/** The button is at the bottom, then the top, then the middle, so each round needs a look. */
+/** The button moves each round (bottom, top, middle), so the user has to look for it. */
 export function TapTask({ task, round, rounds, frame, onChange }: Props) {
   const { t } = useLocale();
   const { gutter, short, top } = useScreenLayout();

@@ -3,7 +3,7 @@ import { Animated } from 'react-native';
 
 import { ease } from '../motion';
 
-/** A short motion for a right or a wrong step. */
+/** Short animations for right and wrong input. */
 export function useFeedbackMotion(popScale = 1.1) {
   const [translateX] = useState(() => new Animated.Value(0));
   const [scale] = useState(() => new Animated.Value(1));

@@ -50,7 +50,7 @@ export function useShakes(sensor: Accelerometer, handlers: Handlers) {
       .catch(() => false)
       .then((available) => open && (available ? listen() : onNoSensor()));
 
-    // Phones pause the sensor in the background, where silence says nothing about it.
+    // Phones pause the sensor in the background, so a gap there does not mean that it is broken.
     const appState = AppState.addEventListener('change', () => {
       heard = true;
     });

@@ -15,7 +15,7 @@ const NUMBER_COLORS = { confirmed: 'ink', missed: 'text' } as const;
 interface Props {
   day: RecordedDay;
   isToday: boolean;
-  /** It is over and has been read, so having no outcome means that it had no alarm. */
+  /** The day is past and its month is loaded, so no outcome means that it had no alarm. */
   isSettled: boolean;
   /** The day that was tapped, or else today. */
   marked: boolean;

@@ -32,11 +32,11 @@ interface Props {
   platform: Platform;
   /** How many rings would not follow a change of zone. */
   standIns: number;
-  /** Opens the maker's own settings, on a phone that has such. */
+  /** Opens the manufacturer's own settings, on phones that have them. */
   vendorSettings?: ButtonAction;
 }
 
-/** What could stop a ring without the app knowing. None of it enters the verdict. */
+/** Risks that the app cannot detect. They do not affect the verdict. */
 export function BlindSpots({ platform, standIns, vendorSettings }: Props) {
   const { t } = useLocale();
   return (

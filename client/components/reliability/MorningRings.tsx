@@ -14,7 +14,7 @@ import { Row } from '../Layout';
 interface LineProps {
   ring: ReportedRing;
   zone: string;
-  /** Nothing known stands in any ring's way, so a booked ring may be green. */
+  /** The verdict has no faults, so a booked ring may be green. */
   allClear: boolean;
 }
 

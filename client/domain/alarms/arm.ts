@@ -19,7 +19,7 @@ export function nextDateWith(time: TimeOfDay, { now, zone }: Moment) {
   return occurrenceOn(time, today, zone).firstRingAt > now ? today : addDays(today, 1);
 }
 
-/** The alarm that saving these settings gives: on, with the date or pause that still applies. */
+/** Builds the enabled alarm for these settings, keeping a date or pause that still applies. */
 export function armAlarm(
   base: Pick<Alarm, 'id' | 'createdAt' | 'pause'>,
   settings: AlarmSettings,

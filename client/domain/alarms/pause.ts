@@ -8,7 +8,7 @@ function unpausedFrom(alarm: Alarm, date: string, { now, zone }: Moment) {
   return nextOccurrence({ ...alarm, pause: null }, { now: Math.max(now, before), zone });
 }
 
-/** The pause, until the last morning that it leaves out has passed. */
+/** The alarm's pause, or null once the last morning that it leaves out has passed. */
 export function remainingPause(alarm: Alarm, moment: Moment): Pause | null {
   const { pause } = alarm;
   const leftOut = pause && repeats(alarm) ? unpausedFrom(alarm, pause.from, moment) : null;

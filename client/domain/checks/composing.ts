@@ -1,8 +1,10 @@
-/** Tells text that a keyboard is still working on from a mistake. React Native does not say. */
+/**
+ * Distinguishes a keyboard's unfinished composition from a typo. React Native does not report it.
+ */
 import { isComposingHangul } from './hangul';
 import { hasChinese } from './letters';
 
-/** What stands in the field until a character is chosen: Zhuyin, Pinyin, Cangjie and strokes. */
+/** What the field shows until a character is chosen: Zhuyin, Pinyin, Cangjie and strokes. */
 const READINGS = [
   /^[\u3105-\u312f一ˉˊˇˋ˙' ]+$/,
   /^[a-zü][a-z\u00e0-\u01dc1-6' ]*$/,

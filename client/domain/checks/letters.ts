@@ -1,4 +1,4 @@
-/** Reads text as its typist meant it, without the changes that keyboards make unasked. */
+/** Normalises typed text by undoing the substitutions that keyboards make automatically. */
 
 interface Letter {
   /** Composed, in lower case and at half width. A run of whitespace is one space. */

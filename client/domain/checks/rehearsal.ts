@@ -3,7 +3,7 @@ import type { AlarmSettings } from '../alarms/alarm';
 import type { JournalEntry } from '../rings/ring';
 import { MINUTE } from '../time';
 
-/** Someone who opens the app later than this after the stop has come for something else. */
+/** The practice check opens only if the app is opened this soon after the stop. */
 const RECENT = 2 * MINUTE;
 
 export type PracticeSettings = Pick<

@@ -36,7 +36,7 @@ const levelAt = (force: number) => clamp((force - REST_G) / (FULL_METER_G - REST
 /** The meter's level at the threshold. */
 export const METER_MARK = levelAt(SHAKE_THRESHOLD_G);
 
-/** Judges samples in order, and gives null for one that cannot be read. */
+/** Processes samples in order. Returns null for an invalid sample. */
 function createDetector(): (sample: ShakeSample) => Reading | null {
   let previousAtMs = Infinity;
   let elapsedMs = 0;

@@ -8,9 +8,7 @@ import { sentencesIn } from './sentences';
 import { SHAKES_NEEDED } from './shake';
 import { matchesSentence } from './typing';
 
-/**
- * What a check asks and how far the user has come. It is stored, so reopening deals nothing new.
- */
+/** A check's task and the user's progress. It is stored, so reopening the app keeps both. */
 export const checkTaskSchema = v.variant('method', [
   v.object({ method: v.literal('tap') }),
   v.object({
@@ -29,7 +27,7 @@ export type CheckTask = v.InferOutput<typeof checkTaskSchema>;
 
 interface DealOptions {
   language: Language;
-  /** The sentence of the previous Type check, which is not dealt twice running. */
+  /** The sentence of the previous Type check, which is never picked twice in a row. */
   lastSentence: string | null;
   random: () => number;
 }
@@ -52,7 +50,7 @@ export function dealTask(
   }
 }
 
-/** Whether handing in this task ends its round. Tap has no steps, so handing it in is enough. */
+/** Whether submitting this task ends its round. For Tap, submitting is enough. */
 export function isComplete(task: CheckTask): boolean {
   switch (task.method) {
     case 'tap':
@@ -73,8 +71,8 @@ export interface Progress {
 }
 
 /**
- * What follows handing in a task: more of it, the next round, or null for a passed check. A Shake
- * check that became Math for lack of a sensor stays Math.
+ * The progress after submitting a task, or null if the check is passed. A Shake check that became
+ * Math for lack of a sensor stays Math.
  */
 export function submitTask(
   { round, task }: Progress,

@@ -5,7 +5,7 @@ import { type Sunrise, sunriseOn } from '../sun/sunrise';
 import { dayOutcome, decidingEvents, type RecordedWaking, wakingsIn, within } from './record';
 import { isSuccess, type WakeEvent } from './wakeEvent';
 
-/** All that a day is worked out from. It takes the events of the day's whole week. */
+/** The inputs for one day. `events` must cover the day's whole week. */
 export interface DaySource {
   /** Newest first. */
   events: WakeEvent[];
@@ -16,7 +16,7 @@ export interface DaySource {
 }
 
 export interface DaySunrise {
-  /** The zone in which the day was lived. */
+  /** The zone that the phone was in on that day. */
   zone: string;
   sunrise: Sunrise;
 }
@@ -26,11 +26,11 @@ export interface RecordedDay extends DaySunrise {
   outcome: ReturnType<typeof dayOutcome>;
   /** The waking that made it a success. */
   up: RecordedWaking | null;
-  /** Said only with location on, since a zone's city can be an hour off. */
+  /** Always false with location off, since a zone's city can be an hour off. */
   beforeSunrise: boolean;
 }
 
-/** A past day with no event counts as lived where its week's last morning was, or else its next. */
+/** A past day with no event takes the zone of the week's previous event, or else of its next. */
 function zoneLived(date: string, week: WakeEvent[], { today, zone }: DaySource) {
   const own = week.findLast((event) => event.date === date);
   if (own || date >= today) return own?.zone ?? zone;

@@ -6,13 +6,13 @@ import { isSuccess, type WakeEvent } from './wakeEvent';
 
 export const MEDIAN_DAYS = 30;
 
-/** Newest first, one event a morning. If a morning was lived again, the later listed stands. */
+/** Newest first, one event per morning. Of two with the same id, the later in the list wins. */
 export const mergeEvents = (events: WakeEvent[]) =>
   [...new Map(events.map((event) => [event.id, event])).values()].sort(
     (a, b) => b.firstRingAt - a.firstRingAt,
   );
 
-/** Made by a clock that has since been set back. Such a miss is not shown, and neither counts. */
+/** Recorded before the clock was set back. Such an event is not counted, and a miss is hidden. */
 export const isAfterClock = (event: WakeEvent, now: number) =>
   isSuccess(event) ? event.firstRingAt > now + MORNING_SPAN : event.closedAt > now;
 

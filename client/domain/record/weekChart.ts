@@ -8,7 +8,7 @@ import { wakingsWithin } from './record';
 /** In pixels. */
 export const WEEK_IMAGE = { width: 1080, height: 1350 };
 
-/** What an empty week with no sunrise shows: 07:00. */
+/** The axis is centred on 07:00 for an empty week with no sunrise. */
 const DEFAULT_MINUTE = 7 * 60;
 const MARGIN = 10;
 const TICK_STEPS = [15, 30, 60, 120, 180, 240, 360];

@@ -5,7 +5,7 @@ import { byFireTime, type Firing, isHeld, type PendingRing, type RingSpec } from
 
 type RingStatus = 'booked' | 'missing' | 'noRoom' | 'wrongTime' | 'wrongSound' | 'unknown';
 
-/** A ring that differs only in form or wording will be heard alike, so it counts as booked. */
+/** A ring that differs only in timing type or texts sounds the same, so it counts as booked. */
 export function statusOf({ wanted, pending }: Slot): RingStatus {
   if (!pending || !isHeld(pending)) return pending?.status === 'noRoom' ? 'noRoom' : 'missing';
   if (pending.next?.fireAt !== wanted.next.fireAt) return 'wrongTime';
@@ -23,7 +23,7 @@ export interface ReportedMorning {
   id: string;
   alarmId: string;
   firstRingAt: number;
-  /** What the system shows for it, which is all there is to go by once its alarm is gone. */
+  /** The ring's title, used as the label once its alarm has been deleted. */
   title: string;
   rings: ReportedRing[];
 }
@@ -84,9 +84,9 @@ export function tally({ slots, surplus }: RingDifference, lost: number): Tally {
   };
 }
 
-/** Why the last rebooking left the system short of the plan. `app` is an error of our own. */
+/** Why the last pass did not reach the plan. `app` is an error in our own code. */
 export type RebookFailure = 'booking' | 'cancel' | 'system' | 'app';
 
-/** The pass ended in an error, so what the system last said may no longer hold. */
+/** The pass ended in an error, so the last reading of the system may be out of date. */
 export const passErrored = (failure: string | null): failure is 'system' | 'app' =>
   failure === 'system' || failure === 'app';

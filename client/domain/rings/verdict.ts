@@ -1,4 +1,4 @@
-/** The one answer to "will it ring?", with each known cause against it and that cause's remedy. */
+/** The verdict: whether the alarms will ring, with each known fault and its remedy. */
 import { type Alarm, isPaused } from '../alarms/alarm';
 import type { RingDifference, Slot } from './difference';
 import type { Readiness, SystemSetting } from './readiness';
@@ -11,7 +11,7 @@ type Outlook = 'willRing' | 'checking' | 'mayNotSound' | 'wontRing';
 /** A page of the system's settings, another rebooking pass, or the list of alarms. */
 export type Remedy = SystemSetting | 'retry' | 'alarms';
 
-/** Worst first. With a `willRing` cause the ring sounds, but something about it is amiss. */
+/** Worst first. A `willRing` cause is a problem that does not stop the ring from sounding. */
 const CAUSES = {
   permission: { outlook: 'wontRing', remedy: 'permission' },
   nothingOn: { outlook: 'wontRing', remedy: 'alarms' },
@@ -98,7 +98,7 @@ export const isAllClear = ({ faults }: Verdict) => faults.length === 0;
 export const isAtRisk = ({ outlook }: { outlook: Outlook }) =>
   outlook === 'wontRing' || outlook === 'mayNotSound';
 
-/** The latest look at the system failed, so the counts are from an earlier one. */
+/** The latest reading of the system failed, so the counts are from an earlier one. */
 export const isStale = ({ faults }: Verdict) => faults.some(({ cause }) => passErrored(cause));
 
 /** Soonest first. */
@@ -126,7 +126,7 @@ export function verdictOn(slots: Slot[], strays: StrayRing[], conditions: Condit
   const note = (cause: Cause) => found.set(cause, null);
 
   function noteRing(cause: Cause | null, { fireAt }: Firing) {
-    // After a pass that broke off, the system may hold more than it last said.
+    // After a pass that ended in an error, the system may hold more than it last reported.
     if (!cause || (passErrored(failure) && isAtRisk(CAUSES[cause]))) return;
     if (!readiness || (awaitingPass && cause !== 'noRoom')) note('checking');
     else found.set(cause, Math.min(fireAt, found.get(cause) ?? Infinity));

@@ -36,7 +36,7 @@ export const selectEvents = createSelector(
   STABLE_LIST,
 );
 
-/** Those that count towards a figure. */
+/** The events that count towards the streak, the median and the tally. */
 export const selectCountedEvents = createSelector(
   [selectEvents, (state) => state.clock.now],
   (events, now) => events.filter((event) => !isAfterClock(event, now)),

@@ -67,7 +67,7 @@ const slice = createSlice({
     },
     damageFound: rule<Finding>((agenda, finding) => withFinding(agenda, 'damage', finding)),
     damageAccepted({ notices }) {
-      // Rings that the user has not been told of yet need the notice, which alone can cancel them.
+      // Orphaned rings have not been listed yet, and only this notice offers to cancel them.
       if (notices.orphans === null) return;
       notices.damage = null;
       notices.orphans = [];

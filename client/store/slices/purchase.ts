@@ -6,7 +6,7 @@ import { ownershipLearned } from '../actions';
 interface Purchase {
   /** `unconfirmed`: the store reported an error, and could not be asked whether it had charged. */
   unsettled: 'pending' | 'unconfirmed' | null;
-  /** It answered the last question. */
+  /** The last request to the app store succeeded. */
   reachable: boolean;
 }
 

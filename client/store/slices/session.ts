@@ -8,7 +8,7 @@ import { isResultStale, type Result } from '@/domain/waking/result';
 import { clockRead, systemObserved, wakeConfirmed } from '../actions';
 import type { ReadProblem } from '../storage/documentStore';
 
-/** What holds for this run of the app only. */
+/** State for this run of the app. It is not stored. */
 interface Session {
   /** `loaded` becomes `ready` once the system has been asked whether a morning is live. */
   status: 'loading' | 'loaded' | 'ready' | ReadProblem;

@@ -8,12 +8,12 @@ import type { Moment } from '@/domain/time';
 
 import { systemObserved } from '../actions';
 
-/** What the phone's scheduler last said. None of it is stored. */
+/** The latest reading of the phone's scheduler. It is not stored. */
 interface SystemState {
   readiness: Readiness | null;
   rings: PendingRing[];
   sounding: Firing[];
-  /** When it said so. The plan is made for this moment. */
+  /** When it was read. The plan is made for this moment. */
   checked: Moment | null;
   /** A rebooking pass is under way, so a difference is no fault yet. */
   rebooking: boolean;

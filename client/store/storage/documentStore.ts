@@ -13,7 +13,7 @@ export interface Reading<T> {
   problem: ReadProblem | null;
 }
 
-/** Reads and writes documents, and never overwrites bytes that it has not understood or copied. */
+/** Reads and writes documents. It never overwrites data that it has not parsed or backed up. */
 export function createDocumentStore({
   storage,
   clock,

@@ -81,7 +81,7 @@ export const monthsAmong = (keys: readonly string[]) =>
     .filter((key) => key.startsWith(EVENTS_PREFIX) && !key.includes('#'))
     .map((key) => key.slice(EVENTS_PREFIX.length));
 
-/** The start of the keys under which damaged bytes are kept aside. */
+/** The key prefix for copies of damaged documents. */
 export const DAMAGED_PREFIX = 'damaged/';
 
 export const damagedCopyKey = (key: string, at: number) => `${DAMAGED_PREFIX}${key}/${at}`;

@@ -25,7 +25,7 @@ export async function readSystem(scheduler: AlarmScheduler) {
   return { readiness, activity, rings: await scheduler.listPending() };
 }
 
-/** Takes in what has happened on the phone, and what it holds now. */
+/** Reads the journal and the pending rings into the store. */
 export const observeSystem =
   (userArrived: boolean): AsyncThunk<Activity> =>
   async (dispatch, getState, { scheduler, log }) => {

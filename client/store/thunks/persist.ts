@@ -10,10 +10,10 @@ import {
 } from '../storage/documents';
 import { fileEvents } from './fileEvents';
 
-/** More events than this are the misses of a long absence, which the journal can give again. */
+/** More than this many events are misses from a long absence, which the journal can replay. */
 const MAX_UNFILED = 200;
 
-/** With location off, it is tried at each storing until it has worked, also after a relaunch. */
+/** With location off, it is retried on every write until it succeeds, also after a relaunch. */
 const eraseSunrises =
   (): AsyncThunk =>
   async (dispatch, getState, { documents }) => {
@@ -40,7 +40,7 @@ const writeDocuments =
       documents.write(profileDocument, profile),
       documents.write(placeDocument, place),
     ]);
-    // It comes last, since the writes can set damaged bytes aside.
+    // It comes last, since the writes can create copies of damaged documents.
     const erasing = await Promise.allSettled([dispatch(eraseSunrises())]);
     const failure = [...results, ...erasing].find((result) => result.status === 'rejected');
     if (failure) log.error('write', failure.reason);

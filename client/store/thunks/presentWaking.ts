@@ -6,7 +6,7 @@ import { statusChanged, wakeUpLeft, wakingShown } from '../slices/session';
 import { taskChanged } from '../slices/tasks';
 import type { Thunk } from '../state';
 
-/** Deals a new check its task, and puts a waking that needs the user on screen. */
+/** Creates the task for a new check, and shows a waking that needs the user. */
 export const presentWaking =
   (): Thunk =>
   (dispatch, getState, { random }) => {

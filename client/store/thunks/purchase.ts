@@ -17,7 +17,7 @@ const askStore =
     if (!selectIsLoaded(getState())) return null;
     const { unlocked } = getState().profile;
     const ownership = await billing[question]().catch(() => null);
-    // A purchase made while the question was open is newer than the answer.
+    // A purchase made during the request is newer than its result.
     if (!unlocked && getState().profile.unlocked) return 'owned';
     if (ownership) dispatch(recordOwnership(ownership));
     else dispatch(storeUnreachable());

@@ -14,7 +14,10 @@ import { syncClock } from './syncClock';
 
 type Attempt = 'settled' | 'changed' | 'superseded' | { failed: RebookFailure };
 
-/** The system and the user can both act mid-pass, and each change is checked by another round. */
+/**
+ * The system and the user can both act during a pass, so each change is verified by another
+ * attempt.
+ */
 const MAX_ATTEMPTS = 6;
 
 const applyChanges =
@@ -32,7 +35,9 @@ const applyChanges =
     return { failed: result === 'bookingRefused' ? 'booking' : 'cancel' };
   };
 
-/** Rings can stay because storing failed, and native code can be refused one that it retries. */
+/**
+ * With nothing to change, a pass still fails if a write failed or native code was refused a ring.
+ */
 function resultWithoutChanges(state: RootState): Attempt {
   const { slots, surplus } = selectDifference(state);
   if (surplus.length > 0 || slots.some(({ matches }) => !matches)) return { failed: 'cancel' };
@@ -86,7 +91,7 @@ const runPass =
     return failure;
   };
 
-/** Queues a pass and waits for it. Resolves with what went wrong, which is also on show. */
+/** Queues a pass and waits for it. Resolves with the failure, which is also put in the state. */
 export const rebook =
   (reason: RebookReason): AsyncThunk<RebookFailure | null> =>
   async (dispatch, getState, { rebookQueue }) => {

@@ -41,9 +41,9 @@ export const openSettings =
     scheduler.openSettings(setting).catch((error) => log.error('settings', error));
 
 /**
- * Keeps reading the system until the returned function is called, since the phone announces neither
- * a dropped ring nor Do Not Disturb. Only a changed answer starts a pass: one for each look would
- * write to storage, and fill the log with a fault that lasts.
+ * Polls the system until the returned function is called, since the phone reports neither a dropped
+ * ring nor Do Not Disturb. Only a change starts a pass: a pass for every poll would write to
+ * storage and fill the log with a lasting fault.
  */
 export const watchSystem =
   (): Thunk<() => void> =>

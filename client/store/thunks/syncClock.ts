@@ -3,7 +3,7 @@ import type { Moment } from '@/domain/time';
 import { clockRead } from '../actions';
 import type { Thunk } from '../state';
 
-/** Reads the clock into the state, so that a guard that follows judges the present. */
+/** Stores the current time, so that the guards that follow do not use an old one. */
 export const syncClock =
   (): Thunk<Moment> =>
   (dispatch, _, { clock }) =>

@@ -1,4 +1,4 @@
-/** What lies beyond the app's adapters. The alarm module is answered by this platform's core. */
+/** Mocks of the services behind the adapters. The alarm module runs this platform's core. */
 import { createSignal } from '../../fakes/signal';
 
 const listener = (signal) => (handler) => ({ remove: signal.subscribe(handler) });
