@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 /** What each folder of client/ may import from the others. */
 const LAYERS = {
@@ -84,10 +84,18 @@ module.exports = defineConfig([
   expo,
   prettier,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling', 'index'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          named: { enabled: true, export: false },
+        },
+      ],
     },
   },
   {

@@ -1,6 +1,6 @@
-import { clamp } from '@/domain/range';
 import { getCalendars } from 'expo-localization';
 
+import { clamp } from '@/domain/range';
 import { SECOND } from '@/domain/time';
 import type { Clock } from '@/ports/device';
 

@@ -1,12 +1,12 @@
 import type { Ports } from '@/ports';
 
 import { billing, rating } from './billing';
-import { random } from './random';
 import { clock } from './clock';
 import { device } from './device';
 import { location } from './location';
 import { log } from './log';
 import { motion } from './motion';
+import { random } from './random';
 import { scheduler } from './scheduler';
 import { sharing } from './sharing';
 import { secureStorage, storage } from './storage';

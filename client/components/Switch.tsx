@@ -2,8 +2,8 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 import { colors, radius, TOUCH_TARGET } from '@/constants/theme';
 
-import { Touchable } from './Touchable';
 import { useEased } from './motion';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;

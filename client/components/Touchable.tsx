@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { acceptPress } from './doubleTap';
-import { playHaptic, type Haptic } from './haptics';
+import { type Haptic, playHaptic } from './haptics';
 import { onKeys } from './keys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {

@@ -1,7 +1,7 @@
 /** Field types shared by the stored records. */
-import type { Range } from './range';
 import * as v from 'valibot';
 
+import type { Range } from './range';
 import { zoneOffset } from './time';
 
 export const wholeNumber = ({ min, max }: Range) =>

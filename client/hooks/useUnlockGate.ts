@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useTrial } from './usePurchase';
-
 import type { StackProps, StackRoutes } from '@/constants/routes';
+
 import { useOnFocus } from './useOnFocus';
+import { useTrial } from './usePurchase';
 
 /** Runs an action now or, if the trial has ended, after the user unlocks on the Paywall. */
 export function useUnlockGate() {

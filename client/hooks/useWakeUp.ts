@@ -4,8 +4,8 @@ import type { PracticeSettings } from '@/domain/checks/rehearsal';
 import type { CheckTask } from '@/domain/checks/task';
 import { resultClosesAt } from '@/domain/waking/result';
 import { selectAlarmsDueSoon, selectResult } from '@/store/selectors/result';
-import { selectConfirmedStillRings, selectAwaitingPass } from '@/store/selectors/rings';
-import { selectOpenTask, selectOpenCheck, selectWaking } from '@/store/selectors/waking';
+import { selectAwaitingPass, selectConfirmedStillRings } from '@/store/selectors/rings';
+import { selectOpenCheck, selectOpenTask, selectWaking } from '@/store/selectors/waking';
 import { syncClock } from '@/store/thunks/syncClock';
 import {
   confirmAwake,

@@ -1,4 +1,5 @@
 /** Wording that several screens put together from the domain's values. */
+import { actionsRequired } from '@/domain/alarms/actionsRequired';
 import {
   type Alarm,
   type AlarmSettings,
@@ -8,7 +9,6 @@ import {
 } from '@/domain/alarms/alarm';
 import { dateBack, morningsOff } from '@/domain/alarms/pause';
 import { presetOf } from '@/domain/alarms/repeatPresets';
-import { actionsRequired } from '@/domain/alarms/actionsRequired';
 import type { Sunrise } from '@/domain/sun/sunrise';
 import { dateAt, type Moment } from '@/domain/time';
 

@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { TapShield } from '@/components/doubleTap';
+import type { StackRoutes } from '@/constants/routes';
 import { colors } from '@/constants/theme';
 import { useIsFirstRun } from '@/hooks/usePermission';
 import { useOnRehearsal, useWakeUpStage } from '@/hooks/useWakeUp';
@@ -21,7 +22,6 @@ import WakeUpScreen from '@/screens/WakeUpScreen';
 import WelcomeScreen from '@/screens/WelcomeScreen';
 import WhatHappenedScreen from '@/screens/WhatHappenedScreen';
 
-import type { StackRoutes } from '@/constants/routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import type { TabRoutes } from '@/constants/routes';
 import AlarmsScreen from '@/screens/AlarmsScreen';
 import RecordScreen from '@/screens/RecordScreen';
 import ReliabilityScreen from '@/screens/ReliabilityScreen';
 import SettingsScreen from '@/screens/SettingsScreen';
 
-import type { TabRoutes } from '@/constants/routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

@@ -1,6 +1,6 @@
-import type { Place } from '@/domain/sun/place';
 import type { Preferences } from '@/domain/preferences';
 import type { SoundName } from '@/domain/rings/ladder';
+import type { Place } from '@/domain/sun/place';
 
 export interface Clock {
   now(): number;

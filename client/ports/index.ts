@@ -1,6 +1,6 @@
 import type { AlarmScheduler } from './alarmScheduler';
 import type { Billing, Rating } from './billing';
-import type { Random, Clock, Device, LocationOnce, Motion, Sharing, TonePlayer } from './device';
+import type { Clock, Device, LocationOnce, Motion, Random, Sharing, TonePlayer } from './device';
 import type { Log } from './log';
 import type { SecureStorage, Storage } from './storage';
 

@@ -1,4 +1,3 @@
-import { practiceSettingsOf } from '@/domain/checks/rehearsal';
 import { type NavigationAction, useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
@@ -10,6 +9,7 @@ import { playHaptic } from '@/components/haptics';
 import { Notice } from '@/components/Notice';
 import { Page, PageScroll } from '@/components/Page';
 import { TitleBar } from '@/components/TitleBar';
+import type { StackProps } from '@/constants/routes';
 import {
   type AlarmSettings,
   DEFAULT_SETTINGS,
@@ -20,6 +20,7 @@ import {
 } from '@/domain/alarms/alarm';
 import { tidyLabel } from '@/domain/alarms/label';
 import { remainingPause } from '@/domain/alarms/pause';
+import { practiceSettingsOf } from '@/domain/checks/rehearsal';
 import { sameValue } from '@/domain/sameValue';
 import { dateAt } from '@/domain/time';
 import {
@@ -37,9 +38,8 @@ import { usePorts } from '@/hooks/usePorts';
 import { useTrial } from '@/hooks/usePurchase';
 import { useLocationOnce, useSunrise } from '@/hooks/useSunrise';
 import { useTonePreview } from '@/hooks/useTonePreview';
-import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/constants/routes';
 import { useUnlockGate } from '@/hooks/useUnlockGate';
+import { useLocale } from '@/locales/locale';
 
 /** For a time zone that has no city to estimate sunrise from. */
 function LocationOffer() {

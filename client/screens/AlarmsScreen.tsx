@@ -17,29 +17,29 @@ import { Notices } from '@/components/Notice';
 import { Page, PageScroll, usePageContent } from '@/components/Page';
 import { TrialLine } from '@/components/settings/TrialLine';
 import { TitleBar } from '@/components/TitleBar';
+import type { TabProps } from '@/constants/routes';
 import { space } from '@/constants/theme';
 import { type Alarm, MAX_ALARMS, repeats } from '@/domain/alarms/alarm';
 import {
   type ListedAlarm,
-  type NextMorning,
   moveToEnd,
+  type NextMorning,
   oneTimeOffIds,
 } from '@/domain/alarms/alarmList';
 import { dateAt } from '@/domain/time';
 import { useAlarmCommands, useAlarmList, useLiveAlarmIds, useNextAlarm } from '@/hooks/useAlarms';
 import { useMoment } from '@/hooks/useMoment';
+import { useIsRebooking, useListNotices } from '@/hooks/useNotices';
 import { useAfterPermission, usePermission } from '@/hooks/usePermission';
 import { useTrial } from '@/hooks/usePurchase';
 import { useRehearsalOffer } from '@/hooks/useRehearsalOffer';
 import { useSteadyHeight } from '@/hooks/useSteadyHeight';
 import { useSunrise } from '@/hooks/useSunrise';
-import { useIsRebooking, useListNotices } from '@/hooks/useNotices';
+import { useUnlockGate } from '@/hooks/useUnlockGate';
 import { useAlarmVerdict, useStrayRing } from '@/hooks/useVerdict';
 import { useVisitState } from '@/hooks/useVisitState';
 import { useEndWaking, useWaking } from '@/hooks/useWakeUp';
 import { useLocale } from '@/locales/locale';
-import type { TabProps } from '@/constants/routes';
-import { useUnlockGate } from '@/hooks/useUnlockGate';
 
 interface LeadActions extends Pick<AlarmRowProps, 'onOpen' | 'onSwitch'> {
   /** Called with the alarm as it was before a skip or a pause. */

@@ -1,8 +1,8 @@
 import { lazy } from 'react';
 
 import { ClosablePage } from '@/components/ClosablePage';
-import { useLocale } from '@/locales/locale';
 import type { StackProps } from '@/constants/routes';
+import { useLocale } from '@/locales/locale';
 
 const LicenceList = lazy(() => import('@/components/settings/LicenceList'));
 

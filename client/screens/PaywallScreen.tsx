@@ -3,14 +3,14 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { FeatureIntro } from '@/components/FeatureIntro';
 import { Notice } from '@/components/Notice';
 import { Page, PageScroll } from '@/components/Page';
-import { FeatureIntro } from '@/components/FeatureIntro';
 import { useScreenLayout } from '@/components/useScreenLayout';
+import type { StackProps } from '@/constants/routes';
 import { colors, radius, space } from '@/constants/theme';
 import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/constants/routes';
 
 export default function PaywallScreen({ navigation, route }: StackProps<'Paywall'>) {
   const { t } = useLocale();

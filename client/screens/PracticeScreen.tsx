@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { CheckView } from '@/components/checks/CheckView';
 import { NoCheckView } from '@/components/checks/NoCheckView';
 import { PassedView } from '@/components/checks/PassedView';
-import { dealTask, submitTask, type Progress } from '@/domain/checks/task';
+import type { StackProps } from '@/constants/routes';
+import { dealTask, type Progress, submitTask } from '@/domain/checks/task';
 import { MINUTE, SECOND } from '@/domain/time';
 import { useMoment } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/constants/routes';
 
 /**
  * The real check on a task of its own. It never touches the store, so it records and cancels

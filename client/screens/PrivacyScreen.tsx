@@ -1,9 +1,9 @@
 import { lazy } from 'react';
 
 import { ClosablePage } from '@/components/ClosablePage';
+import type { StackProps } from '@/constants/routes';
 import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/constants/routes';
 
 const PrivacyText = lazy(() => import('@/components/settings/PrivacyText'));
 

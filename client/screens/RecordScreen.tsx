@@ -23,8 +23,8 @@ import {
 } from '@/domain/record/record';
 import { dateAt, monthOf } from '@/domain/time';
 import { useMoment } from '@/hooks/useMoment';
-import { useMedian, useMonthRecord, useStreak } from '@/hooks/useRecord';
 import { useStorageNotices } from '@/hooks/useNotices';
+import { useMedian, useMonthRecord, useStreak } from '@/hooks/useRecord';
 import { useWeekExport } from '@/hooks/useWeekExport';
 import { useLocale } from '@/locales/locale';
 

@@ -13,12 +13,14 @@ import { DaySection } from '@/components/reliability/DaySection';
 import { MorningRings } from '@/components/reliability/MorningRings';
 import { VerdictCard } from '@/components/reliability/VerdictCard';
 import { TitleBar } from '@/components/TitleBar';
+import type { TabProps } from '@/constants/routes';
 import { space } from '@/constants/theme';
 import type { ReportedMorning } from '@/domain/rings/report';
 import { isAllClear, isAtRisk, isStale, type Verdict } from '@/domain/rings/verdict';
 import { dateAt } from '@/domain/time';
 import { useBusy } from '@/hooks/useBusy';
 import { useMoment, useZone } from '@/hooks/useMoment';
+import { useDamageNotices, useFaultNotice } from '@/hooks/useNotices';
 import { usePorts } from '@/hooks/usePorts';
 import {
   useReliability,
@@ -26,11 +28,9 @@ import {
   useSystemWatch,
   useTestRing,
 } from '@/hooks/useReliability';
-import { useDamageNotices, useFaultNotice } from '@/hooks/useNotices';
 import { useRemedy, useVerdict } from '@/hooks/useVerdict';
 import { useLocale } from '@/locales/locale';
 import { dayAndTime, sentences } from '@/locales/phrases';
-import type { TabProps } from '@/constants/routes';
 
 interface Props extends Pick<TabProps<'Reliability'>, 'navigation'> {
   verdict: Verdict;

@@ -13,17 +13,17 @@ import { Section } from '@/components/Section';
 import { TrialCard } from '@/components/settings/TrialCard';
 import { Switch } from '@/components/Switch';
 import { TitleBar } from '@/components/TitleBar';
+import type { TabProps } from '@/constants/routes';
 import { space } from '@/constants/theme';
 import { appliesIn, cityForZone } from '@/domain/sun/sunrise';
 import { dateAt } from '@/domain/time';
 import { useLogText } from '@/hooks/useLog';
 import { useZone } from '@/hooks/useMoment';
+import { useOnFocus } from '@/hooks/useOnFocus';
 import { usePorts } from '@/hooks/usePorts';
 import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
 import { useLocationOnce } from '@/hooks/useSunrise';
 import { useLocale } from '@/locales/locale';
-import type { TabProps } from '@/constants/routes';
-import { useOnFocus } from '@/hooks/useOnFocus';
 
 const SYSTEM_NAMES = { ios: 'iOS', android: 'Android' };
 

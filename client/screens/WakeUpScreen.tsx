@@ -9,10 +9,11 @@ import { HonestExitDialog } from '@/components/HonestExitDialog';
 import { Notices } from '@/components/Notice';
 import { SECOND } from '@/domain/time';
 import { useNextMorning } from '@/hooks/useAlarms';
+import { useBackOverride } from '@/hooks/useBackOverride';
 import { useMoment, useZone } from '@/hooks/useMoment';
+import { useUrgentNotices } from '@/hooks/useNotices';
 import { usePorts } from '@/hooks/usePorts';
 import { useStreak } from '@/hooks/useRecord';
-import { useUrgentNotices } from '@/hooks/useNotices';
 import {
   type LiveWaking,
   useAlarmsDueSoon,
@@ -24,7 +25,6 @@ import {
   useWaking,
 } from '@/hooks/useWakeUp';
 import { type Locale, useLocale } from '@/locales/locale';
-import { useBackOverride } from '@/hooks/useBackOverride';
 
 /** What to say when the system holds no ring to come. */
 function noRingText({ t }: Locale, { waking, awaitingPass }: LiveWaking) {

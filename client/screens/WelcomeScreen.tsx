@@ -1,14 +1,14 @@
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Page, PageScroll } from '@/components/Page';
 import { FeatureIntro } from '@/components/FeatureIntro';
+import { Page, PageScroll } from '@/components/Page';
 import { useScreenLayout } from '@/components/useScreenLayout';
+import type { StackProps } from '@/constants/routes';
 import { TRIAL_DAYS } from '@/domain/trial';
 import { useBusy } from '@/hooks/useBusy';
 import { usePermission } from '@/hooks/usePermission';
 import { usePrice } from '@/hooks/usePurchase';
 import { useLocale } from '@/locales/locale';
-import type { StackProps } from '@/constants/routes';
 
 export default function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
   const { t } = useLocale();

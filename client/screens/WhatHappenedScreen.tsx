@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { usePageContent } from '@/components/Page';
 import { DaySection } from '@/components/reliability/DaySection';
 import { LogRow } from '@/components/reliability/LogRow';
+import type { StackProps } from '@/constants/routes';
 import { linesByDay } from '@/domain/log';
 import { dateAt } from '@/domain/time';
 import { useLog } from '@/hooks/useLog';
@@ -14,7 +15,6 @@ import { useMoment } from '@/hooks/useMoment';
 import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
 import { sentences } from '@/locales/phrases';
-import type { StackProps } from '@/constants/routes';
 
 export default function WhatHappenedScreen({ navigation }: StackProps<'WhatHappened'>) {
   const { t } = useLocale();

@@ -1,12 +1,12 @@
 import type { Ports } from '@/ports';
 
-import type { Store } from '.';
 import { selectNextChange } from './selectors/waking';
 import type { RootState } from './state';
 import { open } from './thunks/lifecycle';
 import { persist } from './thunks/persist';
 import { refreshOwnership } from './thunks/purchase';
 import { rebook } from './thunks/rebook';
+import type { Store } from '.';
 
 const STORED = ['agenda', 'tasks', 'profile', 'place'] as const;
 

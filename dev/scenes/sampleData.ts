@@ -2,18 +2,18 @@
 import {
   type Alarm,
   type AlarmSettings,
+  CHECK_METHODS,
   DEFAULT_SETTINGS,
   occurrenceOn,
   TONE_IDS,
-  CHECK_METHODS,
 } from '@/domain/alarms/alarm';
 import { armAlarm } from '@/domain/alarms/arm';
-import { morningId } from '@/domain/waking/morning';
 import type { LogEntry } from '@/domain/log';
+import type { WakeEvent } from '@/domain/record/wakeEvent';
 import { backupGap } from '@/domain/rings/ladder';
 import { RING_KINDS } from '@/domain/rings/ring';
 import { addDays, dateAt, HOUR, MINUTE, type Moment, SECOND, weekdayOf } from '@/domain/time';
-import type { WakeEvent } from '@/domain/record/wakeEvent';
+import { morningId } from '@/domain/waking/morning';
 
 export type SampleAlarm = Partial<AlarmSettings> & { enabled?: boolean };
 

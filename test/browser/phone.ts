@@ -1,7 +1,7 @@
 /**
  * Drives the simulated phone as a person would: through the app's screens and the control panel.
  */
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 
 /** A Thursday evening. */
 const START = new Date('2027-03-18T22:42:00+01:00');

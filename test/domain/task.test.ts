@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { CHECK_METHODS } from '@/domain/alarms/alarm';
 import { dealProblems } from '@/domain/checks/math';
 import { sentencesIn } from '@/domain/checks/sentences';
-import { checkTaskSchema, dealTask, submitTask, isComplete } from '@/domain/checks/task';
+import { checkTaskSchema, dealTask, isComplete, submitTask } from '@/domain/checks/task';
 import { LANGUAGES } from '@/domain/preferences';
 
 import { randomSource, SEEDED } from '../support/random';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { datesOf, weekOf } from '@/domain/calendar';
-import { instantAt } from '@/domain/time';
 import { chartWeek } from '@/domain/record/weekChart';
+import { instantAt } from '@/domain/time';
 
 import { SEEDED } from '../support/random';
 

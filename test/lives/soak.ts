@@ -1,7 +1,8 @@
 /** [PHONE=ios] npm run soak -- [--lives 20000] [--seed 1] [--jobs 2]. Job n uses seed + n. */
-import * as fc from 'fast-check';
 import { fork } from 'node:child_process';
 import { parseArgs } from 'node:util';
+
+import * as fc from 'fast-check';
 
 import { live } from './live';
 import type { Counts } from './oracle/verdicts';

@@ -1,6 +1,6 @@
 import { DAY, EVERY_DAY } from '@/domain/time';
 import { selectTally } from '@/store/selectors/rings';
-import { selectOpenTask, selectOpenCheck } from '@/store/selectors/waking';
+import { selectOpenCheck, selectOpenTask } from '@/store/selectors/waking';
 import { rebook } from '@/store/thunks/rebook';
 
 import { heardTimes, monday, phoneWithDailyAlarm } from '../support/monday';

@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS, MAX_ALARMS, MAX_LABEL_LENGTH } from '@/domain/alarms/alarm';
-import { deleteAlarm, endPause, saveAlarm, saveDraft, skipNext } from '@/store/thunks/alarms';
 import { selectAlarmList, selectRehearsalDue } from '@/store/selectors/alarms';
+import { deleteAlarm, endPause, saveAlarm, saveDraft, skipNext } from '@/store/thunks/alarms';
 
 import { openTestPhone, type TestPhone } from '../support/testPhone';
-import { heldRings, alarmNamed, allEvents, answerAt, passCheck, save } from '../support/user';
+import { alarmNamed, allEvents, answerAt, heldRings, passCheck, save } from '../support/user';
 
 let phone: TestPhone;
 

@@ -2,7 +2,7 @@ import { selectOpenTask, selectWaking } from '@/store/selectors/waking';
 import { acceptDamage, rescheduleAll } from '@/store/thunks/reliability';
 
 import type { TestPhone } from '../support/testPhone';
-import { heldRings, allEvents, answerAt, passCheck } from '../support/user';
+import { allEvents, answerAt, heldRings, passCheck } from '../support/user';
 import { fail, watch } from './calls';
 import { AGENDA, fixture, KEYS, storedPhone } from './storedPhone';
 

@@ -1,10 +1,10 @@
 import { addDays, DAY, EVERY_DAY } from '@/domain/time';
-import { selectOpenCheck, selectWaking, selectOpenTask } from '@/store/selectors/waking';
+import { selectOpenCheck, selectOpenTask, selectWaking } from '@/store/selectors/waking';
 import { monthDocument } from '@/store/storage/documents';
 import { encode } from '@/store/storage/format';
 
 import { createTestPhone } from '../support/testPhone';
-import { heldRings, allEvents, answerAt, passCheck, save } from '../support/user';
+import { allEvents, answerAt, heldRings, passCheck, save } from '../support/user';
 import { watch } from './calls';
 import { storedPhone } from './storedPhone';
 

@@ -4,7 +4,7 @@ import { purchase, restorePurchase } from '@/store/thunks/purchase';
 import { leaveWakeUp } from '@/store/thunks/wakeUp';
 
 import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
-import { heldRings, answerAt, exitHonestly, passCheck, save } from '../support/user';
+import { answerAt, exitHonestly, heldRings, passCheck, save } from '../support/user';
 import { holdUp } from './calls';
 
 let phone: TestPhone;

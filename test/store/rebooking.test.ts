@@ -6,7 +6,7 @@ import { ringTexts } from '@/locales/ringTexts';
 import { switchOff, switchOn } from '@/store/thunks/alarms';
 
 import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
-import { heldRings, alarmNamed, allEvents, answerAt, save } from '../support/user';
+import { alarmNamed, allEvents, answerAt, heldRings, save } from '../support/user';
 import { fail, holdUp, SCHEDULER_WRITES, watch } from './calls';
 
 let phone: TestPhone;

@@ -5,7 +5,7 @@ import { takeLocation } from '@/store/thunks/location';
 import { rescheduleAll } from '@/store/thunks/reliability';
 
 import { settle, type TestPhone } from '../support/testPhone';
-import { heldRings, alarmNamed, allEvents, answerAt, passCheck, save } from '../support/user';
+import { alarmNamed, allEvents, answerAt, heldRings, passCheck, save } from '../support/user';
 import { fail, SCHEDULER_WRITES, watch } from './calls';
 import { AGENDA, KEYS, storedPhone } from './storedPhone';
 

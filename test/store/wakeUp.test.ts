@@ -1,11 +1,11 @@
 import type { CheckMethod } from '@/domain/alarms/alarm';
-import { selectOpenCheck, selectWaking, selectOpenTask } from '@/store/selectors/waking';
 import { selectConfirmedStillRings, selectTally } from '@/store/selectors/rings';
+import { selectOpenCheck, selectOpenTask, selectWaking } from '@/store/selectors/waking';
 import { bookTestRing, TEST_RING_DELAY } from '@/store/thunks/reliability';
 import { confirmAwake, stopRinging, updateTask } from '@/store/thunks/wakeUp';
 
 import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
-import { heldRings, allEvents, answerAt, passCheck, save, startCheck } from '../support/user';
+import { allEvents, answerAt, heldRings, passCheck, save, startCheck } from '../support/user';
 import { fail, holdUp, watch } from './calls';
 
 const monday = (time: string) => Date.parse(`2027-01-11T${time}+01:00`);

@@ -1,9 +1,9 @@
-import { clamp } from '@/domain/range';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { colors, space } from '@/constants/theme';
 import type { Intensity } from '@/domain/alarms/alarm';
+import { clamp } from '@/domain/range';
 import { MINUTE, SECOND } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 import { joinWithDots } from '@/locales/phrases';

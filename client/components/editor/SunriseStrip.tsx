@@ -1,9 +1,9 @@
-import { clamp } from '@/domain/range';
 import { useId, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
+import { clamp } from '@/domain/range';
 import type { Sunrise } from '@/domain/sun/sunrise';
 import { localTime, type TimeOfDay } from '@/domain/time';
 import { useLocale } from '@/locales/locale';

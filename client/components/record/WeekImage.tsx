@@ -1,9 +1,9 @@
 import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, type Weight } from '@/constants/theme';
-import { localTime, weekdayOf } from '@/domain/time';
 import { roundTimeToRise } from '@/domain/record/record';
 import type { WeekChart } from '@/domain/record/weekChart';
+import { localTime, weekdayOf } from '@/domain/time';
 import { useLocale } from '@/locales/locale';
 
 import { AppText } from '../AppText';

@@ -1,6 +1,6 @@
 /** A week's mornings on an axis of minutes since midnight. */
+import { datesOf, type DateSpan } from '../calendar';
 import { numbersIn } from '../range';
-import { type DateSpan, datesOf } from '../calendar';
 import { localTime, MINUTE } from '../time';
 import { type DaySource, type RecordedDay, recordedDay } from './day';
 import { wakingsWithin } from './record';

@@ -3,7 +3,7 @@ import { type Alarm, type AlarmSettings, sameSettings } from '../alarms/alarm';
 import { dateBack } from '../alarms/pause';
 import { MINUTE, type Moment, onWeekdayFrom, weekdayOf } from '../time';
 import { isAmong, type MorningName, sameMorning, snoozesLeft } from '../waking/morning';
-import { queueOf, type QueuedRing, type Waking } from '../waking/waking';
+import { type QueuedRing, queueOf, type Waking } from '../waking/waking';
 import { nextFiring } from './firing';
 import { ladder, soundName, soundOf } from './ladder';
 import type { Firing, RingKind, RingSpec, RingTexts, Timing } from './ring';

@@ -1,8 +1,8 @@
 /** Sunrise with no network and no permission: each time zone stands for its reference city. */
 import { getTimes } from 'suncalc';
 
-import type { Place, SavedLocation } from './place';
 import { instantAt, MINUTE, zoneOffset } from '../time';
+import type { Place, SavedLocation } from './place';
 import { ZONE_ALIASES, ZONE_CITIES } from './zoneTable';
 
 const SEA_LEVEL = 0;

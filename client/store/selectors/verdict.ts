@@ -1,8 +1,8 @@
-import { type Conditions, verdictOn, nextMorningSlots, strayRings } from '@/domain/rings/verdict';
+import { type Conditions, nextMorningSlots, strayRings, verdictOn } from '@/domain/rings/verdict';
 
 import type { RootState } from '../state';
 import { createSelector } from './createSelector';
-import { selectDifference, selectPlanTime, selectAwaitingPass } from './rings';
+import { selectAwaitingPass, selectDifference, selectPlanTime } from './rings';
 
 const selectConditions = createSelector(
   [

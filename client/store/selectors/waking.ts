@@ -1,4 +1,4 @@
-import { MORNING_SPAN, lastStepAt } from '@/domain/waking/morning';
+import { lastStepAt, MORNING_SPAN } from '@/domain/waking/morning';
 import { summarize } from '@/domain/waking/summary';
 import { endsAt, openCheck, ringsOf, type Waking } from '@/domain/waking/waking';
 

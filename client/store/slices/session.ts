@@ -1,8 +1,8 @@
-import { sameValue } from '@/domain/sameValue';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { stoppedTestRing } from '@/domain/checks/rehearsal';
 import type { Preferences } from '@/domain/preferences';
+import { sameValue } from '@/domain/sameValue';
 import { isResultStale, type Result } from '@/domain/waking/result';
 
 import { clockRead, systemObserved, wakeConfirmed } from '../actions';

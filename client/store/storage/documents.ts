@@ -6,10 +6,10 @@ import { alarmSchema } from '@/domain/alarms/alarm';
 import { lastChoicesSchema } from '@/domain/alarms/lastChoices';
 import { checkTaskSchema } from '@/domain/checks/task';
 import { instantField } from '@/domain/fields';
+import { type WakeEvent, wakeEventSchema } from '@/domain/record/wakeEvent';
+import { savedLocationSchema } from '@/domain/sun/place';
 import { morningNameSchema } from '@/domain/waking/morning';
 import { wakingSchema } from '@/domain/waking/waking';
-import { savedLocationSchema } from '@/domain/sun/place';
-import { type WakeEvent, wakeEventSchema } from '@/domain/record/wakeEvent';
 
 import { NO_PLACE, type PlaceState } from '../slices/place';
 import { NEW_PROFILE, type Profile } from '../slices/profile';

@@ -13,9 +13,9 @@ import { selectAlarmsWithWrongRings, selectPermission } from '../selectors/rings
 import { selectIsLoaded } from '../selectors/session';
 import {
   alarmDeleted,
+  alarmPaused,
   alarmSaved,
   alarmSwitchedOff,
-  alarmPaused,
   pauseSet,
 } from '../slices/agenda';
 import { choicesSaved } from '../slices/profile';

@@ -5,8 +5,8 @@ import { monthOf } from '@/domain/time';
 import {
   selectMissingMonths,
   selectStreakOn,
-  selectWeekImage,
   selectToday,
+  selectWeekImage,
 } from '../selectors/record';
 import { monthsRead } from '../slices/history';
 import type { AsyncThunk, RootState } from '../state';

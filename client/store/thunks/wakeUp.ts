@@ -10,7 +10,7 @@ import { selectNextAlarm } from '../selectors/alarms';
 import { selectEvents } from '../selectors/record';
 import { selectAlarmsDueSoon } from '../selectors/result';
 import { selectLocale } from '../selectors/session';
-import { selectOpenTask, selectOpenCheck, selectWaking } from '../selectors/waking';
+import { selectOpenCheck, selectOpenTask, selectWaking } from '../selectors/waking';
 import { checkTakenEarly } from '../slices/agenda';
 import { ratingRequested } from '../slices/profile';
 import { rehearsalHandled, wakeUpLeft } from '../slices/session';
