@@ -6,6 +6,7 @@ with="sh scripts/native/with.sh"
 
 $with swift swift format lint --strict --recursive modules targets test/native/programs
 find modules targets -name '*.swift' -print0 | $with swift xargs -0 -n 1 swiftc -parse
+sh scripts/native/names.sh
 $with kotlin ktlint --relative 'modules/*/android/src/**/*.kt' 'test/native/programs/*.kt'
 
 for phone in android ios; do
