@@ -44,7 +44,7 @@ function updatedPhone(format: number) {
   return phone;
 }
 
-describe.each([1])('rings booked in format %i, with the app not yet opened,', (format) => {
+describe.each([1, 2])('rings booked in format %i, with the app not yet opened,', (format) => {
   test('snooze, ring and stop, and the app then finds the check', async () => {
     const phone = updatedPhone(format);
     await answerAt(phone, tuesday('07:09:30'), 'snooze');

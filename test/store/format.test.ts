@@ -10,7 +10,7 @@ import { storedPhone } from './storedPhone';
 
 const today = (time: string) => Date.parse(`2027-02-02T${time}+01:00`);
 
-test.each([1])('stored format %i opens whole', async (format) => {
+test.each([1, 2])('stored format %i opens whole', async (format) => {
   const phone = await storedPhone(format);
   await phone.open();
 
