@@ -42,6 +42,10 @@ const blockedPermissions = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
+const fonts = ['400Regular', '600SemiBold', '800ExtraBold'].map(
+  (weight) => `node_modules/@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`,
+);
+
 const config: ExpoConfig = {
   name: 'Surerise',
   slug: 'surerise',
@@ -109,6 +113,7 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    ['expo-font', { fonts }],
     // All our languages run left to right, so a right-to-left phone must not mirror the layout.
     ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     [

@@ -1,11 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
-import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { loadAsync, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { ErrorBoundary, ErrorPage } from '@/components/ErrorPage';
@@ -19,17 +16,15 @@ import { run } from '@/store/run';
 import { selectLocale } from '@/store/selectors/session';
 import { open } from '@/store/thunks/lifecycle';
 
-const FONTS = { Nunito_400Regular, Nunito_600SemiBold, Nunito_800ExtraBold, ...Feather.font };
-
-// The fonts load while the store starts. `useFonts` joins this request and reports how it ended.
-void Promise.allSettled([loadAsync(FONTS)]);
+// The icon font loads while the store starts. `useFonts` joins this request and reports how it ended.
+void Promise.allSettled([loadAsync(Feather.font)]);
 
 /** Renders nothing, which keeps the splash screen up, until the state and fonts have loaded. */
 function Shell() {
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => state.session.status);
   const locale = useAppSelector(selectLocale);
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [fontsLoaded, fontError] = useFonts(Feather.font);
   const waiting = status === 'loading' || status === 'loaded' || !(fontsLoaded || fontError);
 
   useEffect(() => {
@@ -57,7 +52,8 @@ function Shell() {
  */
 export default function App({ ports }: { ports: Ports }) {
   const [store] = useState(() => createStore(ports));
-  useEffect(() => run(store, ports), [store, ports]);
+  // A layout effect starts reading storage without waiting for a frame.
+  useLayoutEffect(() => run(store, ports), [store, ports]);
   return (
     <PortsContext value={ports}>
       <Provider store={store}>

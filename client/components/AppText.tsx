@@ -1,9 +1,10 @@
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
   type ColorName,
   colors,
   nunito,
+  nunitoOnIos,
   systemFace,
   type TextSize,
   typeScale,
@@ -20,6 +21,8 @@ export interface Typography {
   /** A tighter limit on the text size setting, for text in a box that cannot grow. */
   maxScale?: number;
 }
+
+const NUNITO = Platform.OS === 'ios' ? nunitoOnIos : nunito;
 
 const textStyles = new Map<string, TextStyle>();
 
@@ -51,7 +54,7 @@ export function useTypography({
   const { language, textScale } = useLocale();
   const step = typeScale[size];
   const scale = Math.min(textScale, maxScale ?? step.maxScale);
-  const face = !digits && (language === 'ko' || language === 'zh-Hant') ? systemFace : nunito;
+  const face = !digits && (language === 'ko' || language === 'zh-Hant') ? systemFace : NUNITO;
   return textStyle(face[weight ?? step.weight], size, scale, color);
 }
 

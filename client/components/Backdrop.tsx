@@ -1,45 +1,39 @@
-import { type PropsWithChildren, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import type { PropsWithChildren } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { type Accent, colors } from '@/constants/theme';
+import { type Accent, tint } from '@/constants/theme';
 
 const RADIUS = 250;
-const CIRCLES = [
-  { r: 110, opacity: 0.17 },
-  { r: 165, opacity: 0.12 },
-  { r: 225, opacity: 0.06 },
+const RINGS = [
+  { size: 222, opacity: 0.17 },
+  { size: 332, opacity: 0.12 },
+  { size: 452, opacity: 0.06 },
 ];
+
+const BACKGROUND_IMAGE = Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
+
+const gradientOf = (accent: Accent) =>
+  `radial-gradient(circle closest-side, ${tint(accent, 0.24)}, ${tint(accent, 0.11)} 55%, ${tint(accent, 0)})`;
 
 export interface BackdropProps extends PropsWithChildren {
   accent?: Accent;
-  /** The distance from the top of the page to its centre. */
+  /** How far down the page its centre lies. */
   centerY?: number;
 }
 
 /** The glow and rings behind every page. Children are centred on it. */
 export function Backdrop({ accent = 'orange', centerY = 126, children }: BackdropProps) {
-  const id = useId();
-  const color = colors[accent];
   return (
-    <View aria-hidden style={[styles.backdrop, { top: centerY - RADIUS }]}>
-      <Svg
-        width={2 * RADIUS}
-        height={2 * RADIUS}
-        viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}
-      >
-        <Defs>
-          <RadialGradient id={id}>
-            <Stop offset={0} stopColor={color} stopOpacity={0.24} />
-            <Stop offset={0.55} stopColor={color} stopOpacity={0.11} />
-            <Stop offset={1} stopColor={color} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Circle r={RADIUS} fill={`url(#${id})`} />
-        {CIRCLES.map((circle) => (
-          <Circle key={circle.r} {...circle} fill="none" stroke={color} strokeWidth={2} />
-        ))}
-      </Svg>
+    <View
+      aria-hidden
+      style={[styles.backdrop, { top: centerY - RADIUS, [BACKGROUND_IMAGE]: gradientOf(accent) }]}
+    >
+      {RINGS.map(({ size, opacity }) => (
+        <View
+          key={size}
+          style={[styles.ring, { width: size, height: size, borderColor: tint(accent, opacity) }]}
+        />
+      ))}
       {children}
     </View>
   );
@@ -48,9 +42,12 @@ export function Backdrop({ accent = 'orange', centerY = 126, children }: Backdro
 const styles = StyleSheet.create({
   backdrop: {
     position: 'absolute',
+    width: 2 * RADIUS,
+    height: 2 * RADIUS,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  ring: { position: 'absolute', borderWidth: 2, borderRadius: RADIUS },
 });

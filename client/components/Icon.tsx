@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { type Accent, type ColorName, colors, radius, textOn, tint } from '@/constants/theme';
 
@@ -13,7 +13,17 @@ interface IconProps {
 
 /** Hidden from screen readers, so its meaning must also be given in text. */
 export function Icon({ name, size = 18, color = 'secondary' }: IconProps) {
-  return <Feather aria-hidden name={name} size={size} color={colors[color]} />;
+  // The library's component checks that the font is loaded for every icon. The app waits for it once.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.icon, { fontSize: size, color: colors[color] }]}
+    >
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
+  );
 }
 
 interface TileProps {
@@ -33,6 +43,7 @@ export function IconTile({ name, accent = 'orange', disc }: TileProps) {
 }
 
 const styles = StyleSheet.create({
+  icon: { fontFamily: Feather.getFontFamily() },
   tile: {
     width: 40,
     height: 40,

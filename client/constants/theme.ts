@@ -63,10 +63,17 @@ export const MAX_PAGE_WIDTH = 560;
 
 export type Weight = 'regular' | 'semibold' | 'heavy';
 
+/** A build embeds these. Android names a font after its file, and iOS by its PostScript name. */
 export const nunito = {
   regular: { fontFamily: 'Nunito_400Regular' },
   semibold: { fontFamily: 'Nunito_600SemiBold' },
   heavy: { fontFamily: 'Nunito_800ExtraBold' },
+} as const;
+
+export const nunitoOnIos = {
+  regular: { fontFamily: 'Nunito-Regular' },
+  semibold: { fontFamily: 'Nunito-SemiBold' },
+  heavy: { fontFamily: 'Nunito-ExtraBold' },
 } as const;
 
 /** For Korean and Chinese, which Nunito does not cover. */

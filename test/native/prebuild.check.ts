@@ -6,6 +6,7 @@ import { describe, it } from 'node:test';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { nunito, nunitoOnIos, type Weight } from '@/constants/theme';
 import { INTENSITIES, TONE_NAMES } from '@/domain/alarms/alarm';
 import { LANGUAGES } from '@/domain/preferences';
 import { permissionTexts } from '@/locales/permissionTexts';
@@ -64,6 +65,18 @@ describe('the iOS project', () => {
     );
     for (const key of ['DEVELOPMENT_TEAM', 'MARKETING_VERSION']) {
       assert.deepEqual(widget.setting(key), app.setting(key));
+    }
+  });
+
+  it('embeds each font, under the PostScript name that the theme gives it', () => {
+    for (const weight of Object.keys(nunito) as Weight[]) {
+      const { fontFamily } = nunito[weight];
+      const file = `${fontFamily}.ttf`;
+      assertHas(app.members, `${file} in Resources`);
+      assertHas(plist, '<key>UIAppFonts</key>', `<string>${file}</string>`);
+      const folder = `node_modules/@expo-google-fonts/nunito/${fontFamily.replace('Nunito_', '')}`;
+      const name = Buffer.from(nunitoOnIos[weight].fontFamily, 'utf16le').swap16();
+      assert.ok(readFileSync(at(`${folder}/${file}`)).includes(name), `${file} has another name`);
     }
   });
 
@@ -153,6 +166,15 @@ describe('the Android project', () => {
     const modules = linked('android');
     assert.equal(modules['expo-notifications'], undefined);
     assert.equal(modules['expo-application'], undefined);
+  });
+
+  it('embeds each font, under the file name that the theme gives it', () => {
+    for (const { fontFamily } of Object.values(nunito)) {
+      assert.ok(
+        existsSync(at(`${MAIN}/assets/fonts/${fontFamily}.ttf`)),
+        `${fontFamily} is missing`,
+      );
+    }
   });
 
   it('bundles all 24 tones and keeps them from the resource shrinker', () => {

@@ -4,9 +4,9 @@ import { type Accent, space } from '@/constants/theme';
 
 import { Button } from '../Button';
 import { Page } from '../Page';
-import { AfterFirstPaint } from './AfterFirstPaint';
 import { CountdownBar, type CountdownProps } from './Countdown';
 import { Ripples } from './Ripples';
+import { useHasPainted } from './useHasPainted';
 
 export interface Frame {
   accent: Accent;
@@ -24,11 +24,7 @@ interface Props extends Frame, PropsWithChildren {
 /** What surrounds every task: the backdrop, the countdown and the exit. */
 export function CheckFrame(props: Props) {
   const { accent, countdown, exit, dialY, clearance = space.md } = props;
-  const ripples = (
-    <AfterFirstPaint>
-      <Ripples accent={accent} />
-    </AfterFirstPaint>
-  );
+  const ripples = useHasPainted() && <Ripples accent={accent} />;
   return (
     <Page
       backdrop={{ accent, centerY: dialY, children: ripples }}

@@ -11,11 +11,11 @@ import { AppText } from '../AppText';
 import { playHaptic } from '../haptics';
 import { Column } from '../Layout';
 import { useScreenLayout } from '../useScreenLayout';
-import { AfterFirstPaint } from './AfterFirstPaint';
 import { ShakingPhone } from './ShakingPhone';
 import { type Meter, StrengthMeter } from './StrengthMeter';
 import { TaskBody, type TaskProps } from './TaskBody';
 import { useFeedbackMotion } from './useFeedbackMotion';
+import { useHasPainted } from './useHasPainted';
 import { type Accelerometer, useShakes } from './useShakes';
 
 const RADIUS = 47;
@@ -32,6 +32,7 @@ export function ShakeTask({ task, round, rounds, sensor, onChange, onNoSensor }:
   const { short } = useScreenLayout();
   const [countAtStart] = useState(task.count);
   const feedback = useFeedbackMotion();
+  const painted = useHasPainted();
   const meter = useRef<Meter>(null);
 
   useShakes(sensor, {
@@ -72,11 +73,7 @@ export function ShakeTask({ task, round, rounds, sensor, onChange, onNoSensor }:
               />
             ))}
           </Svg>
-          <View style={{ height: size / 6 }}>
-            <AfterFirstPaint>
-              <ShakingPhone size={size / 6} />
-            </AfterFirstPaint>
-          </View>
+          <View style={{ height: size / 6 }}>{painted && <ShakingPhone size={size / 6} />}</View>
           <Animated.View style={feedback.style}>
             <AppText digits size={short ? 'display' : 'giant'}>
               {task.count}
@@ -86,11 +83,7 @@ export function ShakeTask({ task, round, rounds, sensor, onChange, onNoSensor }:
             {total}
           </AppText>
         </View>
-        <View style={styles.meter}>
-          <AfterFirstPaint>
-            <StrengthMeter ref={meter} />
-          </AfterFirstPaint>
-        </View>
+        <View style={styles.meter}>{painted && <StrengthMeter ref={meter} />}</View>
         <AppText center size="small" maxScale={1.3} color="secondary" style={styles.explanation}>
           {t('shake.meter')}
         </AppText>
