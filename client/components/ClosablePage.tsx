@@ -1,4 +1,4 @@
-import { type PropsWithChildren, Suspense } from 'react';
+import type { PropsWithChildren } from 'react';
 
 import { useLocale } from '@/locales/locale';
 
@@ -13,15 +13,11 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
-/** A read-only page with a Close button. Its content may load lazily. */
+/** A read-only page with a Close button. */
 export function ClosablePage({ icon, title, onClose, children }: Props) {
   const { t } = useLocale();
   const close = (
     <Button iconOnly look="quiet" icon="x" label={t('common.close')} onPress={onClose} />
   );
-  return (
-    <Page header={<TitleBar icon={icon} title={title} end={close} />}>
-      <Suspense>{children}</Suspense>
-    </Page>
-  );
+  return <Page header={<TitleBar icon={icon} title={title} end={close} />}>{children}</Page>;
 }

@@ -1,10 +1,7 @@
-import { lazy } from 'react';
-
 import { ClosablePage } from '@/components/ClosablePage';
+import { LicenceList } from '@/components/settings/LicenceList';
 import type { StackProps } from '@/constants/routes';
 import { useLocale } from '@/locales/locale';
-
-const LicenceList = lazy(() => import('@/components/settings/LicenceList'));
 
 export default function LicencesScreen({ navigation }: StackProps<'Licences'>) {
   const { t } = useLocale();

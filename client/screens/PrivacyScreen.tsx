@@ -1,11 +1,8 @@
-import { lazy } from 'react';
-
 import { ClosablePage } from '@/components/ClosablePage';
+import { PrivacyText } from '@/components/settings/PrivacyText';
 import type { StackProps } from '@/constants/routes';
 import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
-
-const PrivacyText = lazy(() => import('@/components/settings/PrivacyText'));
 
 export default function PrivacyScreen({ navigation }: StackProps<'Privacy'>) {
   const { t } = useLocale();

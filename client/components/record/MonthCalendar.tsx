@@ -1,4 +1,4 @@
-import { lazy, type PropsWithChildren, Suspense } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, space } from '@/constants/theme';
@@ -14,11 +14,7 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { MonthGrid } from '../MonthGrid';
 import { CalendarDay, dayMarks } from './CalendarDay';
-
-// On a phone an import runs at once, so it waits a frame for the calendar to be drawn.
-const SwipeArea = lazy(() =>
-  new Promise((drawn) => requestAnimationFrame(drawn)).then(() => import('./SwipeArea')),
-);
+import { SwipeArea } from './SwipeArea';
 
 interface Props {
   month: string;
@@ -56,34 +52,31 @@ export function MonthCalendar({ month, source, tally, marked, onMonth, onDay }: 
     return t('record.tally', { up: tally.up, count: tally.days });
   }
 
-  const grid = (
-    <MonthGrid
-      month={month}
-      summary={summary()}
-      onMonth={onMonth}
-      renderDay={(date) => {
-        const day = days.find((one) => one.date === date);
-        return (
-          day && (
-            <CalendarDay
-              // Otherwise a swipe that began on a cell presses the day that takes its place.
-              key={date}
-              day={day}
-              isToday={date === today}
-              isSettled={date < today && tally !== null}
-              marked={date === marked}
-              onPress={onDay}
-            />
-          )
-        );
-      }}
-    />
-  );
   return (
     <Card style={styles.card}>
-      <Suspense fallback={grid}>
-        <SwipeArea onSwipe={(step) => onMonth(addMonths(month, step))}>{grid}</SwipeArea>
-      </Suspense>
+      <SwipeArea onSwipe={(step) => onMonth(addMonths(month, step))}>
+        <MonthGrid
+          month={month}
+          summary={summary()}
+          onMonth={onMonth}
+          renderDay={(date) => {
+            const day = days.find((one) => one.date === date);
+            return (
+              day && (
+                <CalendarDay
+                  // Otherwise a swipe that began on a cell presses the day that takes its place.
+                  key={date}
+                  day={day}
+                  isToday={date === today}
+                  isSettled={date < today && tally !== null}
+                  marked={date === marked}
+                  onPress={onDay}
+                />
+              )
+            );
+          }}
+        />
+      </SwipeArea>
       <Row wrap gap={space.md} style={styles.legend}>
         <Key name={t('record.confirmed')}>
           <View style={[styles.dot, dayMarks.confirmed]} />

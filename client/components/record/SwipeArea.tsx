@@ -15,8 +15,7 @@ interface Props extends PropsWithChildren {
   onSwipe(step: 1 | -1): void;
 }
 
-/** Load it lazily: the gesture library brings in Reanimated, which is slow to load. */
-export default function SwipeArea({ onSwipe, children }: Props) {
+export function SwipeArea({ onSwipe, children }: Props) {
   const [shift] = useState(() => new Animated.Value(0));
   const pan = Gesture.Pan()
     .runOnJS(true)

@@ -55,7 +55,7 @@ function Licence({ name, licence, text: index }: (typeof licences.packages)[numb
   );
 }
 
-export default function LicenceList() {
+export function LicenceList() {
   const { t } = useLocale();
   return (
     <FlatList

@@ -14,7 +14,7 @@ interface Props {
   privacyUrl: string;
 }
 
-export default function PrivacyText({ supportAddress, privacyUrl }: Props) {
+export function PrivacyText({ supportAddress, privacyUrl }: Props) {
   const { summary, sections, contact, published, updated } = privacyPolicies[useLocale().language];
   return (
     <ScrollView tabIndex={0} contentContainerStyle={usePageContent('screenEdge')}>
