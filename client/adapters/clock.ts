@@ -24,4 +24,5 @@ export const clock: Clock = {
     const timer = setTimeout(handler, clamp(instant - Date.now(), 0, LONGEST_DELAY));
     return () => clearTimeout(timer);
   },
+  whenIdle: () => new Promise((resolve) => requestIdleCallback(resolve)),
 };

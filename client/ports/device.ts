@@ -10,6 +10,8 @@ export interface Clock {
    * Calls back once, at `instant` or sooner, so the handler rereads the clock. Returns a cancel.
    */
   wakeAt(instant: number, handler: () => void): () => void;
+  /** Resolves once input and drawing have had their turn. */
+  whenIdle(): Promise<unknown>;
 }
 
 export interface Random {

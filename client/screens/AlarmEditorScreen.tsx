@@ -1,5 +1,5 @@
 import { type NavigationAction, useIsFocused, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -84,6 +84,8 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
   const next = nextOccurrence(drafted, moment);
   const date = next?.date ?? drafted.onceDate ?? dateAt(moment.now, moment.zone);
 
+  // True for the first render only, so that the top of the form is drawn before the rest.
+  const opening = useDeferredValue(false, true);
   const [saving, run] = useBusy();
   const [refusal, setRefusal] = useState<Exclude<SaveResult, 'saved' | 'lockedOut'> | null>(null);
   const [finished, setFinished] = useState(false);
@@ -153,13 +155,14 @@ export default function AlarmEditorScreen({ navigation, route }: StackProps<'Ala
           sunrise={sunriseOf(date)}
           offersNaps={route.params.id === undefined}
           preview={preview}
+          topOnly={opening}
           onChange={change}
           onPause={setPause}
           onTry={practise}
         >
           {sunriseOf(date) === 'unknown' && <LocationOffer />}
         </AlarmForm>
-        {alarm && route.params.id !== undefined && (
+        {!opening && alarm && route.params.id !== undefined && (
           <DeleteAlarm
             live={live}
             lockedOut={lockedOut}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AlarmRow, type AlarmRowProps } from '@/components/alarms/AlarmRow';
@@ -12,6 +12,7 @@ import { UNDO_BAR_CLEARANCE, UndoBar, type UndoBarProps } from '@/components/ala
 import { Button } from '@/components/Button';
 import { WakingCard } from '@/components/checks/WakingCard';
 import { Dialog } from '@/components/Dialog';
+import { loadEditor } from '@/components/editor/loadEditor';
 import { EmptyState } from '@/components/EmptyState';
 import { Notices } from '@/components/Notice';
 import { Page, PageScroll, usePageContent } from '@/components/Page';
@@ -28,6 +29,7 @@ import {
 } from '@/domain/alarms/alarmList';
 import { dateAt } from '@/domain/time';
 import { useAlarmCommands, useAlarmList, useLiveAlarmIds, useNextAlarm } from '@/hooks/useAlarms';
+import { useIdleSteps } from '@/hooks/useIdleSteps';
 import { useMoment } from '@/hooks/useMoment';
 import { useIsRebooking, useListNotices } from '@/hooks/useNotices';
 import { useAfterPermission, usePermission } from '@/hooks/usePermission';
@@ -93,10 +95,12 @@ function Lead(actions: LeadActions) {
   return upcoming ? <NextRing {...upcoming} {...actions} /> : <AllOffCard />;
 }
 
-function RowWithVerdict(props: Omit<AlarmRowProps, 'verdict' | 'strayRingAt'>) {
+const RowWithVerdict = memo(function RowWithVerdict(
+  props: Omit<AlarmRowProps, 'verdict' | 'strayRingAt'>,
+) {
   const { id } = props.alarm;
   return <AlarmRow {...props} verdict={useAlarmVerdict(id)} strayRingAt={useStrayRing(id)} />;
-}
+});
 
 function UndoBarWithVerdict(props: Omit<UndoBarProps, 'strayRingAt'>) {
   return <UndoBar {...props} strayRingAt={useStrayRing(props.alarm.id)} />;
@@ -139,6 +143,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
     today,
     zone,
   });
+  useIdleSteps([loadEditor, () => navigation.preload('Record')]);
 
   function add() {
     if (list.length >= MAX_ALARMS) setQuestion({ about: 'limit' });

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -162,5 +163,7 @@ function Record({ today }: { today: string }) {
 export default function RecordScreen() {
   const { now, zone } = useMoment();
   const today = dateAt(now, zone);
-  return <Record key={today} today={today} />;
+  // When preloaded behind another tab it renders in the background, which a tap can interrupt.
+  const preloaded = useDeferredValue(true, false);
+  return (useIsFocused() || preloaded) && <Record key={today} today={today} />;
 }

@@ -76,6 +76,8 @@ export function createSimulatedPhone(state: PhoneState) {
         queueMicrotask(setTimer);
         return timers.wakeAt(instant, handler);
       },
+      // Safari has no idle callback.
+      whenIdle: () => new Promise((resolve) => (window.requestIdleCallback ?? setTimeout)(resolve)),
     },
     random: { uuid, fraction: Math.random },
     device: {

@@ -77,7 +77,12 @@ export function createTestPhone(
         log.error(during, error);
       },
     },
-    clock: { now: () => moment.now, zone: () => moment.zone, wakeAt: timers.wakeAt },
+    clock: {
+      now: () => moment.now,
+      zone: () => moment.zone,
+      wakeAt: timers.wakeAt,
+      whenIdle: async () => {},
+    },
     random: { uuid, fraction: () => (seed = (seed * 48271) % 2147483647) / 2147483647 },
     device: {
       about: () => ({

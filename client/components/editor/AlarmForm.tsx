@@ -22,12 +22,14 @@ interface Props extends TimeCardProps {
   alarm: Alarm;
   date: string;
   preview: TonePreview;
+  /** Leaves out the sections that start below the screen's edge. */
+  topOnly: boolean;
   onPause(pause: Pause | null): void;
   onTry(): void;
 }
 
 /** Every setting of an alarm. Children go under the sunrise strip. */
-export function AlarmForm({ alarm, date, preview, onPause, onTry, ...timeCard }: Props) {
+export function AlarmForm({ alarm, date, preview, topOnly, onPause, onTry, ...timeCard }: Props) {
   const { settings, moment, onChange } = timeCard;
   const { t } = useLocale();
   return (
@@ -68,34 +70,38 @@ export function AlarmForm({ alarm, date, preview, onPause, onTry, ...timeCard }:
           onChange={onChange}
         />
       </Section>
-      <Section title={t('editor.sound')}>
-        <SoundCard
-          toneId={settings.toneId}
-          intensity={settings.intensity}
-          preview={preview}
-          onChange={onChange}
-        />
-      </Section>
-      <Section title={t('editor.snooze')}>
-        <SnoozeCard
-          snoozeMin={settings.snoozeMin}
-          snoozeLimit={settings.snoozeLimit}
-          onChange={onChange}
-        />
-      </Section>
-      <Section title={t('editor.driftOff')}>
-        <DriftOffCard
-          windowMin={settings.windowMin}
-          backupCount={settings.backupCount}
-          secondCheckMin={settings.secondCheckMin}
-          steps={ladder(settings, occurrenceOn(settings, date, moment.zone).firstRingAt)}
-          zone={moment.zone}
-          onChange={onChange}
-        />
-      </Section>
-      <Section title={t('editor.label')}>
-        <LabelField label={settings.label} onChange={(label) => onChange({ label })} />
-      </Section>
+      {!topOnly && (
+        <>
+          <Section title={t('editor.sound')}>
+            <SoundCard
+              toneId={settings.toneId}
+              intensity={settings.intensity}
+              preview={preview}
+              onChange={onChange}
+            />
+          </Section>
+          <Section title={t('editor.snooze')}>
+            <SnoozeCard
+              snoozeMin={settings.snoozeMin}
+              snoozeLimit={settings.snoozeLimit}
+              onChange={onChange}
+            />
+          </Section>
+          <Section title={t('editor.driftOff')}>
+            <DriftOffCard
+              windowMin={settings.windowMin}
+              backupCount={settings.backupCount}
+              secondCheckMin={settings.secondCheckMin}
+              steps={ladder(settings, occurrenceOn(settings, date, moment.zone).firstRingAt)}
+              zone={moment.zone}
+              onChange={onChange}
+            />
+          </Section>
+          <Section title={t('editor.label')}>
+            <LabelField label={settings.label} onChange={(label) => onChange({ label })} />
+          </Section>
+        </>
+      )}
     </>
   );
 }

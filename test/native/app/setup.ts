@@ -3,6 +3,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 import * as mockPhone from './services';
 
+// React Native has this, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
   const ours = { SureriseAlarm: 'alarm', SureriseStore: 'store' };

@@ -1,0 +1,25 @@
+import { labelFits } from '@/domain/alarms/label';
+
+import { Field } from '../Field';
+import { AlarmForm } from './AlarmForm';
+import { DateRow } from './DateRow';
+import { MethodPicker } from './MethodPicker';
+import { RepeatPicker } from './RepeatPicker';
+import { SunriseStrip } from './SunriseStrip';
+import { TimeCard } from './TimeCard';
+import { TimeWheel } from './TimeWheel';
+import { WheelColumn } from './WheelColumn';
+
+/** Loads what the editor's first frame needs. A module loads when an export is first named. */
+export const loadEditor = () => [
+  AlarmForm,
+  DateRow,
+  Field,
+  labelFits,
+  MethodPicker,
+  RepeatPicker,
+  SunriseStrip,
+  TimeCard,
+  TimeWheel,
+  WheelColumn,
+];
