@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { monthsOf, monthSpan, weekOf } from '@/domain/calendar';
 import { tallyDays, withDaysBeside } from '@/domain/record/record';
@@ -30,9 +30,12 @@ export const useMedian = (today: string) => useAppSelector((state) => selectMedi
 /** Reads a month, with the rest of its first and last week. */
 export function useMonthRecord(month: string, today: string) {
   const dispatch = useAppDispatch();
-  const source = useAppSelector((state) => selectDaySource(state, today));
-  const counted = useAppSelector(selectCountedEvents);
-  const missing = useAppSelector(selectMissingMonths);
+  // Deferred, so that the calendar behind a check does not hold up the check's result.
+  const { source, counted, missing } = useDeferredValue({
+    source: useAppSelector((state) => selectDaySource(state, today)),
+    counted: useAppSelector(selectCountedEvents),
+    missing: useAppSelector(selectMissingMonths),
+  });
   useEffect(() => {
     const { first, last } = monthSpan(month);
     const weeks = { first: weekOf(first).first, last: weekOf(last).last };

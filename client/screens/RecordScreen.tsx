@@ -49,7 +49,7 @@ function Figures({ today, streak }: { today: string; streak: number | null }) {
   );
 }
 
-function Record({ today }: { today: string }) {
+function Record({ today, focused }: { today: string; focused: boolean }) {
   const locale = useLocale();
   const { t } = locale;
   const { narrow, largeText } = useScreenLayout();
@@ -58,6 +58,8 @@ function Record({ today }: { today: string }) {
   const { source, tally, nothingRecorded } = useMonthRecord(month, today);
   const streak = useStreak();
   const weekExport = useWeekExport();
+  // The button shows that it is busy before the image is drawn.
+  const image = useDeferredValue(weekExport.image);
   const notices = useStorageNotices();
 
   // A day's mornings are under the calendar, which on most phones is out of sight.
@@ -128,7 +130,7 @@ function Record({ today }: { today: string }) {
         keyExtractor={({ first }) => first}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
-        windowSize={5}
+        windowSize={focused ? 5 : 1}
         contentContainerStyle={usePageContent('tabBar')}
         ListHeaderComponent={header}
         renderItem={({ item: week }) => (
@@ -144,7 +146,7 @@ function Record({ today }: { today: string }) {
           />
         )}
       />
-      {weekExport.image && <WeekCapture {...weekExport.image} onDrawn={weekExport.share} />}
+      {image && <WeekCapture {...image} onDrawn={weekExport.share} />}
       {weekExport.failed && (
         <Dialog
           icon="alert-triangle"
@@ -165,5 +167,7 @@ export default function RecordScreen() {
   const today = dateAt(now, zone);
   // When preloaded behind another tab it renders in the background, which a tap can interrupt.
   const preloaded = useDeferredValue(true, false);
-  return (useIsFocused() || preloaded) && <Record key={today} today={today} />;
+  const focused = useIsFocused();
+  const deferredFocus = useDeferredValue(focused);
+  return (focused || preloaded) && <Record key={today} today={today} focused={deferredFocus} />;
 }

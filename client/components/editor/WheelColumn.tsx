@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { PixelRatio, Pressable, StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
@@ -22,6 +22,7 @@ export const WHEEL_HEIGHT = 3 * ROW_HEIGHT;
 /** The column is this many turns long, and is put back to the middle one whenever it is set. */
 const TURNS = 41;
 const ROWS_AROUND = [-4, -3, -2, -1, 0, 1, 2, 3, 4];
+const ROWS_IN_VIEW = [-1, 0, 1];
 const REST_MS = 140;
 
 interface RowProps {
@@ -73,6 +74,8 @@ export function WheelColumn({ value, count, textOf, onChange, onPressCurrent }: 
   const offset = useSharedValue(start.y);
   const animated = !useReducedMotion();
   const dragging = useSharedValue(false);
+  // The first render has only the rows that can be seen.
+  const rows = useDeferredValue(ROWS_AROUND, ROWS_IN_VIEW);
   const rowInView = useRef(index);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -134,17 +137,19 @@ export function WheelColumn({ value, count, textOf, onChange, onPressCurrent }: 
       onContentSizeChange={() => scrollTo(rowInView.current, false)}
       onScroll={onScroll}
     >
-      {ROWS_AROUND.map((step) => index + step).map((row) => (
-        <WheelRow
-          key={row}
-          index={row}
-          text={textOf((row + count) % count)}
-          offset={offset}
-          onPress={(pressed) =>
-            pressed === index ? onPressCurrent() : scrollTo(pressed, animated)
-          }
-        />
-      ))}
+      {rows
+        .map((step) => index + step)
+        .map((row) => (
+          <WheelRow
+            key={row}
+            index={row}
+            text={textOf((row + count) % count)}
+            offset={offset}
+            onPress={(pressed) =>
+              pressed === index ? onPressCurrent() : scrollTo(pressed, animated)
+            }
+          />
+        ))}
     </Animated.ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { labelFits } from '@/domain/alarms/label';
+import Animated, { useAnimatedScrollHandler, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Field } from '../Field';
 import { AlarmForm } from './AlarmForm';
@@ -12,10 +12,13 @@ import { WheelColumn } from './WheelColumn';
 
 /** Loads what the editor's first frame needs. A module loads when an export is first named. */
 export const loadEditor = () => [
+  Animated.ScrollView,
+  Animated.View,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
   AlarmForm,
   DateRow,
   Field,
-  labelFits,
   MethodPicker,
   RepeatPicker,
   SunriseStrip,
