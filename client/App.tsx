@@ -6,7 +6,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { ErrorBoundary, ErrorPage } from '@/components/ErrorPage';
-import { PortsContext } from '@/hooks/usePorts';
+import { PortsContext, usePorts } from '@/hooks/usePorts';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { LocaleContext } from '@/locales/locale';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -21,6 +21,7 @@ void Promise.allSettled([loadAsync(Feather.font)]);
 
 /** Renders nothing, which keeps the splash screen up, until the state and fonts have loaded. */
 function Shell() {
+  const { log } = usePorts();
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => state.session.status);
   const locale = useAppSelector(selectLocale);
@@ -35,7 +36,7 @@ function Shell() {
   return (
     <LocaleContext value={locale}>
       <StatusBar style="light" />
-      <ErrorBoundary>
+      <ErrorBoundary onError={(error) => log.error('render', error)}>
         {status === 'ready' ? (
           <AppNavigator />
         ) : (

@@ -27,10 +27,14 @@ export function ErrorPage({ cause, onRetry }: Props) {
   );
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren> {
+export class ErrorBoundary extends Component<PropsWithChildren<{ onError(error: unknown): void }>> {
   state = { crashed: false };
 
   static getDerivedStateFromError = () => ({ crashed: true });
+
+  componentDidCatch(error: unknown) {
+    this.props.onError(error);
+  }
 
   render() {
     if (!this.state.crashed) return this.props.children;

@@ -1,6 +1,9 @@
 /** Each service answering, refusing and hanging, through its real adapter. */
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { device } from '@/adapters/device';
+import { log } from '@/adapters/log';
+
 import { onNewPhone, phone, press, wait } from './phone';
 import { services } from './services';
 
@@ -100,4 +103,18 @@ test.each(Object.keys(BEHAVIOURS))('contacting support when the composer %s', as
     [{ recipients: ['help@example.com'] }],
   ]);
   await (behaviour === 'refuses' ? expectText('help@example.com') : expectAppToWork());
+});
+
+test('a screen that crashes is logged, and the app can be tried again', async () => {
+  const about = jest.spyOn(device, 'about').mockImplementation(() => {
+    throw new TypeError('Injected');
+  });
+  jest.mocked(console.error).mockImplementation(() => {});
+  await press('Settings', 'tab');
+  jest.mocked(console.error).mockClear();
+  about.mockRestore();
+
+  expect((await log.read()).at(-1).detail).toBe('render: TypeError: Injected');
+  await press('Retry');
+  await expectAppToWork();
 });
