@@ -65,14 +65,14 @@ export function closeEnded(agenda: Agenda, now: number, sounding: MorningKey[] =
   const { waking } = agenda;
   if (!waking) return agenda;
   const { mornings, secondCheck } = waking;
-  const end = endsAt(waking);
-  const goesOn = now < end || sounding.some((ring) => isAmong(ring, mornings));
+  const goesOn = sounding.some((ring) => isAmong(ring, mornings)) || now < endsAt(waking);
   // With a second check still pending, nothing has rung since the success, so that stands.
   if (secondCheck.state === 'pending') return goesOn ? agenda : closeAsSuccess(agenda, secondCheck);
 
   const waitsUntil = (morning: Morning) => lastStepAt(morning) + MORNING_SPAN;
   const live = mornings.filter((morning) => goesOn && now < waitsUntil(morning));
   if (live.length === mornings.length) return agenda;
+  const end = endsAt(waking);
   const misses = mornings
     .filter((morning) => !live.includes(morning) && morning.steps.some(hasSounded))
     .map((morning) => eventFor(morning, 'missed', Math.min(end, waitsUntil(morning))));

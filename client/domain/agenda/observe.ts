@@ -1,11 +1,12 @@
 /** Brings the agenda in line with what the phone reports. */
 import { type Firing, type JournalEntry, type PendingRing, RING_DURATION } from '../rings/ring';
-import { DAY, type Moment } from '../time';
+import type { Moment } from '../time';
 import { isAmong, mayHaveSounded, sameMorning } from '../waking/morning';
-import { ring, snooze, stop } from '../waking/transitions';
+import { stop } from '../waking/transitions';
 import { expectsRing, unansweredRing } from '../waking/waking';
-import { type Agenda, findAlarm, revise, withEvidence, withFinding, withNotices } from './agenda';
+import { type Agenda, findAlarm, revise, withEvidence, withNotices } from './agenda';
 import { closeEnded, retireAlarms } from './close';
+import { applyEntries, horizonAt, newEntries } from './journal';
 import { openIfWanted } from './open';
 import { noteRelived, passTime, rewind } from './passTime';
 
@@ -18,44 +19,6 @@ export interface Observation {
   wasSounding: Firing[];
   /** The user has just come to the app. */
   userArrived: boolean;
-}
-
-/** Entries are told apart by id, since their times mean nothing once the clock has been set. */
-export function newEntries(journal: JournalEntry[], lastEntryId: string) {
-  const entries = [...new Map(journal.map((entry) => [entry.id, entry])).values()];
-  return entries.slice(entries.findIndex(({ id }) => id === lastEntryId) + 1);
-}
-
-function applyRing(before: Agenda, { type, at }: JournalEntry, firing: Firing): Agenda {
-  const { kind, fireAt } = firing;
-  if (kind === 'test') return before;
-  const agenda = openIfWanted(closeEnded(before, at, [firing]), firing);
-  const morning = agenda.waking?.mornings.find((one) => sameMorning(one, firing));
-  if (!agenda.waking || !morning) return agenda;
-
-  const sounded = type === 'mayHaveRung' ? 'maybe' : 'yes';
-  const heard = { morning, step: { kind, fireAt, sounded } } as const;
-  const waking = ring(agenda.waking, heard);
-  if (type === 'stop') return { ...agenda, waking: stop(waking, heard, at) };
-  return { ...agenda, waking: type === 'snooze' ? snooze(waking, heard, at) : waking };
-}
-
-function applyEntry(agenda: Agenda, entry: JournalEntry, horizon: number): Agenda {
-  const { at, zone } = entry;
-  const moment = { now: at, zone };
-  switch (entry.type) {
-    case 'damage':
-      return withFinding(agenda, 'damage', { count: 1, at });
-    case 'lost':
-      return passTime(withFinding(agenda, 'lostRings', { count: 1, at }), moment, horizon, 'lost');
-    case 'clock':
-    case 'restart':
-      return passTime(rewind(agenda, at), moment, horizon, entry.type);
-    case 'mayHaveRung':
-      return applyRing(passTime(agenda, moment, horizon), entry, entry.firing);
-    default:
-      return applyRing(passTime(noteRelived(agenda, at), moment, horizon), entry, entry.firing);
-  }
 }
 
 /**
@@ -118,13 +81,9 @@ function findOrphans(agenda: Agenda, rings: PendingRing[]): Agenda {
 export function observe(before: Agenda, observation: Observation): Agenda {
   const { moment, journal, rings, sounding } = observation;
   const { now } = moment;
-  const horizon = now - DAY;
-  const entries = newEntries(journal, before.evidence.lastEntryId);
-
-  let agenda = entries.reduce((current, entry) => applyEntry(current, entry, horizon), before);
-  agenda = passTime(noteRelived(rewind(agenda, now), now), moment, horizon);
+  let agenda = applyEntries(before, newEntries(journal, before.evidence.lastEntryId), now);
+  agenda = passTime(noteRelived(rewind(agenda, now), now), moment, horizonAt(now));
   agenda = followRings(closeEnded(noteSounding(agenda, sounding), now, sounding), rings, now);
   agenda = findOrphans(retireAlarms(inferStop(agenda, observation), moment), rings);
-  const lastEntryId = entries.at(-1)?.id ?? before.evidence.lastEntryId;
-  return withEvidence(agenda, { lastEntryId, edits: [] });
+  return withEvidence(agenda, { edits: [] });
 }

@@ -17,6 +17,7 @@ import {
   switchOff,
 } from '@/domain/agenda/edits';
 import { endWaking } from '@/domain/agenda/endWaking';
+import { applySlice, type JournalSlice } from '@/domain/agenda/journal';
 import { observe } from '@/domain/agenda/observe';
 import type { Pause } from '@/domain/alarms/alarm';
 import type { Moment } from '@/domain/time';
@@ -56,6 +57,9 @@ const slice = createSlice({
       ...agenda,
       waking: agenda.waking && checkEarly(agenda.waking, now),
     })),
+    sliceApplied: rule<{ slice: JournalSlice; now: number }>((agenda, { slice, now }) =>
+      applySlice(agenda, slice, now),
+    ),
     relivedMissesRemoved({ evidence }, { payload: upTo }: PayloadAction<number>) {
       if (evidence.relived?.to === upTo) evidence.relived = null;
     },
@@ -101,6 +105,7 @@ export const {
   alarmPaused,
   pauseSet,
   checkTakenEarly,
+  sliceApplied,
   relivedMissesRemoved,
   lostRingsCleared,
   unconfirmedCleared,

@@ -1,10 +1,11 @@
-import { newEntries } from '@/domain/agenda/observe';
+import { newEntries } from '@/domain/agenda/journal';
 import { logEntriesFor } from '@/domain/log';
 import type { Activity } from '@/domain/rings/ring';
 import type { AlarmScheduler } from '@/ports/alarmScheduler';
 
 import { systemObserved } from '../actions';
 import type { AsyncThunk } from '../state';
+import { catchUp } from './journal';
 import { presentWaking } from './presentWaking';
 import { syncClock } from './syncClock';
 
@@ -29,7 +30,10 @@ export async function readSystem(scheduler: AlarmScheduler) {
 export const observeSystem =
   (userArrived: boolean): AsyncThunk<Activity> =>
   async (dispatch, getState, { scheduler, log }) => {
-    const { readiness, activity, rings } = await fromScheduler(readSystem(scheduler));
+    const read = () => fromScheduler(readSystem(scheduler));
+    const first = await read();
+    const isOutdated = await dispatch(catchUp(first.activity));
+    const { readiness, activity, rings } = isOutdated ? await read() : first;
     const { now, zone, journal, sounding } = activity;
     const { agenda, system } = getState();
     log.add(logEntriesFor(newEntries(journal, agenda.evidence.lastEntryId)));

@@ -7,8 +7,8 @@ import { selectIsLoaded } from '../selectors/session';
 import { passEnded, passRequested } from '../slices/system';
 import type { AsyncThunk, RebookReason, RootState } from '../state';
 import { syncCountdown } from './countdown';
+import { storeAndAcknowledge } from './journal';
 import { fromScheduler, observeSystem, SchedulerError } from './observeSystem';
-import { persist } from './persist';
 import { presentWaking } from './presentWaking';
 import { syncClock } from './syncClock';
 
@@ -46,17 +46,13 @@ function resultWithoutChanges(state: RootState): Attempt {
 
 const runAttempt =
   (userArrived: boolean): AsyncThunk<Attempt> =>
-  async (dispatch, getState, { scheduler, log }) => {
-    const { journal, countdown } = await dispatch(observeSystem(userArrived));
+  async (dispatch, getState) => {
+    const activity = await dispatch(observeSystem(userArrived));
     // The changes follow from the state before storing, so that nothing unstored is acted on.
     const observed = getState();
     const { alarms, waking, confirmed, evidence } = observed.agenda;
-    const stored = await dispatch(persist());
-    if (stored && journal.length > 0) {
-      // An entry that stays is not applied again, and is acknowledged next time.
-      await scheduler.acknowledge(evidence.lastEntryId).catch((e) => log.error('acknowledge', e));
-    }
-    await dispatch(syncCountdown(countdown));
+    const stored = await dispatch(storeAndAcknowledge(activity));
+    await dispatch(syncCountdown(activity.countdown));
     const { agenda } = getState();
     if (agenda.alarms !== alarms || agenda.waking !== waking) return 'superseded';
 
