@@ -65,6 +65,16 @@ describe('when the process dies in mid-ring', () => {
   });
 });
 
+test('a ring sounds even if its token goes as it is delivered', async () => {
+  const phone = await phoneWithDailyAlarm();
+  phone.quit();
+  phone.system.update({ keepsFiredTokens: false });
+  await phone.waitUntil(monday('08:00'));
+  expect(heardTimes(phone)).toEqual(LADDER);
+  await phone.open();
+  expect(phone.state.agenda.notices.lostRings).toBeNull();
+});
+
 test('a ring delivered minutes late still sounds after the app has been opened', async () => {
   const phone = await phoneWithDailyAlarm({ repeatDays: [] });
   phone.quit();

@@ -9,6 +9,7 @@ export function createAndroidSystem({ moment }) {
     ...newHostState(moment.now),
     /** When each alarm is due. Its token, here null, can outlive it. */
     alarms: new Map<string, number | null>(),
+    keepsFiredTokens: true,
     capacity: 500,
     /** Android 12 lets the user revoke this. `permission` is that of notifications. */
     exactAlarms: true,
@@ -72,7 +73,8 @@ export function createAndroidSystem({ moment }) {
   }
 
   function deliver(id: string) {
-    state.alarms.set(id, null);
+    if (state.keepsFiredTokens) state.alarms.set(id, null);
+    else state.alarms.delete(id);
     // Of two rings at one instant only the later is heard for long, so the ledger says what rang.
     const line = state.files['ledger.jsonl']?.split('\n').find((one) => one.includes(`"${id}"`));
     const before = state.playing;
