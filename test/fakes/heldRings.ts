@@ -51,8 +51,9 @@ export function trail(
 ) {
   let fireAt = wholeMinute(anchor);
   return bookings.flatMap((booking) => {
-    const { ring, next } = booking;
-    if (ring.kind === 'test' || next.firstRingAt > moment.now) return booking;
+    const { ring, next, status } = booking;
+    const isUnderWay = status !== 'passedOver' && next.firstRingAt <= moment.now;
+    if (ring.kind === 'test' || !isUnderWay) return booking;
     // After the clock was set back, a copy of the ring just answered can still lie ahead.
     if (ring.kind === answered.ring.kind && sameMorning(next, answered.firing)) return [];
     fireAt += backupGap(answered.ring.windowMin);

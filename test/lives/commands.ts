@@ -9,7 +9,7 @@ import { stopRinging } from '@/store/thunks/wakeUp';
 
 import { dateOfDay, dayAt, timeAt } from '../support/calendar';
 import type { TestPhone } from '../support/testPhone';
-import { exitHonestly, passCheck, startCheck } from '../support/user';
+import { alarmNamed, exitHonestly, passCheck, startCheck } from '../support/user';
 import { PLATFORM } from '../systems';
 import type { Oracle } from './oracle';
 
@@ -28,7 +28,7 @@ export function createCommands(phone: TestPhone, oracle: Oracle) {
 
   /** The banner and the paywall say when a save is refused. */
   function saveIfAllowed(id: string, settings) {
-    const isLocked = !alarmOf(id)?.on && selectIsLockedOut(phone.state);
+    const isLocked = !alarmNamed(phone, id)?.enabled && selectIsLockedOut(phone.state);
     if (selectPermission(phone.state) === 'granted' && !isLocked) model.save(id, settings);
   }
 
