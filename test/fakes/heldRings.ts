@@ -86,12 +86,9 @@ export function afterClockChange(
 
   // A morning under way keeps its instants, and the new zone does not give it a second ladder.
   const kept = hadBegun ? bookingsFor(fixedCopy(ring, next, uuid()), moment, status) : [];
-  if (hadBegun && ring.timing.type === 'once') return kept;
+  const rest = hadBegun ? withoutNext({ ...booking, ring }, moment) : rebooked;
   const isDouble = (one: Firing) => one.firstRingAt <= now && (hadBegun || one.date < next.date);
-  return [
-    ...kept,
-    ...rebooked.flatMap((one) => (isDouble(one.next) ? withoutNext(one, moment) : one)),
-  ];
+  return [...kept, ...rest.flatMap((one) => (isDouble(one.next) ? withoutNext(one, moment) : one))];
 }
 
 /** A ring that came due in the last quarter of an hour still sounds. */

@@ -249,7 +249,8 @@ export function createModel(moment, isSounding) {
         const passed = nextMorning(alarm.id, model.now - HOUR);
         const lastAt = passed && passed.first + alarm.settings.backupCount * gapOf(passed);
         const wasUpcoming = passed && ringOn(alarm.settings, passed.day, from) > model.now;
-        if (wasUpcoming && passed.first <= model.now && lastAt > model.now) begin(passed);
+        const isNew = wasUpcoming && !liveOf(alarm.id).some(({ first }) => first === passed.first);
+        if (isNew && passed.first <= model.now && lastAt > model.now) begin(passed);
       }
       passTime(model.now, model.now);
     },
