@@ -29,7 +29,9 @@ export const PACKS: Record<Language, () => LanguagePack> = {
 
 export function createTranslate(language: Language): Translate {
   const { catalogue, pluralizer } = PACKS[language]();
-  const i18n = new I18n({ [language]: catalogue }, { locale: language });
+  const i18n = new I18n({}, { locale: language });
+  // The constructor would make a deep copy.
+  i18n.translations = { [language]: catalogue };
   i18n.pluralization.register(language, pluralsBy({ pluralizer }));
   // One replacement pass, so that a label that looks like a placeholder stays the user's text.
   i18n.interpolate = (_, message, values) =>

@@ -13,14 +13,14 @@ import type { StackRoutes } from '@/constants/routes';
 import { colors } from '@/constants/theme';
 import { useIsFirstRun } from '@/hooks/usePermission';
 import { useOnRehearsal, useWakeUpStage } from '@/hooks/useWakeUp';
-import AlarmEditorScreen from '@/screens/AlarmEditorScreen';
-import LicencesScreen from '@/screens/LicencesScreen';
-import PaywallScreen from '@/screens/PaywallScreen';
-import PracticeScreen from '@/screens/PracticeScreen';
-import PrivacyScreen from '@/screens/PrivacyScreen';
-import WakeUpScreen from '@/screens/WakeUpScreen';
-import WelcomeScreen from '@/screens/WelcomeScreen';
-import WhatHappenedScreen from '@/screens/WhatHappenedScreen';
+import { AlarmEditorScreen } from '@/screens/AlarmEditorScreen';
+import { LicencesScreen } from '@/screens/LicencesScreen';
+import { PaywallScreen } from '@/screens/PaywallScreen';
+import { PracticeScreen } from '@/screens/PracticeScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { WakeUpScreen } from '@/screens/WakeUpScreen';
+import { WelcomeScreen } from '@/screens/WelcomeScreen';
+import { WhatHappenedScreen } from '@/screens/WhatHappenedScreen';
 
 import { TabNavigator } from './TabNavigator';
 

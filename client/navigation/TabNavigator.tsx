@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import type { TabRoutes } from '@/constants/routes';
-import AlarmsScreen from '@/screens/AlarmsScreen';
-import RecordScreen from '@/screens/RecordScreen';
-import ReliabilityScreen from '@/screens/ReliabilityScreen';
-import SettingsScreen from '@/screens/SettingsScreen';
+import { AlarmsScreen } from '@/screens/AlarmsScreen';
+import { RecordScreen } from '@/screens/RecordScreen';
+import { ReliabilityScreen } from '@/screens/ReliabilityScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 
 import { TabBar } from './TabBar';
 
@@ -13,7 +13,8 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator() {
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      // The default header is loaded even when it is not shown.
+      screenOptions={{ headerShown: false, header: () => null }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Alarms" getComponent={() => AlarmsScreen} />

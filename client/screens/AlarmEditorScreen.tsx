@@ -60,7 +60,7 @@ function LocationOffer() {
   );
 }
 
-export default function AlarmEditorScreen({ navigation, route }: StackProps<'AlarmEditor'>) {
+export function AlarmEditorScreen({ navigation, route }: StackProps<'AlarmEditor'>) {
   const { t } = useLocale();
   const { random } = usePorts();
   // A new alarm gets its id here, so that saving again after a failure edits it.

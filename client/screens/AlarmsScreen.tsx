@@ -111,7 +111,7 @@ type Question =
   | { about: 'permission'; alarm: Alarm }
   | { about: 'switchOff'; alarm: Alarm; live: boolean };
 
-export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
+export function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
   const { t } = useLocale();
   const { now, zone } = useMoment();
   const today = dateAt(now, zone);
@@ -143,7 +143,7 @@ export default function AlarmsScreen({ navigation }: TabProps<'Alarms'>) {
     today,
     zone,
   });
-  useIdleSteps([loadEditor, () => navigation.preload('Record')]);
+  useIdleSteps([() => loadEditor(), () => navigation.preload('Record')]);
 
   function add() {
     if (list.length >= MAX_ALARMS) setQuestion({ about: 'limit' });

@@ -3,7 +3,7 @@ import { LicenceList } from '@/components/settings/LicenceList';
 import type { StackProps } from '@/constants/routes';
 import { useLocale } from '@/locales/locale';
 
-export default function LicencesScreen({ navigation }: StackProps<'Licences'>) {
+export function LicencesScreen({ navigation }: StackProps<'Licences'>) {
   const { t } = useLocale();
   return (
     <ClosablePage icon="file-text" title={t('settings.licences')} onClose={navigation.goBack}>

@@ -12,7 +12,7 @@ import { colors, radius, space } from '@/constants/theme';
 import { usePrice, usePurchase, useTrial } from '@/hooks/usePurchase';
 import { useLocale } from '@/locales/locale';
 
-export default function PaywallScreen({ navigation, route }: StackProps<'Paywall'>) {
+export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>) {
   const { t } = useLocale();
   const { top } = useScreenLayout();
   const { unlocked, unsettled } = useTrial();

@@ -15,7 +15,7 @@ import { useLocale } from '@/locales/locale';
  * The real check on a task of its own. It never touches the store, so it records and cancels
  * nothing.
  */
-export default function PracticeScreen({ navigation, route }: StackProps<'Practice'>) {
+export function PracticeScreen({ navigation, route }: StackProps<'Practice'>) {
   const { checkMethod, rounds, windowMin, backupCount } = route.params;
   const { t, language } = useLocale();
   const { motion, random, clock } = usePorts();

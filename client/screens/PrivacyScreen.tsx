@@ -4,7 +4,7 @@ import type { StackProps } from '@/constants/routes';
 import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
 
-export default function PrivacyScreen({ navigation }: StackProps<'Privacy'>) {
+export function PrivacyScreen({ navigation }: StackProps<'Privacy'>) {
   const { t } = useLocale();
   const { supportAddress, privacyUrl } = usePorts().device.about();
   return (

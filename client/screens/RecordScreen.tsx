@@ -71,6 +71,8 @@ function Record({ today, focused }: { today: string; focused: boolean }) {
 
   const shown = chosen === null ? monthSpan(month) : { first: chosen, last: chosen };
   const weeks = weeksWithin(source.events, shown);
+  // The calendar turns its page before the weeks under it.
+  const listedWeeks = useDeferredValue(weeks);
   const dateToExport = weeks[0]?.first ?? (today < shown.last ? today : shown.last);
   const range = month.slice(0, 4) === today.slice(0, 4) ? locale.dayRange : locale.fullRange;
 
@@ -126,7 +128,7 @@ function Record({ today, focused }: { today: string; focused: boolean }) {
     >
       <FlatList
         ref={list}
-        data={chosen === null ? weeks : []}
+        data={chosen === null ? listedWeeks : []}
         keyExtractor={({ first }) => first}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
@@ -162,7 +164,7 @@ function Record({ today, focused }: { today: string; focused: boolean }) {
 }
 
 /** The key resets the screen when the date changes. */
-export default function RecordScreen() {
+export function RecordScreen() {
   const { now, zone } = useMoment();
   const today = dateAt(now, zone);
   // When preloaded behind another tab it renders in the background, which a tap can interrupt.

@@ -164,7 +164,7 @@ function Report({ verdict, navigation }: Props) {
 }
 
 /** The report covers every ring and polls, so it is mounted only while the screen is focused. */
-export default function ReliabilityScreen({ navigation }: TabProps<'Reliability'>) {
+export function ReliabilityScreen({ navigation }: TabProps<'Reliability'>) {
   const { t } = useLocale();
   const focused = useIsFocused();
   const verdict = useVerdict();

@@ -57,7 +57,7 @@ function SunriseSection() {
   );
 }
 
-export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
+export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
   const { t } = useLocale();
   const { unlocked, unsettled, daysLeft, checkLockedOut } = useTrial();
   const { busy, answer, restore, forgetAnswer } = usePurchase();

@@ -134,7 +134,7 @@ function Result({ live }: { live: LiveWaking | null }) {
 }
 
 /** From a stopped ring to the result. The store opens and closes it; Back cannot leave a check. */
-export default function WakeUpScreen() {
+export function WakeUpScreen() {
   const stage = useWakeUpStage();
   const open = useOpenCheck();
   const live = useWaking();

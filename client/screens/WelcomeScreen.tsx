@@ -10,7 +10,7 @@ import { usePermission } from '@/hooks/usePermission';
 import { usePrice } from '@/hooks/usePurchase';
 import { useLocale } from '@/locales/locale';
 
-export default function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
+export function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
   const { t } = useLocale();
   const permission = usePermission();
   const price = usePrice();

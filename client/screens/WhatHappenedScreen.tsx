@@ -16,7 +16,7 @@ import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
 import { sentences } from '@/locales/phrases';
 
-export default function WhatHappenedScreen({ navigation }: StackProps<'WhatHappened'>) {
+export function WhatHappenedScreen({ navigation }: StackProps<'WhatHappened'>) {
   const { t } = useLocale();
   const lines = useLog();
   const { now, zone } = useMoment();

@@ -7,16 +7,11 @@ import { ZONE_ALIASES, ZONE_CITIES } from './zoneTable';
 
 const SEA_LEVEL = 0;
 
-function readTable(table: string): Map<string, string[]> {
-  const entries = table
-    .trim()
-    .split(/\s+/)
-    .map((entry) => entry.split(','));
-  return new Map(entries.map(([zone = '', ...fields]) => [zone, fields]));
+/** Searches the text, since parsing the whole table would slow the app's start. */
+function fieldsOf(table: string, zone: string) {
+  const start = Math.max(table.indexOf(` ${zone},`), table.indexOf(`\n${zone},`));
+  return start < 0 ? undefined : /\S+/.exec(table.slice(start))?.[0].split(',').slice(1);
 }
-
-const cities = readTable(ZONE_CITIES);
-const aliases = readTable(ZONE_ALIASES);
 
 /** Names that a zone id, being short and plain ASCII, does not spell properly. */
 const CITY_NAMES: Record<string, string> = {
@@ -41,18 +36,18 @@ const CITY_NAMES: Record<string, string> = {
   Wake: 'Wake Island',
 };
 
-const currentId = (zone: string) => aliases.get(zone)?.[0] ?? zone;
+const currentId = (zone: string) => fieldsOf(ZONE_ALIASES, zone)?.[0] ?? zone;
 
 /** Where the zone's reference city lies, or null for a zone with none, such as UTC. */
 export function placeForZone(zone: string): Place | null {
-  const city = cities.get(currentId(zone));
+  const city = fieldsOf(ZONE_CITIES, currentId(zone));
   return city ? { lat: Number(city[0]), lon: Number(city[1]) } : null;
 }
 
 /** The name of the zone's reference city, in English. */
 export function cityForZone(zone: string): string | null {
   const id = currentId(zone);
-  if (!cities.has(id)) return null;
+  if (!fieldsOf(ZONE_CITIES, id)) return null;
   const name = id.slice(id.lastIndexOf('/') + 1);
   return CITY_NAMES[name] ?? name.replaceAll('_', ' ');
 }
