@@ -17,8 +17,10 @@ test.each(Object.keys(NOTICES))('%s is current (run `npm run notices`)', (file) 
 });
 
 test('every dependency is listed with the text of its licence', () => {
-  const { packages, texts } = JSON.parse(readFileSync('assets/licences.json', 'utf8'));
-  const withText = packages.filter(({ text }) => /copyright/i.test(texts[text]));
+  const { packages, paragraphs } = JSON.parse(readFileSync('assets/licences.json', 'utf8'));
+  const withText = packages.filter(({ text }) =>
+    text.some((index) => /copyright/i.test(paragraphs[index])),
+  );
   expect(withText.map(({ name }) => name)).toEqual(
     expect.arrayContaining(Object.keys(dependencies)),
   );

@@ -81,10 +81,9 @@ const licenceTextIn = (folder: string) =>
         .replace(/\s+/g, ' ')
         .trim(),
     )
-    .filter(Boolean)
-    .join('\n\n');
+    .filter(Boolean);
 
-/** Each text is held once, and a package has the index of its own. */
+/** Most texts differ only in their first lines, so a package's text is a list of shared paragraphs. */
 export function licencesJson() {
   const installed = (name: string) => licenceTextIn(folderOf(name, ROOT));
   const fromNpm = shippedFolders().map((folder) => {
@@ -96,13 +95,16 @@ export function licencesJson() {
   const others = Object.entries(OUTSIDE_NPM).map(([name, { licence, textOf }]) => ({
     name,
     licence,
-    text: textOf ? installed(textOf) : '',
+    text: textOf ? installed(textOf) : [],
   }));
   const all = [...new Map([...fromNpm, ...others].map((one) => [one.name, one])).values()].sort(
     (a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1),
   );
-  const texts = [...new Set(all.map(({ text }) => text))];
-  const packages = all.map((one) => ({ ...one, text: texts.indexOf(one.text) }));
+  const paragraphs = [...new Set(all.flatMap(({ text }) => text))];
+  const packages = all.map((one) => ({
+    ...one,
+    text: one.text.map((paragraph) => paragraphs.indexOf(paragraph)),
+  }));
   const lines = (items: unknown[]) => items.map((item) => JSON.stringify(item)).join(',\n');
-  return `{"packages":[\n${lines(packages)}\n],"texts":[\n${lines(texts)}\n]}\n`;
+  return `{"packages":[\n${lines(packages)}\n],"paragraphs":[\n${lines(paragraphs)}\n]}\n`;
 }

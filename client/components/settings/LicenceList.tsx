@@ -16,9 +16,9 @@ import { Touchable } from '../Touchable';
 /** Package names and web addresses are long words that cannot wrap. */
 const MAX_SCALE = 1.3;
 
-function Licence({ name, licence, text: index }: (typeof licences.packages)[number]) {
+function Licence({ name, licence, text: indexes }: (typeof licences.packages)[number]) {
   const [open, setOpen] = useState(false);
-  const text = licences.texts[index];
+  const text = indexes.map((index) => licences.paragraphs[index]).join('\n\n');
   const names = (
     <Column fill>
       <AppText weight="semibold" maxScale={MAX_SCALE}>
