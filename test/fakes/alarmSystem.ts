@@ -249,9 +249,7 @@ export function createAlarmSystem(state: AlarmSystemState, phone: PhoneEnvironme
       const moment = phone.moment();
       note('restart');
       update({ powered: true });
-      setBookings(
-        state.bookings.flatMap((one) => afterRestart({ ...one, status: 'held' }, moment)),
-      );
+      setBookings(state.bookings.flatMap((one) => afterRestart(one, moment)));
       catchUp(moment.now);
     },
     onChanged: changed.subscribe,

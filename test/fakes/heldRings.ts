@@ -81,7 +81,9 @@ export function afterClockChange(
 
   const ring = withLeftOut(booking.ring, (all) => all.filter((one) => !isStillToLive(one)));
   const rebooked = bookingsFor(ring, moment, status);
-  if (!isFixed && !hadBegun && rebooked.length === 0) return [{ ...booking, status: 'passedOver' }];
+  const isUnderWay = hadBegun && next.fireAt > now;
+  if (!isFixed && !isUnderWay && rebooked.length === 0)
+    return [{ ...booking, status: 'passedOver' }];
   if (isFixed || before.zone === moment.zone) return rebooked;
 
   // A morning under way keeps its instants, and the new zone does not give it a second ladder.
@@ -92,7 +94,11 @@ export function afterClockChange(
 }
 
 /** A ring that came due in the last quarter of an hour still sounds. */
-export const afterRestart = (booking: Booking, moment: Moment) =>
-  booking.next.fireAt > moment.now - RING_DURATION
-    ? [booking]
-    : bookingsFor(booking.ring, moment, booking.status);
+export function afterRestart(booking: Booking, moment: Moment): Booking[] {
+  const { ring, next, status } = booking;
+  if (status === 'passedOver') return [booking];
+  if (next.fireAt > moment.now - RING_DURATION) return [{ ring, next, status: 'held' }];
+  return ring.timing.type === 'once'
+    ? [{ ring, next, status: 'passedOver' }]
+    : bookingsFor(ring, moment);
+}

@@ -217,7 +217,7 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
     for (const step of [...episodes.flat(), ...EPILOGUE]) {
       const writesBefore = writes;
       const isExposed = step.mishap && (step.do in commands || step.do === 'open');
-      const heldBefore = isExposed && (await weeklyLabels());
+      const heldBefore = isExposed && (await weeklyLabels()).filter((id) => model.alarms[id]?.on);
       if (step.do in commands) await command(step);
       else {
         mishaps.arm(step.mishap);
