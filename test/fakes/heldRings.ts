@@ -2,7 +2,7 @@
 import { nextFiring } from '@/domain/rings/firing';
 import { backupGap } from '@/domain/rings/ladder';
 import { type Firing, type Ring, RING_DURATION } from '@/domain/rings/ring';
-import { MINUTE, type Moment, wholeMinute } from '@/domain/time';
+import { DAY, MINUTE, type Moment, wholeMinute } from '@/domain/time';
 import { MORNING_SPAN, sameMorning } from '@/domain/waking/morning';
 
 export interface Booking {
@@ -63,6 +63,10 @@ export function trail(
   });
 }
 
+const leavesOutSameDate = ({ ring: { timing }, next }: Booking) =>
+  timing.type === 'weekly' &&
+  timing.leftOut.some((one) => Math.abs(one - next.firstRingAt) < 2 * DAY);
+
 /** `before` is what the clock would show had it not been changed. */
 export function afterClockChange(
   booking: Booking,
@@ -89,8 +93,9 @@ export function afterClockChange(
   // A morning under way keeps its instants, and the new zone does not give it a second ladder.
   const kept = hadBegun ? bookingsFor(fixedCopy(ring, next, uuid()), moment, status) : [];
   const rest = hadBegun ? withoutNext({ ...booking, ring }, moment) : rebooked;
-  const isDouble = (one: Firing) => one.firstRingAt <= now && (hadBegun || one.date < next.date);
-  return [...kept, ...rest.flatMap((one) => (isDouble(one.next) ? withoutNext(one, moment) : one))];
+  const isDouble = (one: Booking) =>
+    one.next.firstRingAt <= now && (one.next.date < next.date || leavesOutSameDate(one));
+  return [...kept, ...rest.flatMap((one) => (isDouble(one) ? withoutNext(one, moment) : one))];
 }
 
 /** A ring that came due in the last quarter of an hour still sounds. */

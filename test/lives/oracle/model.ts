@@ -249,7 +249,8 @@ export function createModel(moment, isSounding) {
         const passed = nextMorning(alarm.id, model.now - HOUR);
         const lastAt = passed && passed.first + alarm.settings.backupCount * gapOf(passed);
         const wasUpcoming = passed && ringOn(alarm.settings, passed.day, from) > model.now;
-        const isNew = wasUpcoming && !liveOf(alarm.id).some(({ first }) => first === passed.first);
+        const known = [...liveOf(alarm.id), ...model.confirmed.filter(({ id }) => id === alarm.id)];
+        const isNew = wasUpcoming && !known.some(({ day }) => day === passed.day);
         if (isNew && passed.first <= model.now && lastAt > model.now) begin(passed);
       }
       passTime(model.now, model.now);
