@@ -238,7 +238,9 @@ export function createAlarmSystem(state: AlarmSystemState, phone: PhoneEnvironme
       note('clock');
       const moment = phone.moment();
       setBookings(
-        state.bookings.flatMap((one) => afterClockChange(one, before, moment, phone.uuid)),
+        state.bookings.flatMap((one) =>
+          afterClockChange(one, state.bookings, before, moment, phone.uuid),
+        ),
       );
       repair();
       if (state.sounding && state.sounding.since > moment.now + MINUTE) silence();

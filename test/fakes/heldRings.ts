@@ -67,9 +67,15 @@ const leavesOutSameDate = ({ ring: { timing }, next }: Booking) =>
   timing.type === 'weekly' &&
   timing.leftOut.some((one) => Math.abs(one - next.firstRingAt) < 2 * DAY);
 
+const accountsFor = ({ kind, timing }: Ring, firstRingAt: number) =>
+  timing.type === 'weekly'
+    ? kind === 'main' && timing.leftOut.includes(firstRingAt)
+    : timing.type === 'fixed' && timing.firstRingAt === firstRingAt;
+
 /** `before` is what the clock would show had it not been changed. */
 export function afterClockChange(
   booking: Booking,
+  all: Booking[],
   before: Moment,
   moment: Moment,
   uuid: () => string,
@@ -83,7 +89,11 @@ export function afterClockChange(
   const isFixed = booking.ring.timing.type === 'fixed';
   if (isFixed && hadBegun && isStillToLive(next.firstRingAt)) return [];
 
-  const ring = withLeftOut(booking.ring, (all) => all.filter((one) => !isStillToLive(one)));
+  const staysLeftOut = (firstRingAt: number) =>
+    firstRingAt <= now ||
+    (!isStillToLive(firstRingAt) &&
+      all.some(({ ring }) => ring.alarmId === next.alarmId && accountsFor(ring, firstRingAt)));
+  const ring = withLeftOut(booking.ring, (leftOut) => leftOut.filter(staysLeftOut));
   const rebooked = bookingsFor(ring, moment, status);
   const isUnderWay = hadBegun && next.fireAt > now;
   if (!isFixed && !isUnderWay && rebooked.length === 0)

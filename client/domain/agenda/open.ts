@@ -1,5 +1,5 @@
 /** Makes mornings live: when their time comes, and when the phone names one that is not. */
-import { isPaused, nextOccurrence } from '../alarms/alarm';
+import { type Alarm, isPaused, nextOccurrence } from '../alarms/alarm';
 import type { Moment } from '../time';
 import { isAmong, type MorningName, type Obstacle, openMorning } from '../waking/morning';
 import { join } from '../waking/transitions';
@@ -10,6 +10,10 @@ function alarmAsOf(agenda: Agenda, id: string, instant: number) {
   return edit ? edit.before : findAlarm(agenda, id);
 }
 
+/** A one-time ring that has sounded is gone from the phone, so a flight west does not repeat it. */
+const beganElsewhere = ({ waking }: Agenda, { id, onceDate }: Alarm, zone: string) =>
+  waking?.mornings.some((one) => one.alarmId === id && one.date === onceDate && one.zone !== zone);
+
 /** The mornings whose first ring came due after an instant, earliest first. */
 export function morningsDue(agenda: Agenda, after: number, { now, zone }: Moment): MorningName[] {
   const versions = [...agenda.alarms, ...agenda.evidence.edits.flatMap((one) => one.before ?? [])];
@@ -18,7 +22,8 @@ export function morningsDue(agenda: Agenda, after: number, { now, zone }: Moment
     let next = nextOccurrence(alarm, { now: after, zone });
     while (next && next.firstRingAt <= now) {
       const wasInForce = alarmAsOf(agenda, alarm.id, next.firstRingAt) === alarm;
-      if (wasInForce) due.push({ alarmId: alarm.id, ...next, zone });
+      if (wasInForce && !beganElsewhere(agenda, alarm, zone))
+        due.push({ alarmId: alarm.id, ...next, zone });
       next = nextOccurrence(alarm, { now: next.firstRingAt, zone });
     }
   }
