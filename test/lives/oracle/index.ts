@@ -171,6 +171,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
       if (now >= before.now) return;
 
       const wasLive = model.state.waking !== null;
+      awaited = awaited.filter(({ fireAt }) => fireAt <= now);
       model.setBack(now);
       record.setBack(now);
       const landsInMorning = Object.keys(model.state.alarms).some(
