@@ -113,7 +113,9 @@ export function createAlarmSystem(state: AlarmSystemState, phone: PhoneEnvironme
       }
       const { ring, next: firing } = due;
       const then = { now: Math.max(from, firing.fireAt), zone };
-      setBookings(state.bookings.flatMap((one) => (one === due ? bookingsFor(ring, then) : one)));
+      const isSpent = (one: Booking) =>
+        one === due || (one.status === 'passedOver' && one.ring.alarmId === ring.alarmId);
+      setBookings([...state.bookings.filter((one) => !isSpent(one)), ...bookingsFor(ring, then)]);
       repair(then);
       note('rang', firing, then.now);
       update({ sounding: { ring, firing, since: then.now } });
@@ -251,7 +253,7 @@ export function createAlarmSystem(state: AlarmSystemState, phone: PhoneEnvironme
       const moment = phone.moment();
       note('restart');
       update({ powered: true });
-      setBookings(state.bookings.flatMap((one) => afterRestart(one, moment)));
+      setBookings(state.bookings.flatMap((one) => afterRestart(one, state.bookings, moment)));
       catchUp(moment.now);
     },
     onChanged: changed.subscribe,

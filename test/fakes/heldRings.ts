@@ -72,6 +72,11 @@ const accountsFor = ({ kind, timing }: Ring, firstRingAt: number) =>
     ? kind === 'main' && timing.leftOut.includes(firstRingAt)
     : timing.type === 'fixed' && timing.firstRingAt === firstRingAt;
 
+const hasNotRung = ({ alarmId }: Ring, all: Booking[]) =>
+  all.some(
+    ({ ring }) => ring.alarmId === alarmId && ring.kind === 'main' && ring.timing.type === 'once',
+  );
+
 /** `before` is what the clock would show had it not been changed. */
 export function afterClockChange(
   booking: Booking,
@@ -96,7 +101,7 @@ export function afterClockChange(
   const ring = withLeftOut(booking.ring, (leftOut) => leftOut.filter(staysLeftOut));
   const rebooked = bookingsFor(ring, moment, status);
   const isUnderWay = hadBegun && next.fireAt > now;
-  if (!isFixed && !isUnderWay && rebooked.length === 0)
+  if (!isFixed && hasNotRung(ring, all) && !isUnderWay && rebooked.length === 0)
     return [{ ...booking, status: 'passedOver' }];
   if (isFixed || before.zone === moment.zone) return rebooked;
 
@@ -109,11 +114,11 @@ export function afterClockChange(
 }
 
 /** A ring that came due in the last quarter of an hour still sounds. */
-export function afterRestart(booking: Booking, moment: Moment): Booking[] {
+export function afterRestart(booking: Booking, all: Booking[], moment: Moment): Booking[] {
   const { ring, next, status } = booking;
   if (status === 'passedOver') return [booking];
   if (next.fireAt > moment.now - RING_DURATION) return [{ ring, next, status: 'held' }];
-  return ring.timing.type === 'once'
+  return ring.timing.type === 'once' && hasNotRung(ring, all)
     ? [{ ring, next, status: 'passedOver' }]
     : bookingsFor(ring, moment);
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { type Alarm, alarmSchema } from '../alarms/alarm';
-import { instantField } from '../fields';
+import { instantField, zoneField } from '../fields';
 import type { WakeEvent } from '../record/wakeEvent';
 import { type MorningName, morningNameSchema, obstacleSchema } from '../waking/morning';
 import type { Waking } from '../waking/waking';
@@ -10,6 +10,8 @@ import type { Waking } from '../waking/waking';
 export const evidenceSchema = v.object({
   /** Every morning due by this instant has been opened. Null before the first reading. */
   until: v.nullable(instantField),
+  /** The phone's zone at `until`, if it is known. */
+  zone: v.optional(zoneField),
   /** The highest that `until` has been. It is above it after the clock was set back. */
   highest: instantField,
   /** The newest journal entry that has been applied, or '' if there is none. */

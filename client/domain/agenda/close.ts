@@ -51,6 +51,23 @@ export function closeAsSuccess(agenda: Agenda, success: { outcome: Success; at: 
   };
 }
 
+/** Switches off the one-time alarms that have rung for these mornings. */
+export const switchOffIfRung = (agenda: Agenda, mornings: Morning[]): Agenda => ({
+  ...agenda,
+  alarms: revise(agenda.alarms, (alarm) => {
+    const own = mornings.find(
+      ({ alarmId, date, zone, firstRingAt, steps }) =>
+        alarmId === alarm.id &&
+        date === alarm.onceDate &&
+        occurrenceOn(alarm, date, zone).firstRingAt === firstRingAt &&
+        steps.some(hasSounded),
+    );
+    return own && alarm.enabled
+      ? { ...alarm, enabled: false, unansweredAt: own.firstRingAt }
+      : alarm;
+  }),
+});
+
 /** Null where it is not known whether it rang. */
 function noticeOf(waking: Waking): Notices['unconfirmed'] {
   const steps = ringsOf(waking).map(({ step }) => step);
@@ -73,11 +90,11 @@ export function closeEnded(agenda: Agenda, now: number, sounding: MorningKey[] =
   const live = mornings.filter((morning) => goesOn && now < waitsUntil(morning));
   if (live.length === mornings.length) return agenda;
   const end = endsAt(waking);
-  const misses = mornings
-    .filter((morning) => !live.includes(morning) && morning.steps.some(hasSounded))
-    .map((morning) => eventFor(morning, 'missed', Math.min(end, waitsUntil(morning))));
+  const missed = mornings.filter((one) => !live.includes(one) && one.steps.some(hasSounded));
+  const misses = missed.map((one) => eventFor(one, 'missed', Math.min(end, waitsUntil(one))));
+  const closed = switchOffIfRung(agenda, missed);
   return {
-    ...(live.length > 0 ? agenda : withNotices(agenda, { unconfirmed: noticeOf(waking) })),
+    ...(live.length > 0 ? closed : withNotices(closed, { unconfirmed: noticeOf(waking) })),
     waking: live.length > 0 ? { ...waking, mornings: live } : null,
     unfiled: [...agenda.unfiled, ...misses],
   };

@@ -1,5 +1,5 @@
 /** Makes mornings live: when their time comes, and when the phone names one that is not. */
-import { type Alarm, isPaused, nextOccurrence } from '../alarms/alarm';
+import { type Alarm, isPaused, nextOccurrence, occurrenceOn } from '../alarms/alarm';
 import type { Moment } from '../time';
 import { isAmong, type MorningName, type Obstacle, openMorning } from '../waking/morning';
 import { join } from '../waking/transitions';
@@ -10,9 +10,9 @@ function alarmAsOf(agenda: Agenda, id: string, instant: number) {
   return edit ? edit.before : findAlarm(agenda, id);
 }
 
-/** A one-time ring that has sounded is gone from the phone, so a flight west does not repeat it. */
-const beganElsewhere = ({ waking }: Agenda, { id, onceDate }: Alarm, zone: string) =>
-  waking?.mornings.some((one) => one.alarmId === id && one.date === onceDate && one.zone !== zone);
+/** False for a morning that had passed in the zone which the phone has since left. */
+const wasAhead = ({ evidence: { until, zone } }: Agenda, alarm: Alarm, date: string) =>
+  !zone || occurrenceOn(alarm, date, zone).firstRingAt > (until ?? 0);
 
 /** The mornings whose first ring came due after an instant, earliest first. */
 export function morningsDue(agenda: Agenda, after: number, { now, zone }: Moment): MorningName[] {
@@ -22,7 +22,7 @@ export function morningsDue(agenda: Agenda, after: number, { now, zone }: Moment
     let next = nextOccurrence(alarm, { now: after, zone });
     while (next && next.firstRingAt <= now) {
       const wasInForce = alarmAsOf(agenda, alarm.id, next.firstRingAt) === alarm;
-      if (wasInForce && !beganElsewhere(agenda, alarm, zone))
+      if (wasInForce && wasAhead(agenda, alarm, next.date))
         due.push({ alarmId: alarm.id, ...next, zone });
       next = nextOccurrence(alarm, { now: next.firstRingAt, zone });
     }

@@ -1,10 +1,10 @@
 /** Moves the agenda from one reading of the clock to the next. */
 import { isMissWithin } from '../record/wakeEvent';
-import { DAY, type Moment, SECOND } from '../time';
+import { DAY, type Moment, SECOND, zoneOffset } from '../time';
 import { MORNING_SPAN, type Obstacle } from '../waking/morning';
 import { setBack } from '../waking/transitions';
 import { type Agenda, revise, withEvidence } from './agenda';
-import { closeEnded } from './close';
+import { closeEnded, switchOffIfRung } from './close';
 import { morningsDue, openIfWanted } from './open';
 
 /** Undoes what lies ahead again if the clock has gone back. */
@@ -33,19 +33,31 @@ export function noteRelived(agenda: Agenda, now: number): Agenda {
   };
 }
 
+/** A flight west puts an alarm's time ahead again, but a one-time alarm rings once. */
+function noteFlightWest(agenda: Agenda, { now, zone }: Moment): Agenda {
+  if (!agenda.waking || zone === agenda.evidence.zone) return agenda;
+  const isEast = (other: string) => zoneOffset(now, other) > zoneOffset(now, zone);
+  return switchOffIfRung(
+    agenda,
+    agenda.waking.mornings.filter((one) => isEast(one.zone)),
+  );
+}
+
 /**
  * Opens the mornings that have come due, each after closing what had ended by then. One due before
  * `horizon` is left to the journal, which names it if it rang, unless an obstacle kept it out of
  * the waking.
  */
 export function passTime(
-  agenda: Agenda,
+  before: Agenda,
   moment: Moment,
   horizon: number,
   obstacle: Obstacle = null,
 ): Agenda {
+  const agenda = noteFlightWest(before, moment);
+  const { zone } = moment;
   const { until, highest } = agenda.evidence;
-  if (until !== null && moment.now <= until) return agenda;
+  if (until !== null && moment.now <= until) return withEvidence(agenda, { zone });
   const from = until ?? moment.now;
   const soonAfter = obstacle && agenda.waking ? Math.min(from + DAY, horizon, moment.now) : from;
   return [
@@ -53,6 +65,6 @@ export function passTime(
     ...morningsDue(agenda, Math.max(from, horizon), moment),
   ].reduce(
     (current, name) => openIfWanted(closeEnded(current, name.firstRingAt), name, obstacle),
-    withEvidence(agenda, { until: moment.now, highest: Math.max(highest, moment.now) }),
+    withEvidence(agenda, { until: moment.now, zone, highest: Math.max(highest, moment.now) }),
   );
 }

@@ -126,10 +126,10 @@ function fromFormat1(records: StoredRecord[]): StoredRecord[] {
     ]);
   }
   if (found.success) {
-    const { now } = lastClock;
+    const { now, zone } = lastClock;
     upgraded.push([
       'evidence',
-      { until: now, highest: now, lastEntryId, edits: [], relived: null },
+      { until: now, zone, highest: now, lastEntryId, edits: [], relived: null },
     ]);
   }
   return upgraded;

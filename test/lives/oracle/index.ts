@@ -165,6 +165,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
     jumped(before) {
       const { now } = moment;
       if (IS_IOS && !phone.isOpen) doubts.add('iosUnseenJump');
+      if (IS_IOS && system.sounding() && now - before.now >= DAY) doubts.add('iosUndatedRing');
       if (before.zone !== moment.zone) model.travelled(before.zone);
       // On Android a ring that the clock has only just passed still sounds.
       if (now > before.now) expectRings(model.passTime(now, now - (IS_IOS ? 0 : 60_000)));

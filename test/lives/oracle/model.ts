@@ -57,6 +57,13 @@ export function createModel(moment, isSounding) {
     });
   }
 
+  function endOneTimeAlarm({ id, day, first, rang, settings: { hour, minute } }) {
+    const alarm = model.alarms[id];
+    const isOwn =
+      alarm?.onceDay === day && alarm.settings.hour === hour && alarm.settings.minute === minute;
+    if (rang && isOwn && alarm.on) Object.assign(alarm, { on: false, unansweredAt: first });
+  }
+
   function succeed(success) {
     const { outcome, at } = model.waking.firstSuccess ?? success;
     for (const morning of model.waking.mornings) record(morning, outcome, at);
@@ -81,8 +88,10 @@ export function createModel(moment, isSounding) {
     waking.mornings = waking.mornings.filter((morning) => {
       const waitsUntil = rings.findLast((ring) => ring.morning === morning).at + 3 * HOUR;
       const stays = !isOver && now < waitsUntil;
-      if (!stays) record(morning, 'missed', Math.min(end, waitsUntil));
-      return stays;
+      if (stays) return true;
+      record(morning, 'missed', Math.min(end, waitsUntil));
+      endOneTimeAlarm(morning);
+      return false;
     });
     if (waking.mornings.length === 0) model.waking = null;
   }
@@ -245,6 +254,10 @@ export function createModel(moment, isSounding) {
 
     /** A morning whose first ring the new zone has passed keeps the backups still ahead. */
     travelled(from: string) {
+      for (const morning of model.waking?.mornings ?? []) {
+        if (ringOn(morning.settings, morning.day, moment.zone) > morning.first)
+          endOneTimeAlarm(morning);
+      }
       for (const alarm of Object.values(model.alarms)) {
         const passed = nextMorning(alarm.id, model.now - HOUR);
         const lastAt = passed && passed.first + alarm.settings.backupCount * gapOf(passed);

@@ -22,6 +22,7 @@ export const EXCUSES = {
   iosStandIns: 'iOS had run none of our code for four weeks',
   iosPauseAbroad: 'iOS needs stand-ins in both zones after a pause',
   iosSounding: 'iOS cannot change a sounding alarm without ending its sound',
+  iosUndatedRing: 'iOS does not tell the day of a ring that sounds through a change of clock',
   iosRestart: 'iOS does not tell what rang before a restart',
 };
 
