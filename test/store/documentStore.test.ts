@@ -1,7 +1,9 @@
 import { DAY, EVERY_DAY } from '@/domain/time';
+import { switchOff, switchOn } from '@/store/thunks/alarms';
 
+import { InjectedError } from '../fakes/injectedError';
 import { openTestPhone } from '../support/testPhone';
-import { allEvents, save } from '../support/user';
+import { alarmNamed, allEvents, save } from '../support/user';
 import { fail, watch } from './calls';
 import { AGENDA, storedPhone } from './storedPhone';
 
@@ -37,3 +39,23 @@ test('twenty alarms with the longest labels, unopened for a year, write no value
   expect(await allEvents(phone)).toHaveLength(20 * 365);
   expect(phone.state.agenda.notices.damage).toBeNull();
 }, 120_000);
+
+test('a write that fails after taking effect is undone by the next', async () => {
+  const phone = await openTestPhone();
+  await save(phone, 'Work');
+  const { id } = alarmNamed(phone, 'Work');
+  phone.intercept = async (name, call) => {
+    const result = await call();
+    if (name === 'storage.write') throw new InjectedError('The write failed');
+    return result;
+  };
+  await phone.store.dispatch(switchOff(id));
+  phone.intercept = (_, call) => call();
+  const undo = fail(phone, 'storage.write');
+  await phone.store.dispatch(switchOn(id));
+  undo();
+  await phone.resume();
+
+  await phone.open();
+  expect(alarmNamed(phone, 'Work').enabled).toBe(true);
+});

@@ -76,6 +76,8 @@ export function createDocumentStore({
     for (const [index, part] of old.damaged ? old.parts.entries() : []) {
       await storage.write(partKey(copyKey, index), part);
     }
+    // A write that reports a failure may have happened, so what is stored is unknown until all succeed.
+    stored.set(key, { value: {}, parts: [], damaged: false });
     // The first part counts the others, so it goes last.
     for (const [index, part] of [...parts.entries()].reverse()) {
       if (part !== old.parts[index]) await storage.write(partKey(key, index), part);
