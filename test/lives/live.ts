@@ -21,7 +21,10 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
   const verdicts = createVerdicts(counts);
   const phone = createTestPhone(start, zone);
   const { moment, system } = phone;
-  const mishaps = createMishaps(quit);
+  const mishaps = createMishaps(() => {
+    owesPass = true;
+    quit();
+  });
   const oracle = createOracle(phone, verdicts);
   const commands = createCommands(phone, oracle);
   const model = oracle.model.state;

@@ -1,6 +1,7 @@
 /** Moves the agenda from one reading of the clock to the next. */
+import { occurrenceOn } from '../alarms/alarm';
 import { isMissWithin } from '../record/wakeEvent';
-import { DAY, type Moment, SECOND, zoneOffset } from '../time';
+import { DAY, type Moment, SECOND } from '../time';
 import { MORNING_SPAN, type Obstacle } from '../waking/morning';
 import { setBack } from '../waking/transitions';
 import { type Agenda, revise, withEvidence } from './agenda';
@@ -34,13 +35,13 @@ export function noteRelived(agenda: Agenda, now: number): Agenda {
 }
 
 /** A flight west puts an alarm's time ahead again, but a one-time alarm rings once. */
-function noteFlightWest(agenda: Agenda, { now, zone }: Moment): Agenda {
+function noteFlightWest(agenda: Agenda, zone: string): Agenda {
   if (!agenda.waking || zone === agenda.evidence.zone) return agenda;
-  const isEast = (other: string) => zoneOffset(now, other) > zoneOffset(now, zone);
-  return switchOffIfRung(
-    agenda,
-    agenda.waking.mornings.filter((one) => isEast(one.zone)),
+  const aheadAgain = agenda.waking.mornings.filter(
+    ({ settings, date, firstRingAt }) =>
+      occurrenceOn(settings, date, zone).firstRingAt > firstRingAt,
   );
+  return switchOffIfRung(agenda, aheadAgain);
 }
 
 /**
@@ -54,8 +55,8 @@ export function passTime(
   horizon: number,
   obstacle: Obstacle = null,
 ): Agenda {
-  const agenda = noteFlightWest(before, moment);
   const { zone } = moment;
+  const agenda = noteFlightWest(before, zone);
   const { until, highest } = agenda.evidence;
   if (until !== null && moment.now <= until) return withEvidence(agenda, { zone });
   const from = until ?? moment.now;

@@ -98,6 +98,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
       day: Date.parse(date) / DAY,
     }));
     model.state.waking = null;
+    model.tidy();
     isOnTrack = true;
   }
 
