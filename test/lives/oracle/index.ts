@@ -11,6 +11,7 @@ import { selectOpenCheck } from '@/store/selectors/waking';
 
 import type { TestPhone } from '../../support/testPhone';
 import { PLATFORM } from '../../systems';
+import { runningPause } from './alarms';
 import { createModel } from './model';
 import { createRecord } from './record';
 import type { Verdicts } from './verdicts';
@@ -87,8 +88,11 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
 
   /** Nothing is under way, so the model can start again from the alarms alone. */
   function findTrack() {
-    for (const { id, enabled, onceDate, unansweredAt } of phone.state.agenda.alarms) {
+    for (const { id, enabled, onceDate, unansweredAt, pause } of phone.state.agenda.alarms) {
       const alarm = model.state.alarms[id];
+      // Only a pass that ran before a flight west has ended a pause that was over by then.
+      if (!pause && alarm.pause)
+        alarm.pause = runningPause(alarm, { ...moment, zone: alarm.pause.zone });
       if (onceDate)
         Object.assign(alarm, { on: enabled, onceDay: Date.parse(onceDate) / DAY, unansweredAt });
     }
