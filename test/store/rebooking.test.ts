@@ -3,7 +3,7 @@ import { specOf } from '@/domain/rings/difference';
 import { EVERY_DAY, MINUTE } from '@/domain/time';
 import { createLocale } from '@/locales/locale';
 import { ringTexts } from '@/locales/ringTexts';
-import { switchOff, switchOn } from '@/store/thunks/alarms';
+import { skipNext, switchOff, switchOn } from '@/store/thunks/alarms';
 
 import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
 import { alarmNamed, allEvents, answerAt, heldRings, save } from '../support/user';
@@ -132,4 +132,14 @@ test('a snooze that stays in the journal is not applied again after the clock go
   await phone.jump({ now: '2027-01-11T06:00+01:00' });
   await phone.waitUntil('2027-01-11T07:06+01:00');
   expect(phone.heard.map(({ kind }) => kind)).toEqual(['main', 'main', 'backup1']);
+});
+
+test('a reading that a flight has overtaken does not end a skip made after it', async () => {
+  await phone.waitUntil('2027-01-11T08:00+01:00');
+  const release = holdUp(phone, 'scheduler.listPending');
+  await phone.resume();
+  await phone.jump({ zone: 'America/New_York' });
+  void phone.store.dispatch(skipNext(alarmNamed(phone, 'Work').id));
+  await release();
+  expect(alarmNamed(phone, 'Work').pause).toMatchObject({ from: '2027-01-11' });
 });

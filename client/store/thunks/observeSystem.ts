@@ -29,10 +29,11 @@ export async function readSystem(scheduler: AlarmScheduler) {
 /** Reads the journal and the pending rings into the store. */
 export const observeSystem =
   (userArrived: boolean): AsyncThunk<Activity> =>
-  async (dispatch, getState, { scheduler, log }) => {
+  async (dispatch, getState, { scheduler, clock, log }) => {
     const read = () => fromScheduler(readSystem(scheduler));
+    const zoneBefore = clock.zone();
     const first = await read();
-    const isOutdated = await dispatch(catchUp(first.activity));
+    const isOutdated = (await dispatch(catchUp(first.activity))) || clock.zone() !== zoneBefore;
     const { readiness, activity, rings } = isOutdated ? await read() : first;
     const { now, zone, journal, sounding } = activity;
     const { agenda, system } = getState();
