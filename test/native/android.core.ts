@@ -75,6 +75,16 @@ test('a ring sounds even if its token goes as it is delivered', async () => {
   expect(phone.state.agenda.notices.lostRings).toBeNull();
 });
 
+test('a morning is not missed while its last backup is only late', async () => {
+  const phone = await phoneWithDailyAlarm({ repeatDays: [], windowMin: 1, backupCount: 1 });
+  phone.system.update({ lateMs: 180 * SECOND });
+  await answerAt(phone, monday('07:03:20'));
+  await phone.waitUntil(monday('07:04:30'));
+  expect(await allEvents(phone)).toEqual([]);
+  await phone.waitUntil(monday('08:00'));
+  expect(heardTimes(phone)).toEqual(['07:00:00', '07:02:00']);
+});
+
 test('a ring delivered minutes late still sounds after the app has been opened', async () => {
   const phone = await phoneWithDailyAlarm({ repeatDays: [] });
   phone.quit();

@@ -1,9 +1,10 @@
 /** Brings the agenda in line with what the phone reports. */
+import { awaitedFiring } from '../rings/difference';
 import { type Firing, type JournalEntry, type PendingRing, RING_DURATION } from '../rings/ring';
 import type { Moment } from '../time';
 import { isAmong, mayHaveSounded, sameMorning } from '../waking/morning';
 import { stop } from '../waking/transitions';
-import { expectsRing, unansweredRing } from '../waking/waking';
+import { expectsRing, latestRing, unansweredRing } from '../waking/waking';
 import { type Agenda, findAlarm, revise, withEvidence, withNotices } from './agenda';
 import { closeEnded, retireAlarms } from './close';
 import { applyEntries, horizonAt, newEntries } from './journal';
@@ -58,6 +59,12 @@ function noteSounding(agenda: Agenda, sounding: Firing[]): Agenda {
     : agenda;
 }
 
+/** The waking's rings that are due and that the system has yet to sound. */
+const lateFirings = ({ waking }: Agenda, rings: PendingRing[]) =>
+  rings
+    .flatMap((ring) => awaitedFiring(ring, waking) ?? [])
+    .filter(({ fireAt }) => waking && fireAt > (latestRing(waking)?.step.fireAt ?? 0));
+
 /** A ring that is silent when the user arrives, or that was cut short, was stopped unreported. */
 function inferStop(agenda: Agenda, observation: Observation): Agenda {
   const { moment, sounding, wasSounding, userArrived } = observation;
@@ -83,7 +90,8 @@ export function observe(before: Agenda, observation: Observation): Agenda {
   const { now } = moment;
   let agenda = applyEntries(before, newEntries(journal, before.evidence.lastEntryId), now);
   agenda = passTime(noteRelived(rewind(agenda, now), now), moment, horizonAt(now));
-  agenda = followRings(closeEnded(noteSounding(agenda, sounding), now, sounding), rings, now);
+  const unfinished = [...sounding, ...lateFirings(agenda, rings)];
+  agenda = followRings(closeEnded(noteSounding(agenda, sounding), now, unfinished), rings, now);
   agenda = findOrphans(retireAlarms(inferStop(agenda, observation), moment), rings);
   return withEvidence(agenda, { edits: [] });
 }
