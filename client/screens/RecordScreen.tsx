@@ -71,8 +71,6 @@ function Record({ today, focused }: { today: string; focused: boolean }) {
 
   const shown = chosen === null ? monthSpan(month) : { first: chosen, last: chosen };
   const weeks = weeksWithin(source.events, shown);
-  // The calendar turns its page before the weeks under it.
-  const listedWeeks = useDeferredValue(weeks);
   const dateToExport = weeks[0]?.first ?? (today < shown.last ? today : shown.last);
   const range = month.slice(0, 4) === today.slice(0, 4) ? locale.dayRange : locale.fullRange;
 
@@ -128,7 +126,7 @@ function Record({ today, focused }: { today: string; focused: boolean }) {
     >
       <FlatList
         ref={list}
-        data={chosen === null ? listedWeeks : []}
+        data={chosen === null ? weeks : []}
         keyExtractor={({ first }) => first}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
