@@ -40,14 +40,20 @@ function applyEntry(agenda: Agenda, entry: JournalEntry, horizon: number): Agend
     case 'damage':
       return withFinding(agenda, 'damage', { count: 1, at });
     case 'lost':
-      return passTime(withFinding(agenda, 'lostRings', { count: 1, at }), moment, horizon, 'lost');
+      return passTime(withFinding(agenda, 'lostRings', { count: 1, at }), moment, horizon, {
+        obstacle: 'lost',
+      });
     case 'clock':
     case 'restart':
-      return passTime(rewind(agenda, at), moment, horizon, entry.type);
+      return passTime(rewind(agenda, at), moment, horizon, { obstacle: entry.type });
     case 'mayHaveRung':
       return applyRing(passTime(agenda, moment, horizon), entry, entry.firing);
     default:
-      return applyRing(passTime(noteRelived(agenda, at), moment, horizon), entry, entry.firing);
+      return applyRing(
+        passTime(noteRelived(agenda, at), moment, horizon, { unfinished: [entry.firing] }),
+        entry,
+        entry.firing,
+      );
   }
 }
 

@@ -2,7 +2,7 @@
 import { occurrenceOn } from '../alarms/alarm';
 import { isMissWithin } from '../record/wakeEvent';
 import { DAY, type Moment, SECOND } from '../time';
-import { MORNING_SPAN, type Obstacle } from '../waking/morning';
+import { MORNING_SPAN, type MorningKey, type Obstacle } from '../waking/morning';
 import { setBack } from '../waking/transitions';
 import { type Agenda, revise, withEvidence } from './agenda';
 import { closeEnded, switchOffIfRung } from './close';
@@ -47,13 +47,13 @@ function noteFlightWest(agenda: Agenda, zone: string): Agenda {
 /**
  * Opens the mornings that have come due, each after closing what had ended by then. One due before
  * `horizon` is left to the journal, which names it if it rang, unless an obstacle kept it out of
- * the waking.
+ * the waking. An `unfinished` morning is known to ring later, so it has not ended.
  */
 export function passTime(
   before: Agenda,
   moment: Moment,
   horizon: number,
-  obstacle: Obstacle = null,
+  { obstacle = null, unfinished }: { obstacle?: Obstacle; unfinished?: MorningKey[] } = {},
 ): Agenda {
   const { zone } = moment;
   const agenda = noteFlightWest(before, zone);
@@ -65,7 +65,8 @@ export function passTime(
     ...morningsDue(agenda, from, { ...moment, now: soonAfter }),
     ...morningsDue(agenda, Math.max(from, horizon), moment),
   ].reduce(
-    (current, name) => openIfWanted(closeEnded(current, name.firstRingAt), name, obstacle),
+    (current, name) =>
+      openIfWanted(closeEnded(current, name.firstRingAt, unfinished), name, obstacle),
     withEvidence(agenda, { until: moment.now, zone, highest: Math.max(highest, moment.now) }),
   );
 }

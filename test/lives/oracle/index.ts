@@ -118,7 +118,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
       judgeScreens();
       const excuse = [...doubts].at(-1);
       const events = model.state.events.splice(0);
-      record.judge(isOnTrack ? events : null, excuse, IS_IOS ? excuse : undefined);
+      isOnTrack = record.judge(isOnTrack ? events : null, excuse, IS_IOS ? excuse : undefined);
       if (owesDropNotice) claim('dropped', phone.state.agenda.notices.lostRings !== null, moment);
       owesDropNotice = false;
 

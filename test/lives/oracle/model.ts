@@ -132,7 +132,8 @@ export function createModel(moment, isSounding) {
       while (model.waking?.queue[0]?.at <= instant) {
         const ring = model.waking.queue.shift();
         model.waking.past.push(ring);
-        if (ring.at > silentUntil) heard.push(sound(ring));
+        const isBooked = !model.alarms[ring.morning.id]?.isUnbooked;
+        if (ring.at > silentUntil && isBooked) heard.push(sound(ring));
       }
     };
     for (const morning of due.sort((a, b) => a.first - b.first)) {
@@ -187,7 +188,7 @@ export function createModel(moment, isSounding) {
     tidy() {
       for (const alarm of Object.values(model.alarms)) {
         alarm.pause = runningPause(alarm, moment);
-        alarm.isSpent = false;
+        alarm.isSpent = alarm.isUnbooked = false;
         if (alarm.onceDay !== null) alarm.isSpent = !nextMorning(alarm.id);
         if (!alarm.on || alarm.onceDay === null || liveOf(alarm.id).length || nextMorning(alarm.id))
           continue;
@@ -274,7 +275,7 @@ export function createModel(moment, isSounding) {
       model.confirmed = model.confirmed.filter(({ first }) => first <= now + 3 * HOUR);
       for (const alarm of Object.values(model.alarms)) {
         if (alarm.unansweredAt > now)
-          Object.assign(alarm, { on: true, unansweredAt: null, isSpent: true });
+          Object.assign(alarm, { on: true, unansweredAt: null, isSpent: false, isUnbooked: true });
       }
     },
   };

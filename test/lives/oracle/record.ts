@@ -30,7 +30,7 @@ export function createRecord({ disk, heard }, { claim }) {
   return {
     setBack: (to: number) => void (setBackTo = Math.min(setBackTo, to)),
 
-    /** `expected` is null while the model has lost track. */
+    /** `expected` is null while the model has lost track. Tells whether the record is as expected. */
     judge(expected, excuse, blameExcuse) {
       const stored = new Map(
         [...disk.values()].flatMap(eventsIn).map((event) => [keyOf(event), event]),
@@ -48,11 +48,13 @@ export function createRecord({ disk, heard }, { claim }) {
         claim('blame', rang, miss, blameExcuse);
       }
       const wanted = new Map(expected?.map((event) => [keyOf(event), event]));
+      let isAsExpected = expected !== null;
       for (const key of expected ? new Set([...wanted.keys(), ...fresh.map(keyOf)]) : []) {
         const pair = { expected: wanted.get(key), stored: stored.get(key) };
-        claim('record', same(pair.expected, pair.stored), pair, excuse);
+        if (!claim('record', same(pair.expected, pair.stored), pair, excuse)) isAsExpected = false;
       }
       known = stored;
+      return isAsExpected;
     },
   };
 }
