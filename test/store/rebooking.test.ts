@@ -134,12 +134,15 @@ test('a snooze that stays in the journal is not applied again after the clock go
   expect(phone.heard.map(({ kind }) => kind)).toEqual(['main', 'main', 'backup1']);
 });
 
-test('a reading that a flight has overtaken does not end a skip made after it', async () => {
-  await phone.waitUntil('2027-01-11T08:00+01:00');
-  const release = holdUp(phone, 'scheduler.listPending');
-  await phone.resume();
-  await phone.jump({ zone: 'America/New_York' });
-  void phone.store.dispatch(skipNext(alarmNamed(phone, 'Work').id));
-  await release();
-  expect(alarmNamed(phone, 'Work').pause).toMatchObject({ from: '2027-01-11' });
-});
+test.each([{ zone: 'America/New_York' }, { now: '2027-01-11T02:00+01:00' }])(
+  'a reading from before a jump to %j does not end a skip made after it',
+  async (jump) => {
+    await phone.waitUntil('2027-01-11T08:00+01:00');
+    const release = holdUp(phone, 'scheduler.listPending');
+    await phone.resume();
+    await phone.jump(jump);
+    void phone.store.dispatch(skipNext(alarmNamed(phone, 'Work').id));
+    await release();
+    expect(alarmNamed(phone, 'Work').pause).toMatchObject({ from: '2027-01-11' });
+  },
+);

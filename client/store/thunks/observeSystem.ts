@@ -31,9 +31,10 @@ export const observeSystem =
   (userArrived: boolean): AsyncThunk<Activity> =>
   async (dispatch, getState, { scheduler, clock, log }) => {
     const read = () => fromScheduler(readSystem(scheduler));
-    const zoneBefore = clock.zone();
+    const before = { now: clock.now(), zone: clock.zone() };
     const first = await read();
-    const isOutdated = (await dispatch(catchUp(first.activity))) || clock.zone() !== zoneBefore;
+    const clockChanged = clock.now() < before.now || clock.zone() !== before.zone;
+    const isOutdated = (await dispatch(catchUp(first.activity))) || clockChanged;
     const { readiness, activity, rings } = isOutdated ? await read() : first;
     const { now, zone, journal, sounding } = activity;
     const { agenda, system } = getState();
