@@ -50,6 +50,8 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
     phone.isOpen && !mishaps.isStalled() && phone.state.session.status === 'ready';
   const isAtRest = () => isIdle() && !phone.state.system.failure && !phone.state.session.unsaved;
 
+  const hasJustPassed = () => isAtRest() && phone.state.system.checked.now === moment.now;
+
   function quit() {
     phone.quit();
     mishaps.forgetStalls();
@@ -59,7 +61,7 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
 
   function judge() {
     oracle.judgeRings();
-    if (isAtRest() && phone.state.system.checked.now === moment.now) {
+    if (hasJustPassed()) {
       owesPass = false;
       unstored.length = 0;
       oracle.judgeApp();
@@ -232,7 +234,7 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
       if (mishaps.endStep()) await settle();
       if (isExposed) await judgeMishap(heldBefore);
       if (isExposed && step.mishap.reopens && !phone.isOpen) await open();
-      if (writes > writesBefore && isAtRest()) await judgeSecondPass();
+      if (writes > writesBefore && hasJustPassed()) await judgeSecondPass();
       judge();
     }
   } finally {
