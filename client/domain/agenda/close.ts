@@ -78,11 +78,11 @@ function noticeOf(waking: Waking): Notices['unconfirmed'] {
 }
 
 /** Closes the mornings that have run out of rings by `now`. Only one that rang is a miss. */
-export function closeEnded(agenda: Agenda, now: number, sounding: MorningKey[] = []): Agenda {
+export function closeEnded(agenda: Agenda, now: number, unfinished: MorningKey[] = []): Agenda {
   const { waking } = agenda;
   if (!waking) return agenda;
   const { mornings, secondCheck } = waking;
-  const goesOn = sounding.some((ring) => isAmong(ring, mornings)) || now < endsAt(waking);
+  const goesOn = unfinished.some((ring) => isAmong(ring, mornings)) || now < endsAt(waking);
   // With a second check still pending, nothing has rung since the success, so that stands.
   if (secondCheck.state === 'pending') return goesOn ? agenda : closeAsSuccess(agenda, secondCheck);
 
