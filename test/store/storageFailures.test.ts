@@ -4,6 +4,7 @@ import { deleteAlarm } from '@/store/thunks/alarms';
 import { takeLocation } from '@/store/thunks/location';
 import { rescheduleAll } from '@/store/thunks/reliability';
 
+import { monday, phoneWithDailyAlarm } from '../support/monday';
 import { settle, type TestPhone } from '../support/testPhone';
 import { alarmNamed, allEvents, answerAt, heldRings, passCheck, save } from '../support/user';
 import { fail, SCHEDULER_WRITES, watch } from './calls';
@@ -151,4 +152,23 @@ describe('full storage', () => {
     await phone.waitUntil('2027-02-02T09:00+01:00');
     expect(phone.heard).toEqual([]);
   });
+});
+
+test('no miss is recorded while the phone holds a ring that a lost write had booked', async () => {
+  const phone = await phoneWithDailyAlarm({ backupCount: 0, secondCheckMin: 15 });
+  await answerAt(phone, monday('07:00:20'));
+  const repair = fail(phone, 'storage.write');
+  await passCheck(phone);
+  phone.quit();
+  repair();
+
+  phone.system.update({ failCancel: true });
+  await phone.waitUntil(monday('07:10:00'));
+  await phone.open();
+  expect(await allEvents(phone)).toEqual([]);
+
+  phone.system.update({ failCancel: false });
+  await phone.resume();
+  expect(await allEvents(phone)).toMatchObject([{ closedAt: monday('07:05:20') }]);
+  expect(phone.state.agenda.waking).toBeNull();
 });

@@ -65,6 +65,10 @@ const lateFirings = ({ waking }: Agenda, rings: PendingRing[]) =>
     .flatMap((ring) => awaitedFiring(ring, waking) ?? [])
     .filter(({ fireAt }) => waking && fireAt > (latestRing(waking)?.step.fireAt ?? 0));
 
+/** The phone can hold a ring that the waking does not know of, if storing the waking failed. */
+const comingFirings = (rings: PendingRing[], now: number) =>
+  rings.flatMap(({ next }) => (next && next.fireAt > now ? next : []));
+
 /** A ring that is silent when the user arrives, or that was cut short, was stopped unreported. */
 function inferStop(agenda: Agenda, observation: Observation): Agenda {
   const { moment, sounding, wasSounding, userArrived } = observation;
@@ -90,7 +94,7 @@ export function observe(before: Agenda, observation: Observation): Agenda {
   const { now } = moment;
   let agenda = applyEntries(before, newEntries(journal, before.evidence.lastEntryId), now);
   agenda = passTime(noteRelived(rewind(agenda, now), now), moment, horizonAt(now));
-  const unfinished = [...sounding, ...lateFirings(agenda, rings)];
+  const unfinished = [...sounding, ...lateFirings(agenda, rings), ...comingFirings(rings, now)];
   agenda = followRings(closeEnded(noteSounding(agenda, sounding), now, unfinished), rings, now);
   agenda = findOrphans(retireAlarms(inferStop(agenda, observation), moment), rings);
   return withEvidence(agenda, { edits: [] });
