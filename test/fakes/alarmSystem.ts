@@ -10,6 +10,7 @@ import {
   type RingChanges,
 } from '@/domain/rings/ring';
 import { MINUTE, type Moment } from '@/domain/time';
+import { MORNING_SPAN } from '@/domain/waking/morning';
 import type { AlarmScheduler, ChangeResult } from '@/ports/alarmScheduler';
 
 import {
@@ -245,7 +246,9 @@ export function createAlarmSystem(state: AlarmSystemState, phone: PhoneEnvironme
         ),
       );
       repair();
-      if (state.sounding && state.sounding.since > moment.now + MINUTE) silence();
+      const { sounding } = state;
+      if (sounding) sounding.since += moment.now - before.now;
+      if (sounding && Math.abs(moment.now - sounding.firing.fireAt) >= MORNING_SPAN) silence();
       catchUp(moment.now);
     },
     powerOff: () => update({ powered: false }),
