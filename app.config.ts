@@ -42,9 +42,12 @@ const blockedPermissions = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
-const fonts = ['400Regular', '600SemiBold', '800ExtraBold'].map(
-  (weight) => `node_modules/@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`,
-);
+export const fontFiles = [
+  ...['400Regular', '600SemiBold', '800ExtraBold'].map(
+    (weight) => `node_modules/@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`,
+  ),
+  'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf',
+];
 
 const config: ExpoConfig = {
   name: 'Surerise',
@@ -113,7 +116,7 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    ['expo-font', { fonts }],
+    ['expo-font', { fonts: fontFiles }],
     // All our languages run left to right, so a right-to-left phone must not mirror the layout.
     ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     [

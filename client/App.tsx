@@ -1,32 +1,26 @@
-import Feather from '@expo/vector-icons/Feather';
-import { loadAsync, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 
 import { ErrorBoundary, ErrorPage } from '@/components/ErrorPage';
 import { PortsContext, usePorts } from '@/hooks/usePorts';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { LocaleContext } from '@/locales/locale';
-import { AppNavigator } from '@/navigation/AppNavigator';
+import { Screens } from '@/navigation/Screens';
 import type { Ports } from '@/ports';
 import { createStore } from '@/store';
 import { run } from '@/store/run';
 import { selectLocale } from '@/store/selectors/session';
 import { open } from '@/store/thunks/lifecycle';
 
-// The icon font loads while the store starts. `useFonts` joins this request and reports how it ended.
-void Promise.allSettled([loadAsync(Feather.font)]);
-
-/** Renders nothing, which keeps the splash screen up, until the state and fonts have loaded. */
+/** Renders nothing, which keeps the splash screen up, until the state has loaded. */
 function Shell() {
   const { log } = usePorts();
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => state.session.status);
   const locale = useAppSelector(selectLocale);
-  const [fontsLoaded, fontError] = useFonts(Feather.font);
-  const waiting = status === 'loading' || status === 'loaded' || !(fontsLoaded || fontError);
+  const waiting = status === 'loading' || status === 'loaded';
 
   useEffect(() => {
     if (!waiting) SplashScreen.hide();
@@ -38,7 +32,7 @@ function Shell() {
       <StatusBar style="light" />
       <ErrorBoundary onError={(error) => log.error('render', error)}>
         {status === 'ready' ? (
-          <AppNavigator />
+          <Screens />
         ) : (
           <ErrorPage cause={status} onRetry={() => dispatch(open())} />
         )}
@@ -48,18 +42,19 @@ function Shell() {
 }
 
 /**
- * The whole app. The entry point gives it the phone's ports and puts it inside the safe-area
- * contexts.
+ * Starts the app on a phone's ports, so that storage is being read before the first render. The
+ * entry point puts `view` inside the safe-area contexts.
  */
-export default function App({ ports }: { ports: Ports }) {
-  const [store] = useState(() => createStore(ports));
-  // A layout effect starts reading storage without waiting for a frame.
-  useLayoutEffect(() => run(store, ports), [store, ports]);
-  return (
-    <PortsContext value={ports}>
-      <Provider store={store}>
-        <Shell />
-      </Provider>
-    </PortsContext>
-  );
+export function startApp(ports: Ports) {
+  const store = createStore(ports);
+  return {
+    stop: run(store, ports),
+    view: (
+      <PortsContext value={ports}>
+        <Provider store={store}>
+          <Shell />
+        </Provider>
+      </PortsContext>
+    ),
+  };
 }

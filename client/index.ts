@@ -4,13 +4,12 @@ import { createElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { phonePorts } from '@/adapters';
-import App from '@/App';
+import { startApp } from '@/App';
 
 void SplashScreen.preventAutoHideAsync();
 
-function Root() {
-  const app = createElement(App, { ports: phonePorts });
-  return createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, app);
-}
+const { view } = startApp(phonePorts);
 
-registerRootComponent(Root);
+registerRootComponent(() =>
+  createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, view),
+);

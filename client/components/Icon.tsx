@@ -1,9 +1,17 @@
-import Feather from '@expo/vector-icons/Feather';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { type Accent, type ColorName, colors, radius, textOn, tint } from '@/constants/theme';
+import {
+  type Accent,
+  type ColorName,
+  colors,
+  iconFont,
+  radius,
+  textOn,
+  tint,
+} from '@/constants/theme';
 
-export type IconName = keyof typeof Feather.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -13,7 +21,7 @@ interface IconProps {
 
 /** Hidden from screen readers, so its meaning must also be given in text. */
 export function Icon({ name, size = 18, color = 'secondary' }: IconProps) {
-  // The library's component checks that the font is loaded for every icon. The app waits for it once.
+  // The build embeds the font. The library's component would bundle it again and load it at launch.
   return (
     <Text
       aria-hidden
@@ -21,7 +29,7 @@ export function Icon({ name, size = 18, color = 'secondary' }: IconProps) {
       selectable={false}
       style={[styles.icon, { fontSize: size, color: colors[color] }]}
     >
-      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+      {String.fromCodePoint(glyphs[name])}
     </Text>
   );
 }
@@ -43,7 +51,7 @@ export function IconTile({ name, accent = 'orange', disc }: TileProps) {
 }
 
 const styles = StyleSheet.create({
-  icon: { fontFamily: Feather.getFontFamily() },
+  icon: iconFont,
   tile: {
     width: 40,
     height: 40,

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { type PropsWithChildren, use } from 'react';
 import { Modal } from 'react-native';
 
 import { TapShield } from './doubleTap';
@@ -9,8 +9,7 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
-/** A modal that holds the focus. It hides while another screen, such as a check, is on top. */
-export function Overlay({ label, onClose, children }: Props) {
+function ModalWindow({ label, onClose, visible, children }: Props & { visible: boolean }) {
   return (
     <Modal
       transparent
@@ -18,11 +17,23 @@ export function Overlay({ label, onClose, children }: Props) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
-      visible={useIsFocused()}
+      visible={visible}
       onRequestClose={onClose}
     >
       {children}
       <TapShield />
     </Modal>
   );
+}
+
+function WhileFocused(props: Props) {
+  return <ModalWindow {...props} visible={useIsFocused()} />;
+}
+
+/**
+ * A modal that holds the focus. In a navigator it hides while another screen, such as a check, is
+ * on top.
+ */
+export function Overlay(props: Props) {
+  return use(NavigationContext) ? <WhileFocused {...props} /> : <ModalWindow {...props} visible />;
 }

@@ -70,6 +70,8 @@ export const nunito = {
   heavy: { fontFamily: 'Nunito_800ExtraBold' },
 } as const;
 
+export const iconFont = { fontFamily: 'Feather' } as const;
+
 export const nunitoOnIos = {
   regular: { fontFamily: 'Nunito-Regular' },
   semibold: { fontFamily: 'Nunito-SemiBold' },

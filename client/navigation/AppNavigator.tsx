@@ -3,12 +3,12 @@ import {
   NavigationContainer,
   StackActions,
   useNavigationContainerRef,
+  usePreventRemove,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import { TapShield } from '@/components/doubleTap';
 import type { StackRoutes } from '@/constants/routes';
 import { colors } from '@/constants/theme';
 import { useIsFirstRun } from '@/hooks/usePermission';
@@ -28,9 +28,14 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
-export function AppNavigator() {
+/** A screen beneath, such as an editor that has just saved, cannot take the check away. */
+function WakeUpRoute() {
+  usePreventRemove(useWakeUpStage() !== null, () => {});
+  return <WakeUpScreen />;
+}
+
+export function AppNavigator({ wakingUp }: { wakingUp: boolean }) {
   const container = useNavigationContainerRef<StackRoutes>();
-  const wakingUp = useWakeUpStage() !== null;
   const home = useIsFirstRun() ? 'Welcome' : 'Tabs';
 
   // The store decides when the check shows. It goes on top, so a half-edited alarm is
@@ -40,9 +45,8 @@ export function AppNavigator() {
       return;
     Keyboard.dismiss();
     if (wakingUp) container.navigate('WakeUp');
-    else
-      container.dispatch(container.canGoBack() ? StackActions.pop() : StackActions.replace(home));
-  }, [container, wakingUp, home]);
+    else container.goBack();
+  }, [container, wakingUp]);
 
   useOnRehearsal((settings) => {
     const practising = container.getCurrentRoute()?.name === 'Practice';
@@ -54,7 +58,7 @@ export function AppNavigator() {
     <NavigationContainer ref={container} theme={THEME} documentTitle={{ enabled: false }}>
       {/* With `getComponent`, a screen's code runs only when it is first opened. */}
       <Stack.Navigator
-        initialRouteName={wakingUp ? 'WakeUp' : home}
+        initialRouteName={home}
         screenOptions={{
           headerShown: false,
           animation: 'fade_from_bottom',
@@ -69,13 +73,8 @@ export function AppNavigator() {
         <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
         <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
         <Stack.Screen name="WhatHappened" getComponent={() => WhatHappenedScreen} />
-        <Stack.Screen
-          name="WakeUp"
-          getComponent={() => WakeUpScreen}
-          options={{ gestureEnabled: false }}
-        />
+        <Stack.Screen name="WakeUp" component={WakeUpRoute} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
-      <TapShield />
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@
  * A phone in the browser: a running clock, a system that rings by itself, and an app it can kill.
  */
 import { createLog } from '@/adapters/createLog';
+import { startApp } from '@/App';
 import type { PendingRing } from '@/domain/rings/ring';
 import { DAY } from '@/domain/time';
 import type { Ports } from '@/ports';
@@ -110,14 +111,26 @@ export function createSimulatedPhone(state: PhoneState) {
     return overTheBridge(name, fails ? noAnswer : call, args);
   };
 
+  function launch() {
+    const process = startProcess(ports, intercept);
+    const { view, stop } = startApp(process.ports);
+    return {
+      view,
+      kill() {
+        process.kill();
+        stop();
+      },
+    };
+  }
+
   let sheet: Sheet | null = null;
-  let process = settings.app === 'quit' ? null : startProcess(ports, intercept);
+  let app = settings.app === 'quit' ? null : launch();
   const takeSnapshot = () => ({
     settings: { ...settings },
     system: { ...state.system },
     appStore: { ...state.appStore },
     sheet,
-    appPorts: process?.ports,
+    appView: app?.view,
   });
   let snapshot = takeSnapshot();
 
@@ -162,10 +175,10 @@ export function createSimulatedPhone(state: PhoneState) {
     if ('zone' in fields || 'clockAhead' in fields) system.clockChanged(before);
     // A timer may come early, and one set before the clock went back would come far too late.
     if ('clockAhead' in fields) timers.fireDue(Infinity);
-    if (settings.app === 'quit') process?.kill();
-    process = settings.app === 'quit' ? null : (process ?? startProcess(ports, intercept));
-    publish();
+    if (settings.app === 'quit') app?.kill();
     if (settings.app === 'open') resumed.emit();
+    app = settings.app === 'quit' ? null : (app ?? launch());
+    publish();
   }
 
   return {

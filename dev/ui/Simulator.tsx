@@ -6,7 +6,6 @@ import { createPortal } from 'react-dom';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import App from '@/App';
 import { colors } from '@/constants/theme';
 
 import { ControlPanel } from './ControlPanel';
@@ -57,7 +56,7 @@ function SystemLayer({ phone }: PhoneProps) {
 }
 
 export function Simulator({ phone }: PhoneProps) {
-  const { settings, system, sheet, appPorts } = useSnapshot(phone);
+  const { settings, system, sheet, appView } = useSnapshot(phone);
   const { wide, left, top, frame, insets } = useGeometry();
   const [panelOpen, setPanelOpen] = useState(false);
   const covered = settings.app !== 'open' || system.sounding !== null || sheet !== null;
@@ -84,9 +83,7 @@ export function Simulator({ phone }: PhoneProps) {
         lang={settings.language || undefined}
       >
         <SafeAreaFrameContext value={frame}>
-          <SafeAreaInsetsContext value={insets}>
-            {appPorts && <App ports={appPorts} />}
-          </SafeAreaInsetsContext>
+          <SafeAreaInsetsContext value={insets}>{appView}</SafeAreaInsetsContext>
         </SafeAreaFrameContext>
       </main>
       {createPortal(

@@ -7,8 +7,6 @@ import { Announcer } from '@/components/Announcer';
 import { useTapDelay } from '@/components/checks/useTapDelay';
 import { useBackOverride } from '@/hooks/useBackOverride';
 
-jest.mock('@react-navigation/native', () => ({ usePreventRemove() {} }));
-
 beforeEach(() => jest.useFakeTimers().clearAllMocks());
 
 test.each(['android', 'ios'])('%s speaks each new message once', (system) => {

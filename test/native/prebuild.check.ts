@@ -6,11 +6,12 @@ import { describe, it } from 'node:test';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { nunito, nunitoOnIos, type Weight } from '@/constants/theme';
+import { iconFont, nunito, nunitoOnIos, type Weight } from '@/constants/theme';
 import { INTENSITIES, TONE_NAMES } from '@/domain/alarms/alarm';
 import { LANGUAGES } from '@/domain/preferences';
 import { permissionTexts } from '@/locales/permissionTexts';
 
+import { fontFiles } from '../../app.config';
 import { generateProjects, readXcodeTarget } from './generatedProjects';
 
 const { root, at, read, linked } = generateProjects();
@@ -69,14 +70,15 @@ describe('the iOS project', () => {
   });
 
   it('embeds each font, under the PostScript name that the theme gives it', () => {
-    for (const weight of Object.keys(nunito) as Weight[]) {
-      const { fontFamily } = nunito[weight];
-      const file = `${fontFamily}.ttf`;
+    const weights = Object.keys(nunito) as Weight[];
+    const fonts = [...weights.map((one) => [nunito[one], nunitoOnIos[one]]), [iconFont, iconFont]];
+    for (const [byFile, onIos] of fonts) {
+      const file = `${byFile.fontFamily}.ttf`;
       assertHas(app.members, `${file} in Resources`);
       assertHas(plist, '<key>UIAppFonts</key>', `<string>${file}</string>`);
-      const folder = `node_modules/@expo-google-fonts/nunito/${fontFamily.replace('Nunito_', '')}`;
-      const name = Buffer.from(nunitoOnIos[weight].fontFamily, 'utf16le').swap16();
-      assert.ok(readFileSync(at(`${folder}/${file}`)).includes(name), `${file} has another name`);
+      const source = fontFiles.find((one) => one.endsWith(file));
+      const name = Buffer.from(onIos.fontFamily, 'utf16le').swap16();
+      assert.ok(readFileSync(at(source)).includes(name), `${file} has another name`);
     }
   });
 
@@ -169,7 +171,7 @@ describe('the Android project', () => {
   });
 
   it('embeds each font, under the file name that the theme gives it', () => {
-    for (const { fontFamily } of Object.values(nunito)) {
+    for (const { fontFamily } of [...Object.values(nunito), iconFont]) {
       assert.ok(
         existsSync(at(`${MAIN}/assets/fonts/${fontFamily}.ttf`)),
         `${fontFamily} is missing`,

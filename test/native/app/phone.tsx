@@ -2,10 +2,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
-import '@/index';
+import * as app from '@/App';
 
 import { createSystem, PHONE } from '../../systems';
 import { newServices, services } from './services';
+
+const startApp = jest.spyOn(app, 'startApp');
+
+/** Runs the entry again, as a new process would. What it imports stays loaded. */
+function runEntry() {
+  for (const name of ['@/App', '@/adapters', 'react']) {
+    const loaded = jest.requireActual(name);
+    jest.doMock(name, () => loaded);
+  }
+  jest.isolateModules(() => jest.requireActual('@/index'));
+}
 
 const moment = {
   get now() {
@@ -32,12 +43,14 @@ export const phone = {
 
   async launch() {
     phone.system.appStarted();
+    runEntry();
     render(<services.Root />);
     await wait(1000);
   },
 
   quit() {
     screen.unmount();
+    startApp.mock.results.at(-1).value.stop();
     phone.system.appEnded();
   },
 
@@ -64,6 +77,7 @@ export function onNewPhone() {
     await press('Allow alarms');
   });
   afterEach(() => {
+    startApp.mock.results.at(-1).value.stop();
     const messages = warnings.flatMap(({ mock }) => mock.calls.map(([message]) => message));
     warnings.forEach((spy) => spy.mockRestore());
     expect(messages).toEqual([]);
