@@ -187,14 +187,15 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
     commands[step.do](step);
   }
 
+  const repeats = (id: string) =>
+    [model, ...unstored].every(({ alarms }) => alarms[id]?.on && alarms[id].onceDay === null);
+
   /** `before` is the repeating alarms that had a ring before the mishap. */
   async function judgeMishap(before: string[]) {
     const after = await weeklyLabels();
-    const staysOn = (id) =>
-      [model, ...unstored].every(({ alarms }) => alarms[id]?.on && alarms[id].onceDay === null);
     verdicts.claim(
       'harmless',
-      before.filter(staysOn).every((id) => after.includes(id)),
+      before.filter(repeats).every((id) => after.includes(id)),
       { before, after },
     );
     if (
@@ -222,7 +223,7 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
     for (const step of [...episodes.flat(), ...EPILOGUE]) {
       const writesBefore = writes;
       const isExposed = step.mishap && (step.do in commands || step.do === 'open');
-      const heldBefore = isExposed && (await weeklyLabels()).filter((id) => model.alarms[id]?.on);
+      const heldBefore = isExposed && (await weeklyLabels()).filter(repeats);
       if (step.do in commands) await command(step);
       else {
         mishaps.arm(step.mishap);
