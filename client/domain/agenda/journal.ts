@@ -19,7 +19,9 @@ export function newEntries(journal: JournalEntry[], lastEntryId: string) {
   return entries.slice(entries.findIndex(({ id }) => id === lastEntryId) + 1);
 }
 
-function applyRing(before: Agenda, { type, at }: JournalEntry, firing: Firing): Agenda {
+type RingEntry = JournalEntry & { firing: Firing };
+
+function applyRing(before: Agenda, { type, at, firing }: RingEntry): Agenda {
   const { kind, fireAt } = firing;
   if (kind === 'test') return before;
   const agenda = openIfWanted(closeEnded(before, at, [firing]), firing);
@@ -32,6 +34,10 @@ function applyRing(before: Agenda, { type, at }: JournalEntry, firing: Firing): 
   if (type === 'stop') return { ...agenda, waking: stop(waking, heard, at) };
   return { ...agenda, waking: type === 'snooze' ? snooze(waking, heard, at) : waking };
 }
+
+/** Time really passed up to a ring, and its morning has not ended before it. */
+const passTimeTo = (agenda: Agenda, { at, zone, firing }: RingEntry, horizon: number) =>
+  passTime(noteRelived(agenda, at), { now: at, zone }, horizon, { unfinished: [firing] });
 
 function applyEntry(agenda: Agenda, entry: JournalEntry, horizon: number): Agenda {
   const { at, zone } = entry;
@@ -47,13 +53,9 @@ function applyEntry(agenda: Agenda, entry: JournalEntry, horizon: number): Agend
     case 'restart':
       return passTime(rewind(agenda, at), moment, horizon, { obstacle: entry.type });
     case 'mayHaveRung':
-      return applyRing(passTime(agenda, moment, horizon), entry, entry.firing);
+      return applyRing(passTime(agenda, moment, horizon), entry);
     default:
-      return applyRing(
-        passTime(noteRelived(agenda, at), moment, horizon, { unfinished: [entry.firing] }),
-        entry,
-        entry.firing,
-      );
+      return applyRing(passTimeTo(agenda, entry, horizon), entry);
   }
 }
 
@@ -65,7 +67,7 @@ export function applyEntries(before: Agenda, entries: JournalEntry[], now: numbe
 export interface JournalSlice {
   entries: JournalEntry[];
   /** The ring that follows them, hours later. */
-  next: JournalEntry & { firing: Firing };
+  next: RingEntry;
 }
 
 /**
@@ -85,7 +87,6 @@ export function oldSlices(entries: JournalEntry[], now: number): JournalSlice[] 
 }
 
 export function applySlice(before: Agenda, { entries, next }: JournalSlice, now: number): Agenda {
-  const { at, zone, firing } = next;
-  const agenda = noteRelived(applyEntries(before, entries, now), at);
-  return closeEnded(passTime(agenda, { now: at, zone }, horizonAt(now)), at, [firing]);
+  const agenda = passTimeTo(applyEntries(before, entries, now), next, horizonAt(now));
+  return closeEnded(agenda, next.at, [next.firing]);
 }

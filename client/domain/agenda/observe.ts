@@ -7,13 +7,14 @@ import { stop } from '../waking/transitions';
 import { expectsRing, latestRing, unansweredRing } from '../waking/waking';
 import { type Agenda, findAlarm, revise, withEvidence, withNotices } from './agenda';
 import { closeEnded, retireAlarms } from './close';
-import { applyEntries, horizonAt, newEntries } from './journal';
+import { applyEntries, horizonAt } from './journal';
 import { openIfWanted } from './open';
 import { noteRelived, passTime, rewind } from './passTime';
 
 export interface Observation {
   moment: Moment;
-  journal: JournalEntry[];
+  /** The part of the journal that has not been applied yet. */
+  entries: JournalEntry[];
   rings: PendingRing[];
   sounding: Firing[];
   /** What sounded at the app's previous look. */
@@ -90,9 +91,9 @@ function findOrphans(agenda: Agenda, rings: PendingRing[]): Agenda {
 }
 
 export function observe(before: Agenda, observation: Observation): Agenda {
-  const { moment, journal, rings, sounding } = observation;
+  const { moment, entries, rings, sounding } = observation;
   const { now } = moment;
-  let agenda = applyEntries(before, newEntries(journal, before.evidence.lastEntryId), now);
+  let agenda = applyEntries(before, entries, now);
   agenda = passTime(noteRelived(rewind(agenda, now), now), moment, horizonAt(now));
   const unfinished = [...sounding, ...lateFirings(agenda, rings), ...comingFirings(rings, now)];
   agenda = followRings(closeEnded(noteSounding(agenda, sounding), now, unfinished), rings, now);

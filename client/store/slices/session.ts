@@ -69,7 +69,7 @@ const slice = createSlice({
           state.wakeUp = null;
       })
       .addCase(systemObserved, (state, { payload }) => {
-        const ring = stoppedTestRing(payload.journal, payload.moment.now);
+        const ring = stoppedTestRing(payload.entries, payload.moment.now);
         if (ring && ring.fireAt !== state.rehearsal?.fireAt)
           state.rehearsal = { fireAt: ring.fireAt, due: true };
       }),

@@ -38,13 +38,14 @@ export const observeSystem =
     const { readiness, activity, rings } = isOutdated ? await read() : first;
     const { now, zone, journal, sounding } = activity;
     const { agenda, system } = getState();
-    log.add(logEntriesFor(newEntries(journal, agenda.evidence.lastEntryId)));
+    const entries = newEntries(journal, agenda.evidence.lastEntryId);
+    log.add(logEntriesFor(entries));
     dispatch(syncClock());
     dispatch(
       systemObserved({
         moment: { now, zone },
         readiness,
-        journal,
+        entries,
         rings,
         sounding,
         wasSounding: system.sounding,
