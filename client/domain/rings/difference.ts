@@ -67,24 +67,39 @@ function isSpared(ring: PendingRing, { waking, confirmed, orphans }: DifferenceC
   );
 }
 
+/** Rings that have not changed keep their identity, so a pair is compared only once. */
+const lastMatches = new WeakMap<PlannedRing, PendingRing>();
+
+/** Gives each wanted ring its equal, and takes that out of `unmatched`. */
+function matchRings(plan: PlannedRing[], unmatched: Set<PendingRing>): Slot[] {
+  const slotOf = (wanted: PlannedRing, ring?: PendingRing): Slot =>
+    ring && unmatched.delete(ring)
+      ? { wanted, pending: ring, matches: true }
+      : { wanted, pending: null, matches: false };
+  const known = plan.map((wanted) => slotOf(wanted, lastMatches.get(wanted)));
+
+  const byTiming = new Map<string, PendingRing[]>();
+  for (const ring of unmatched) {
+    const key = timingKey(ring);
+    byTiming.set(key, [...(byTiming.get(key) ?? []), ring]);
+  }
+  return known.map((slot) => {
+    if (slot.matches) return slot;
+    const { wanted } = slot;
+    const candidates = byTiming.get(timingKey(wanted.ring));
+    const equal = candidates?.find((ring) => unmatched.has(ring) && isAsWanted(ring, wanted));
+    if (equal) lastMatches.set(wanted, equal);
+    return slotOf(wanted, equal);
+  });
+}
+
 export function compareRings(
   plan: PlannedRing[],
   rings: PendingRing[],
   context: DifferenceContext,
 ): RingDifference {
   const unmatched = new Set(rings);
-  const byTiming = new Map<string, PendingRing[]>();
-  for (const ring of rings) {
-    const key = timingKey(ring);
-    byTiming.set(key, [...(byTiming.get(key) ?? []), ring]);
-  }
-  const slots = plan.map((wanted): Slot => {
-    const candidates = byTiming.get(timingKey(wanted.ring));
-    const pending = candidates?.find((ring) => unmatched.has(ring) && isAsWanted(ring, wanted));
-    if (pending) unmatched.delete(pending);
-    return { wanted, pending: pending ?? null, matches: pending !== undefined };
-  });
-
+  const slots = matchRings(plan, unmatched);
   const spared = [...unmatched].filter((ring) => isSpared(ring, context));
   spared.forEach((ring) => unmatched.delete(ring));
   const byDate = new Map([...unmatched].map((ring) => [ring.next && dateKey(ring.next), ring]));

@@ -1,8 +1,14 @@
 /** The rings that the system should hold. */
-import { type Alarm, type AlarmSettings, sameSettings } from '../alarms/alarm';
+import { type Alarm, type AlarmSettings, nextOccurrence, sameSettings } from '../alarms/alarm';
 import { dateBack } from '../alarms/pause';
 import { MINUTE, type Moment, onWeekdayFrom, weekdayOf } from '../time';
-import { isAmong, type MorningName, sameMorning, snoozesLeft } from '../waking/morning';
+import {
+  isAmong,
+  MORNING_SPAN,
+  type MorningName,
+  sameMorning,
+  snoozesLeft,
+} from '../waking/morning';
 import { type QueuedRing, queueOf, type Waking } from '../waking/waking';
 import { nextFiring } from './firing';
 import { ladder, soundName, soundOf } from './ladder';
@@ -73,6 +79,23 @@ function alarmRings(alarm: Alarm, queue: QueuedRing[], input: PlanInput): Planne
   });
 }
 
+const lastPlans = new WeakMap<Alarm, { madeFor: unknown[]; rings: PlannedRing[] }>();
+
+/** Between two mornings an alarm's rings stay the same, so a change plans only its own alarm. */
+function currentAlarmRings(alarm: Alarm, queue: QueuedRing[], input: PlanInput): PlannedRing[] {
+  const { moment, confirmed, textsFor } = input;
+  const next = nextOccurrence(alarm, { ...moment, now: moment.now - MORNING_SPAN });
+  if (!next || next.firstRingAt <= moment.now) return alarmRings(alarm, queue, input);
+
+  const own = confirmed.flatMap((one) => (one.alarmId === alarm.id ? one.firstRingAt : []));
+  const madeFor = [next.firstRingAt, moment.zone, textsFor, own.join()];
+  const last = lastPlans.get(alarm);
+  if (last?.madeFor.every((value, index) => value === madeFor[index])) return last.rings;
+  const rings = alarmRings(alarm, queue, input);
+  lastPlans.set(alarm, { madeFor, rings });
+  return rings;
+}
+
 const isFiringOf = ({ morning, step }: QueuedRing, firing: Firing) =>
   step.fireAt === firing.fireAt && step.kind === firing.kind && sameMorning(morning, firing);
 
@@ -89,7 +112,7 @@ function fixedCopy({ morning, step }: QueuedRing, input: PlanInput): PlannedRing
 export function planRings(input: PlanInput): PlannedRing[] {
   const queue = input.waking ? queueOf(input.waking, input.moment.now) : [];
   const own = input.alarms.flatMap((alarm) =>
-    alarm.enabled ? alarmRings(alarm, queue, input) : [],
+    alarm.enabled ? currentAlarmRings(alarm, queue, input) : [],
   );
   const moved = queue.filter((one) => !own.some(({ next }) => isFiringOf(one, next)));
   return [...moved.map((one) => fixedCopy(one, input)), ...own];

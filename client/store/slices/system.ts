@@ -32,6 +32,12 @@ const initialState: SystemState = {
 /** An equal value keeps its identity, so that nothing renders again. */
 const keepIfSame = <T>(old: T, fresh: T) => (sameValue(old, fresh) ? old : fresh);
 
+function keepSameRings(old: PendingRing[], fresh: PendingRing[]) {
+  const byId = new Map(old.map((ring) => [ring.systemId, ring]));
+  const rings = fresh.map((ring) => keepIfSame(byId.get(ring.systemId) ?? ring, ring));
+  return keepIfSame(old, rings);
+}
+
 const slice = createSlice({
   name: 'system',
   initialState,
@@ -52,7 +58,7 @@ const slice = createSlice({
       return {
         ...state,
         readiness: keepIfSame(state.readiness, payload.readiness),
-        rings: keepIfSame(state.rings, payload.rings),
+        rings: keepSameRings(state.rings, payload.rings),
         sounding: keepIfSame(state.sounding, payload.sounding),
         checked: payload.moment,
       };
