@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PracticeSettings } from '@/domain/checks/rehearsal';
 import type { CheckTask } from '@/domain/checks/task';
@@ -6,6 +6,7 @@ import { resultClosesAt } from '@/domain/waking/result';
 import { selectAlarmsDueSoon, selectResult } from '@/store/selectors/result';
 import { selectAwaitingPass, selectConfirmedStillRings } from '@/store/selectors/rings';
 import { selectOpenCheck, selectOpenTask, selectWaking } from '@/store/selectors/waking';
+import { restoreAlarms } from '@/store/thunks/alarms';
 import { syncClock } from '@/store/thunks/syncClock';
 import {
   confirmAwake,
@@ -99,9 +100,19 @@ export function useResult() {
 
 export function useAlarmsDueSoon() {
   const dispatch = useAppDispatch();
+  const due = useAppSelector(selectAlarmsDueSoon);
+  const [skipped, setSkipped] = useState<typeof due>([]);
   return {
-    times: useAppSelector(selectAlarmsDueSoon).map(({ ringsAt }) => ringsAt),
-    onSkip: () => dispatch(skipAlarmsDueSoon()),
+    due: due.map(({ ringsAt }) => ringsAt),
+    skipped: skipped.map(({ ringsAt }) => ringsAt),
+    onSkip() {
+      setSkipped(due);
+      void dispatch(skipAlarmsDueSoon());
+    },
+    onUndo() {
+      setSkipped([]);
+      void dispatch(restoreAlarms(skipped.map(({ alarm }) => alarm)));
+    },
   };
 }
 

@@ -78,6 +78,9 @@ test('the result skips the other alarms of the hour, repeating or not', async ({
   await expect(phone.text('2 more alarms soon')).toBeVisible();
   await expect(phone.text('6:45 AM and 7:00 AM')).toBeVisible();
   await phone.press('Skip them');
+  await phone.press('Undo');
+  await expect(phone.text(/^Next ring: .* at 6:45 AM/)).toBeVisible();
+  await phone.press('Skip them');
   await expect(phone.text('2 alarms skipped')).toBeVisible();
   await expect(phone.text(/^Next ring: .*(Mar 20|Tomorrow) at 7:00 AM/)).toBeVisible();
   await phone.press('Done');

@@ -1,6 +1,7 @@
 import { MINUTE } from '@/domain/time';
 import { selectAlarmsDueSoon, selectResult } from '@/store/selectors/result';
 import { selectWaking } from '@/store/selectors/waking';
+import { restoreAlarms } from '@/store/thunks/alarms';
 import { bookTestRing, TEST_RING_DELAY } from '@/store/thunks/reliability';
 import { endWaking, skipAlarmsDueSoon, takeRehearsal } from '@/store/thunks/wakeUp';
 
@@ -93,6 +94,21 @@ describe('the result', () => {
     phone.quit();
     expect(await labelsHeardBy(phone, monday('12:00'))).toEqual(['Later']);
     expect(await labelsHeardBy(phone, tuesday('12:00'))).toEqual(['Spare']);
+  });
+
+  test('takes that skip back, also after the trial', async () => {
+    const phone = await phoneWith({
+      Work: DAILY,
+      Once: { hour: 8, pickedDate: '2027-02-01' },
+    });
+    await answerAt(phone, '2027-02-01T07:00:20+01:00');
+    await passCheck(phone);
+    const before = selectAlarmsDueSoon(phone.state).map(({ alarm }) => alarm);
+    await phone.store.dispatch(skipAlarmsDueSoon());
+    expect(await save(phone, 'New')).toBe('lockedOut');
+    await phone.store.dispatch(restoreAlarms(before));
+    phone.quit();
+    expect(await labelsHeardBy(phone, Date.parse('2027-02-01T12:00+01:00'))).toEqual(['Once']);
   });
 });
 

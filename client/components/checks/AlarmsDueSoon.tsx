@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useLocale } from '@/locales/locale';
 
 import { useAnnouncement } from '../Announcer';
@@ -9,46 +7,37 @@ import { ListRow } from '../ListRow';
 
 interface Props {
   /** When each of them rings, soonest first. */
-  times: number[];
+  due: number[];
+  skipped: number[];
   zone: string;
   onSkip(): void;
+  onUndo(): void;
 }
 
 /** Offers to skip the alarms that would ring shortly after getting up. */
-export function AlarmsDueSoon({ times, zone, onSkip }: Props) {
+export function AlarmsDueSoon({ due, skipped, zone, onSkip, onUndo }: Props) {
   const { t, timeAt } = useLocale();
-  const [skipped, setSkipped] = useState<number[]>([]);
-  const due = times.length > 0;
-  const shown = due ? times : skipped;
+  const isDue = due.length > 0;
+  const shown = isDue ? due : skipped;
   const count = shown.length;
-  const title = t(due ? 'result.dueSoon' : 'result.skipped', { count });
+  const title = t(isDue ? 'result.dueSoon' : 'result.skipped', { count });
   useAnnouncement(skipped.length > 0 ? title : '');
 
   const [first, ...later] = new Set(shown.map((at) => timeAt(at, zone)));
   const last = later.at(-1);
   if (!first) return null;
   const several = later.length > 1 ? 'result.timeSpan' : 'result.twoTimes';
-
-  function skip() {
-    setSkipped(times);
-    onSkip();
-  }
+  const skip = { label: t(count > 1 ? 'result.skipThem' : 'result.skipIt'), onPress: onSkip };
+  const undo = { label: t('pause.undo'), onPress: onUndo };
 
   return (
     <CardList>
       <ListRow
-        icon={due ? 'bell' : 'bell-off'}
+        icon={isDue ? 'bell' : 'bell-off'}
         title={title}
         detail={last ? t(several, { first, last }) : first}
       >
-        {due && (
-          <Button
-            small
-            look="secondary"
-            label={t(count > 1 ? 'result.skipThem' : 'result.skipIt')}
-            onPress={skip}
-          />
-        )}
+        <Button small look="secondary" {...(isDue ? skip : undo)} />
       </ListRow>
     </CardList>
   );

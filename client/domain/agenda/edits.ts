@@ -85,3 +85,7 @@ export function setPause(agenda: Agenda, id: string, pause: Pause | null, moment
   const alarm = findAlarm(agenda, id);
   return alarm?.enabled ? put(agenda, id, { ...alarm, pause }, moment) : agenda;
 }
+
+/** Takes back a skip or a switching off. */
+export const restoreAlarm = (agenda: Agenda, before: Alarm, moment: Moment) =>
+  findAlarm(agenda, before.id) ? put(agenda, before.id, before, moment) : agenda;

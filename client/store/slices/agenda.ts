@@ -12,6 +12,7 @@ import {
   type AlarmDraft,
   deleteAlarm,
   pauseAlarm,
+  restoreAlarm,
   saveAlarm,
   setPause,
   switchOff,
@@ -19,7 +20,7 @@ import {
 import { endWaking } from '@/domain/agenda/endWaking';
 import { applySlice, type JournalSlice } from '@/domain/agenda/journal';
 import { observe } from '@/domain/agenda/observe';
-import type { Pause } from '@/domain/alarms/alarm';
+import type { Alarm, Pause } from '@/domain/alarms/alarm';
 import type { Moment } from '@/domain/time';
 import { checkEarly } from '@/domain/waking/transitions';
 
@@ -52,6 +53,9 @@ const slice = createSlice({
     ),
     pauseSet: rule<OnAlarm & { pause: Pause | null }>((agenda, { id, pause, moment }) =>
       setPause(agenda, id, pause, moment),
+    ),
+    alarmsRestored: rule<{ alarms: Alarm[]; moment: Moment }>((agenda, { alarms, moment }) =>
+      alarms.reduce((current, alarm) => restoreAlarm(current, alarm, moment), agenda),
     ),
     checkTakenEarly: rule<Moment>((agenda, { now }) => ({
       ...agenda,
@@ -104,6 +108,7 @@ export const {
   alarmDeleted,
   alarmPaused,
   pauseSet,
+  alarmsRestored,
   checkTakenEarly,
   sliceApplied,
   relivedMissesRemoved,

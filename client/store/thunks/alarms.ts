@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { findAlarm } from '@/domain/agenda/agenda';
 import type { AlarmDraft } from '@/domain/agenda/edits';
-import { type AlarmSettings, MAX_ALARMS, type Pause } from '@/domain/alarms/alarm';
+import { type Alarm, type AlarmSettings, MAX_ALARMS, type Pause } from '@/domain/alarms/alarm';
 import { lastPickableDate } from '@/domain/alarms/arm';
 import { labelFits, tidyLabel } from '@/domain/alarms/label';
 import { choicesOf } from '@/domain/alarms/lastChoices';
@@ -15,6 +15,7 @@ import {
   alarmDeleted,
   alarmPaused,
   alarmSaved,
+  alarmsRestored,
   alarmSwitchedOff,
   pauseSet,
 } from '../slices/agenda';
@@ -96,3 +97,7 @@ export const pauseAlarm = (id: string, until: string) =>
 
 export const skipNext = (id: string) =>
   command((moment) => alarmPaused({ id, until: null, moment }));
+
+/** Puts alarms back as they were. An undo is not locked after the trial. */
+export const restoreAlarms = (alarms: Alarm[]) =>
+  command((moment) => alarmsRestored({ alarms, moment }));
