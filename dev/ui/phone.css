@@ -241,3 +241,8 @@ body > div:has([aria-modal]) {
   white-space: pre-wrap;
   overflow-y: auto;
 }
+
+/* As on a phone, a tab that is not shown is laid out, and the keyboard cannot reach it. */
+.app [style*='z-index: -1'] {
+  visibility: hidden;
+}
