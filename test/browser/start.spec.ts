@@ -22,3 +22,16 @@ for (const [scene, mark] of [
     expect(await page.evaluate(() => window.hadReanimated)).toBe(false);
   });
 }
+
+test('after a launch into a check, the list stays out of sight until Done', async ({
+  phone,
+  page,
+}) => {
+  await phone.open('check-tap');
+  await phone.press("I'm awake");
+  const list = page.getByLabel('Add alarm');
+  await expect(list).toBeAttached();
+  await expect(list).toBeHidden();
+  await phone.press('Done');
+  await expect(list).toBeVisible();
+});
