@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space, TOUCH_TARGET } from '@/constants/theme';
@@ -19,7 +19,7 @@ interface Props {
   /** A line under the month's name. */
   summary?: string;
   onMonth(month: string): void;
-  /** Its result fills the width of a cell. Cells touch, so a band can run across them. */
+  /** Gives a cell with `flex: 1`. Cells touch, so a band can run across them. */
   renderDay(date: string): ReactNode;
 }
 
@@ -77,9 +77,9 @@ export function MonthGrid({ month, first, last, summary, onMonth, renderDay }: P
       {monthGrid(month, locale.firstWeekday).map((week, row) => (
         <Row key={row} gap={0}>
           {week.map((date, column) => (
-            <View key={column} style={styles.cell}>
-              {date !== null && renderDay(date)}
-            </View>
+            <Fragment key={column}>
+              {date === null ? <View style={styles.cell} /> : renderDay(date)}
+            </Fragment>
           ))}
         </Row>
       ))}

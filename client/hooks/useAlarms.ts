@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { findAlarm } from '@/domain/agenda/agenda';
 import { type AlarmDraft, alarmFrom } from '@/domain/agenda/edits';
 import type { Pause } from '@/domain/alarms/alarm';
+import { sameValue } from '@/domain/sameValue';
 import type { Moment } from '@/domain/time';
 import { selectAlarmList, selectNextAlarm } from '@/store/selectors/alarms';
 import {
@@ -31,10 +32,8 @@ export const useAlarm = (id: string) => useAppSelector((state) => findAlarm(stat
 export const useLastChoices = () => useAppSelector((state) => state.profile.lastChoices);
 
 /** The alarm as it would be if the draft were saved now. */
-export function useDraftedAlarm(draft: AlarmDraft, moment: Moment) {
-  const agenda = useAppSelector((state) => state.agenda);
-  return alarmFrom(agenda, draft, moment);
-}
+export const useDraftedAlarm = (draft: AlarmDraft, moment: Moment) =>
+  useAppSelector((state) => alarmFrom(state.agenda, draft, moment), sameValue);
 
 /** The ids of the alarms that have a morning under way. */
 export const useLiveAlarmIds = () =>

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
+import { useStore } from 'react-redux';
 
 import { MINUTE, type Moment } from '@/domain/time';
 
@@ -7,14 +8,16 @@ import { useAppSelector } from './useStore';
 
 export const useZone = () => useAppSelector((state) => state.clock.zone);
 
-/** The current time, updated every `step` from `origin` and whenever the store reads the clock. */
+/**
+ * The current time in whole steps from `origin`. It is read at each step, and whenever the store
+ * changes, since the clock may have been set.
+ */
 export function useMoment(step = MINUTE, origin = 0): Moment {
   const { clock } = usePorts();
-  const lastRead = useAppSelector((state) => state.clock);
-  const [tick, setTick] = useState(() => ({ now: clock.now(), after: lastRead }));
-  useEffect(() => {
-    const next = origin + (Math.floor((clock.now() - origin) / step) + 1) * step;
-    return clock.wakeAt(next, () => setTick({ now: clock.now(), after: lastRead }));
-  }, [clock, step, origin, lastRead, tick]);
-  return { now: tick.after === lastRead ? tick.now : lastRead.now, zone: lastRead.zone };
+  const read = () => origin + Math.floor((clock.now() - origin) / step) * step;
+  const now = useSyncExternalStore(useStore().subscribe, read);
+  // A timer can come early, so each one sets the next.
+  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => clock.wakeAt(now + step, tick), [clock, now, step, ticks]);
+  return { now, zone: useZone() };
 }

@@ -1,18 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { sameValue } from '@/domain/sameValue';
 
 import { usePorts } from './usePorts';
 
 /** State that starts again from `initial` when the screen is left, entered or resumed. */
 export function useVisitState<T>(initial: T) {
   const { device } = usePorts();
-  const focused = useIsFocused();
-  const [visit, setVisit] = useState<{ focused: boolean } | null>({ focused });
+  const navigation = useNavigation();
   const [value, setValue] = useState(initial);
-  useEffect(() => device.onResume(() => setVisit(null)), [device]);
-  if (visit?.focused !== focused) {
-    setVisit({ focused });
-    setValue(initial);
-  }
+  const reset = useEffectEvent(() => sameValue(value, initial) || setValue(initial));
+  useEffect(() => {
+    const subscriptions = [
+      navigation.addListener('blur', () => reset()),
+      navigation.addListener('focus', () => reset()),
+      device.onResume(() => reset()),
+    ];
+    return () => subscriptions.forEach((end) => end());
+  }, [navigation, device]);
   return [value, setValue] as const;
 }

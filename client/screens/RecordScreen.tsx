@@ -31,6 +31,8 @@ import { useLocale } from '@/locales/locale';
 
 /** `scrollToEnd` would leave the last row under the tab bar. */
 const PAST_THE_END = 10_000;
+/** How many mornings show under the calendar without scrolling. */
+const ROWS_IN_VIEW = 2;
 
 function Figures({ today, streak }: { today: string; streak: number | null }) {
   const locale = useLocale();
@@ -49,7 +51,7 @@ function Figures({ today, streak }: { today: string; streak: number | null }) {
   );
 }
 
-function Record({ today, focused }: { today: string; focused: boolean }) {
+function Record({ today, topOnly }: { today: string; topOnly: boolean }) {
   const locale = useLocale();
   const { t } = locale;
   const { narrow, largeText } = useScreenLayout();
@@ -126,11 +128,10 @@ function Record({ today, focused }: { today: string; focused: boolean }) {
     >
       <FlatList
         ref={list}
-        data={chosen === null ? weeks : []}
-        keyExtractor={({ first }) => first}
+        data={chosen === null ? weeks.slice(0, topOnly ? 1 : undefined) : []}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
-        windowSize={focused ? 5 : 1}
+        windowSize={5}
         contentContainerStyle={usePageContent('tabBar')}
         ListHeaderComponent={header}
         renderItem={({ item: week }) => (
@@ -141,7 +142,7 @@ function Record({ today, focused }: { today: string; focused: boolean }) {
               label: t('week.exportShort'),
               onPress: () => weekExport.start(week.first),
             }}
-            wakings={week.wakings}
+            wakings={topOnly ? week.wakings.slice(0, ROWS_IN_VIEW) : week.wakings}
             today={today}
           />
         )}
@@ -167,7 +168,8 @@ export function RecordScreen() {
   const today = dateAt(now, zone);
   // When preloaded behind another tab it renders in the background, which a tap can interrupt.
   const preloaded = useDeferredValue(true, false);
-  const focused = useIsFocused();
-  const deferredFocus = useDeferredValue(focused);
-  return (focused || preloaded) && <Record key={today} today={today} focused={deferredFocus} />;
+  const [visited, setVisited] = useState(false);
+  if (useIsFocused() && !visited) setVisited(true);
+  const topOnly = useDeferredValue(!visited);
+  return (visited || preloaded) && <Record key={today} today={today} topOnly={topOnly} />;
 }

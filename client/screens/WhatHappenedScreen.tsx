@@ -16,19 +16,29 @@ import { usePorts } from '@/hooks/usePorts';
 import { useLocale } from '@/locales/locale';
 import { sentences } from '@/locales/phrases';
 
+const LINES_ON_SCREEN = 10;
+
+/** A day can have one line or dozens. */
+function daysOnScreen(days: { lines: unknown[] }[]) {
+  let lines = 0;
+  const last = days.findIndex((day) => (lines += day.lines.length) >= LINES_ON_SCREEN);
+  return last < 0 ? days.length : last + 1;
+}
+
 export function WhatHappenedScreen({ navigation }: StackProps<'WhatHappened'>) {
   const { t } = useLocale();
   const lines = useLog();
   const { now, zone } = useMoment();
   const { platform } = usePorts().device.about();
   const content = usePageContent('screenEdge');
+  const days = lines && linesByDay(lines, zone);
   return (
     <ClosablePage icon="list" title={t('log.title')} onClose={navigation.goBack}>
-      {lines && (
+      {days && (
         <FlatList
           tabIndex={0}
-          data={linesByDay(lines, zone)}
-          initialNumToRender={4}
+          data={days}
+          initialNumToRender={daysOnScreen(days)}
           windowSize={3}
           contentContainerStyle={content}
           ListFooterComponent={

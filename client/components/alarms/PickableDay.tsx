@@ -51,7 +51,7 @@ export function PickableDay({ date, isToday, picked, inBand, disabled, onPress }
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
-  day: { ...centered, height: TOUCH_TARGET },
+  day: { ...centered, flex: 1, height: TOUCH_TARGET },
   band: {
     position: 'absolute',
     left: 0,

@@ -22,7 +22,7 @@ interface Props extends TimeCardProps {
   alarm: Alarm;
   date: string;
   preview: TonePreview;
-  /** Leaves out the sections that start below the screen's edge. */
+  /** Leaves out what starts below the screen's edge. */
   topOnly: boolean;
   onPause(pause: Pause | null): void;
   onTry(): void;
@@ -67,6 +67,7 @@ export function AlarmForm({ alarm, date, preview, topOnly, onPause, onTry, ...ti
         <MethodPicker
           checkMethod={settings.checkMethod}
           rounds={settings.rounds}
+          topOnly={topOnly}
           onChange={onChange}
         />
       </Section>

@@ -10,11 +10,13 @@ const ICONS = { tap: 'target', math: 'divide', type: 'type', shake: 'smartphone'
 
 type Values = Pick<AlarmSettings, 'checkMethod' | 'rounds'>;
 
-export function MethodPicker({
-  checkMethod,
-  rounds,
-  onChange,
-}: Values & { onChange(change: Partial<Values>): void }) {
+interface Props extends Values {
+  /** Leaves out the rounds. */
+  topOnly: boolean;
+  onChange(change: Partial<Values>): void;
+}
+
+export function MethodPicker({ checkMethod, rounds, topOnly, onChange }: Props) {
   const locale = useLocale();
   const { t } = locale;
   return (
@@ -28,15 +30,17 @@ export function MethodPicker({
           onPress: () => onChange({ checkMethod: method }),
         }))}
       />
-      <CardList>
-        <ChoiceRow
-          name={t('editor.rounds')}
-          detail={taskPhrase(locale, { checkMethod, rounds })}
-          value={rounds}
-          range={ROUND_RANGE}
-          onChange={(value) => onChange({ rounds: value })}
-        />
-      </CardList>
+      {!topOnly && (
+        <CardList>
+          <ChoiceRow
+            name={t('editor.rounds')}
+            detail={taskPhrase(locale, { checkMethod, rounds })}
+            value={rounds}
+            range={ROUND_RANGE}
+            onChange={(value) => onChange({ rounds: value })}
+          />
+        </CardList>
+      )}
     </>
   );
 }

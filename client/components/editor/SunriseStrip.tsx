@@ -109,52 +109,56 @@ export function SunriseStrip({ alarm, sunrise, zone }: Props) {
           </View>
         ))}
       </View>
-      <Svg width="100%" height={HEIGHT}>
-        <Defs>
-          <LinearGradient
-            id={id}
-            gradientUnits="userSpaceOnUse"
-            x1={dawnX - span / 2}
-            x2={dawnX + span / 2}
-            y1={0}
-            y2={0}
-          >
-            {SKY.map(({ hours, color }) => (
-              <Stop key={hours} offset={0.5 + hours / 6} stopColor={color} />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect
-          x={INSET}
-          y={7}
-          width={span}
-          height={16}
-          rx={8}
-          fill={sun ? `url(#${id})` : colors.recessed}
-          stroke={colors.border}
-        />
-        {sun && (
-          <Circle
-            cx={xOf(sun)}
-            cy={HEIGHT / 2}
-            r={10}
-            fill={colors.daylight}
-            stroke={colors.page}
-            strokeWidth={3}
-          />
+      <View style={{ height: HEIGHT }}>
+        {span > 0 && (
+          <Svg width="100%" height={HEIGHT}>
+            <Defs>
+              <LinearGradient
+                id={id}
+                gradientUnits="userSpaceOnUse"
+                x1={dawnX - span / 2}
+                x2={dawnX + span / 2}
+                y1={0}
+                y2={0}
+              >
+                {SKY.map(({ hours, color }) => (
+                  <Stop key={hours} offset={0.5 + hours / 6} stopColor={color} />
+                ))}
+              </LinearGradient>
+            </Defs>
+            <Rect
+              x={INSET}
+              y={7}
+              width={span}
+              height={16}
+              rx={8}
+              fill={sun ? `url(#${id})` : colors.recessed}
+              stroke={colors.border}
+            />
+            {sun && (
+              <Circle
+                cx={xOf(sun)}
+                cy={HEIGHT / 2}
+                r={10}
+                fill={colors.daylight}
+                stroke={colors.page}
+                strokeWidth={3}
+              />
+            )}
+            {!alarmLabel.side && (
+              <Rect
+                x={xOf(alarm) - 3}
+                width={6}
+                height={HEIGHT}
+                rx={3}
+                fill={colors.text}
+                stroke={colors.card}
+                strokeWidth={2}
+              />
+            )}
+          </Svg>
         )}
-        {!alarmLabel.side && (
-          <Rect
-            x={xOf(alarm) - 3}
-            width={6}
-            height={HEIGHT}
-            rx={3}
-            fill={colors.text}
-            stroke={colors.card}
-            strokeWidth={2}
-          />
-        )}
-      </Svg>
+      </View>
       <View style={styles.axis}>
         {AXIS_HOURS.map((hour) => (
           <AppText

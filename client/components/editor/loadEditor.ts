@@ -1,11 +1,15 @@
 import Animated, { useAnimatedScrollHandler, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Field } from '../Field';
+import { ListRow } from '../ListRow';
+import { Option } from '../Option';
 import { AlarmForm } from './AlarmForm';
+import { ChipOptions } from './ChipOptions';
 import { DateRow } from './DateRow';
 import { MethodPicker } from './MethodPicker';
 import { RepeatPicker } from './RepeatPicker';
 import { SunriseStrip } from './SunriseStrip';
+import { TileOptions } from './TileOptions';
 import { TimeCard } from './TimeCard';
 import { TimeWheel } from './TimeWheel';
 import { WheelColumn } from './WheelColumn';
@@ -17,11 +21,15 @@ export const loadEditor = () => [
   useAnimatedScrollHandler,
   useAnimatedStyle,
   AlarmForm,
+  ChipOptions,
   DateRow,
   Field,
+  ListRow,
   MethodPicker,
+  Option,
   RepeatPicker,
   SunriseStrip,
+  TileOptions,
   TimeCard,
   TimeWheel,
   WheelColumn,

@@ -71,7 +71,7 @@ export const dayMarks = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  day: { alignItems: 'center', paddingBottom: 5, borderRadius: radius.chip },
+  day: { flex: 1, alignItems: 'center', paddingBottom: 5, borderRadius: radius.chip },
   marked: {
     position: 'absolute',
     width: 34,

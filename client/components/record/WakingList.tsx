@@ -31,8 +31,8 @@ export function WakingList({ title, action, wakings, today }: Props) {
         <AppText color="secondary">{t('record.emptyDay')}</AppText>
       ) : (
         <CardList>
-          {wakings.map((waking) => (
-            <WakingRow key={waking.id} waking={waking} today={today} />
+          {wakings.map((waking, index) => (
+            <WakingRow key={index} waking={waking} today={today} />
           ))}
         </CardList>
       )}
