@@ -158,3 +158,15 @@ test.each([
     ).toEqual(warnings);
   },
 );
+
+test('a backup that sounds after the miss gets its check, and the morning keeps its count', async () => {
+  const phone = await phoneWithDailyAlarm({ windowMin: 1 });
+  phone.system.update({ lateMs: 180_000 });
+  await answerAt(phone, monday('07:05:40'));
+  await phone.waitUntil(monday('07:06:50'));
+  expect(await allEvents(phone)).toMatchObject([{ outcome: 'missed', backupsUsed: 2 }]);
+
+  await answerAt(phone, monday('07:07:10'));
+  await passCheck(phone);
+  expect(await allEvents(phone)).toMatchObject([{ outcome: 'confirmed', backupsUsed: 2 }]);
+});

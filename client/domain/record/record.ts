@@ -6,11 +6,22 @@ import { isSuccess, type WakeEvent } from './wakeEvent';
 
 export const MEDIAN_DAYS = 30;
 
+/** A ring that comes late opens a missed morning again, which then knows only of that ring. */
+const afterMiss = (miss: WakeEvent, event: WakeEvent): WakeEvent => ({
+  ...event,
+  backupsUsed: Math.max(miss.backupsUsed, event.backupsUsed),
+  snoozes: Math.max(miss.snoozes, event.snoozes),
+});
+
 /** Newest first, one event per morning. Of two with the same id, the later in the list wins. */
-export const mergeEvents = (events: WakeEvent[]) =>
-  [...new Map(events.map((event) => [event.id, event])).values()].sort(
-    (a, b) => b.firstRingAt - a.firstRingAt,
-  );
+export function mergeEvents(events: WakeEvent[]) {
+  const byId = new Map<string, WakeEvent>();
+  for (const event of events) {
+    const old = byId.get(event.id);
+    byId.set(event.id, old?.outcome === 'missed' ? afterMiss(old, event) : event);
+  }
+  return [...byId.values()].sort((a, b) => b.firstRingAt - a.firstRingAt);
+}
 
 /** Recorded before the clock was set back. Such an event is not counted, and a miss is hidden. */
 export const isAfterClock = (event: WakeEvent, now: number) =>

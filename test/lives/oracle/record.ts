@@ -22,10 +22,23 @@ const eventsIn = (text: string) =>
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
-export function createRecord({ disk, heard }, { claim }) {
+export function createRecord({ disk, heard, moment, system }, { claim }) {
   let known = new Map();
   /** The earliest instant that the clock has been set back to. What lay after it can be lived again. */
   let setBackTo = Infinity;
+
+  /** A miss gives way if the system sounds one of its rings after all, and keeps its counts. */
+  const rangAgain = new Set();
+  system.onRang(({ label, fireAt }) => {
+    for (const [key, { id, first, outcome, closedAt }] of known) {
+      const isOwn = id === label && first <= fireAt && fireAt <= closedAt;
+      if (outcome === 'missed' && isOwn && fireAt < moment.now) rangAgain.add(key);
+    }
+  });
+  const isKept = (key: string, old, event) =>
+    rangAgain.has(key) && old.outcome === 'missed'
+      ? event?.backups >= old.backups && event.snoozes >= old.snoozes
+      : same(event, old);
 
   return {
     setBack: (to: number) => void (setBackTo = Math.min(setBackTo, to)),
@@ -37,7 +50,7 @@ export function createRecord({ disk, heard }, { claim }) {
       );
       for (const [key, old] of known) {
         if (old.closedAt <= setBackTo)
-          claim('kept', same(stored.get(key), old), [old, stored.get(key)]);
+          claim('kept', isKept(key, old, stored.get(key)), [old, stored.get(key)]);
       }
       const fresh = [...stored.values()].filter((event) => !same(known.get(keyOf(event)), event));
       for (const miss of fresh.filter(({ outcome }) => outcome === 'missed')) {
