@@ -24,7 +24,7 @@ const OUTSIDE_NPM: Record<string, { licence: string; textOf?: string }> = {
   'double-conversion': { licence: 'BSD-3-Clause' },
   fast_float: APACHE,
   fbjni: APACHE,
-  Feather: { licence: 'MIT' },
+  Feather: { licence: 'MIT', textOf: 'feather-icons' },
   fmt: { licence: 'MIT' },
   Folly: APACHE,
   Fresco: META_MIT,
