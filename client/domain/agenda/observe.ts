@@ -8,7 +8,7 @@ import { expectsRing, latestRing, unansweredRing } from '../waking/waking';
 import { type Agenda, findAlarm, revise, withEvidence, withNotices } from './agenda';
 import { closeEnded, retireAlarms } from './close';
 import { applyEntries, horizonAt } from './journal';
-import { openIfWanted } from './open';
+import { hasMorningOn, openIfWanted } from './open';
 import { noteRelived, passTime, rewind } from './passTime';
 
 export interface Observation {
@@ -29,11 +29,8 @@ export interface Observation {
  */
 function followRings(before: Agenda, rings: PendingRing[], now: number): Agenda {
   const begun = rings.flatMap(({ next }) => (next && next.firstRingAt <= now ? next : []));
-  const known = [...(before.waking?.mornings ?? []), ...before.confirmed];
   const agenda = begun
-    .filter(
-      (one) => !known.some(({ alarmId, date }) => alarmId === one.alarmId && date === one.date),
-    )
+    .filter((name) => !hasMorningOn(before, name))
     .reduce((current, name) => openIfWanted(current, name), before);
   const { waking } = agenda;
   if (!waking || waking.answeredAt !== null) return agenda;

@@ -6,7 +6,7 @@ import { MORNING_SPAN, type MorningKey, type Obstacle } from '../waking/morning'
 import { setBack } from '../waking/transitions';
 import { type Agenda, revise, withEvidence } from './agenda';
 import { closeEnded, switchOffIfRung } from './close';
-import { morningsDue, openIfWanted } from './open';
+import { hasMorningOn, morningsDue, morningsPassedOver, openIfWanted } from './open';
 
 /** Undoes what lies ahead again if the clock has gone back. */
 export function rewind(agenda: Agenda, now: number): Agenda {
@@ -58,15 +58,17 @@ export function passTime(
   const { zone } = moment;
   const agenda = noteFlightWest(before, zone);
   const { until, highest } = agenda.evidence;
-  if (until !== null && moment.now <= until) return withEvidence(agenda, { zone });
   const from = until ?? moment.now;
+  const to = Math.max(from, moment.now);
   const soonAfter = obstacle && agenda.waking ? Math.min(from + DAY, horizon, moment.now) : from;
+  const passedOver = obstacle === 'clock' ? morningsPassedOver(agenda, moment) : [];
   return [
+    ...passedOver.filter((name) => name.firstRingAt <= from && !hasMorningOn(agenda, name)),
     ...morningsDue(agenda, from, { ...moment, now: soonAfter }),
     ...morningsDue(agenda, Math.max(from, horizon), moment),
   ].reduce(
     (current, name) =>
       openIfWanted(closeEnded(current, name.firstRingAt, unfinished), name, obstacle),
-    withEvidence(agenda, { until: moment.now, zone, highest: Math.max(highest, moment.now) }),
+    withEvidence(agenda, { until: to, zone, highest: Math.max(highest, to) }),
   );
 }
