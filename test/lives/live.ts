@@ -126,11 +126,13 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
     stop: () => answer('stop'),
     snooze: () => answer('snooze'),
     async silence() {
-      if (!system.sounding()) return;
+      const ring = system.sounding();
+      if (!ring) return;
       moveOn();
       system.silence();
       if (!phone.isOpen) return;
-      oracle.userPresent();
+      // After a quarter of an hour by the clock, a ring ends by itself.
+      if (moment.now < ring.fireAt + HOUR / 4) oracle.userPresent();
       await settle();
       if (!isAtRest()) oracle.doubt('cutShort');
     },

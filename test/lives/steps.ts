@@ -106,6 +106,15 @@ const interruption = fc.oneof(
   step(['powerCut'], { ms: fc.constantFrom(MINUTE, 10 * MINUTE, 12 * HOUR) }),
 );
 
+const jump = fc.oneof(
+  step(['travel'], { zone: fc.constantFrom(...ZONES) }),
+  step(['shiftClock'], {
+    ms: fc.constantFrom(
+      ...[2 * SECOND, 4 * MINUTE, HOUR, 9 * HOUR, 3 * DAY].flatMap((ms) => [ms, -ms]),
+    ),
+  }),
+);
+
 const anything = weighted(
   [4, save],
   [4, change],
@@ -120,15 +129,7 @@ const anything = weighted(
   [1, step(['permission'], { on: fc.constantFrom(true, true, false) })],
   [1, step(['late'], { ms: fc.constantFrom(0, 0, 0, 3 * MINUTE) })],
   [1, interruption],
-  [2, step(['travel'], { zone: fc.constantFrom(...ZONES) })],
-  [
-    2,
-    step(['shiftClock'], {
-      ms: fc.constantFrom(
-        ...[2 * SECOND, 4 * MINUTE, HOUR, 9 * HOUR, 3 * DAY].flatMap((ms) => [ms, -ms]),
-      ),
-    }),
-  ],
+  [4, jump],
 );
 
 /**
@@ -149,6 +150,7 @@ const episode = weighted<Step[]>(
   [1, fc.tuple(sleep, answer, linger, openOrQuit)],
   [2, fc.tuple(sleep, answer, confirm)],
   [1, fc.tuple(sleep, interruption, answer)],
+  [1, fc.tuple(sleep, jump, answer)],
   [1, fc.tuple(sleep, answer, confirm, linger, confirm)],
   [2, fc.tuple(sleep, answer, sleep, answer, sleep, answer, sleep, answer)],
   [1, fc.tuple(sleep, answer, step(['startCheck']), linger, confirm)],
