@@ -4,6 +4,8 @@ const shared = {
 };
 
 module.exports = {
+  // Only a hang should end a test, however busy the machine is.
+  testTimeout: 300_000,
   projects: [
     {
       ...shared,

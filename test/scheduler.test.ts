@@ -156,4 +156,4 @@ test('a heavy sleeper who rarely opens the app gets every ring for half a year',
   expect(phone.heard.map(({ kind }) => kind)).toEqual(expected);
   await phone.open();
   expect(await allEvents(phone)).toHaveLength(183);
-}, 300_000);
+});

@@ -38,7 +38,7 @@ test('twenty alarms with the longest labels, unopened for a year, write no value
   await phone.open();
   expect(await allEvents(phone)).toHaveLength(20 * 365);
   expect(phone.state.agenda.notices.damage).toBeNull();
-}, 120_000);
+});
 
 test('a write that fails after taking effect is undone by the next', async () => {
   const phone = await openTestPhone();

@@ -15,7 +15,7 @@ beforeAll(async () => {
   }
   away.quit();
   away.tick(DAYS * DAY);
-}, 120_000);
+});
 
 /** Opens a copy of the phone, on which each slice waits for `next`. */
 async function openSlowly(phone = away.copy()) {

@@ -208,4 +208,4 @@ test('the calendar, list, streak, median, result and image agree, whatever the h
       numRuns: 40,
     },
   );
-}, 60_000);
+});

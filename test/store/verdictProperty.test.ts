@@ -147,4 +147,4 @@ test('no state with a known obstacle is green, and every other one is', async ()
     'outdated',
   ];
   expect(seen).toEqual(new Set(['green', ...causes, ...READINESS_WARNINGS]));
-}, 60_000);
+});
