@@ -109,7 +109,7 @@ export function retireAlarms(agenda: Agenda, moment: Moment): Agenda {
     const isLive = waking?.mornings.some(({ alarmId }) => alarmId === alarm.id);
     if (isLive || nextMorning(alarm, confirmed, moment)) return alarm;
     const { date, firstRingAt } = occurrenceOn(alarm, alarm.onceDate, moment.zone);
-    const succeeded = confirmed.some((one) => one.alarmId === alarm.id && one.date >= date);
+    const succeeded = confirmed.some((one) => one.alarmId === alarm.id && one.date === date);
     return { ...alarm, enabled: false, unansweredAt: succeeded ? null : firstRingAt };
   }
   return { ...agenda, alarms: revise(agenda.alarms, retire) };

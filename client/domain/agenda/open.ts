@@ -1,6 +1,5 @@
 /** Makes mornings live: when their time comes, and when the phone names one that is not. */
 import { type Alarm, isPaused, nextOccurrence, occurrenceOn } from '../alarms/alarm';
-import { ladder } from '../rings/ladder';
 import type { Moment } from '../time';
 import {
   isAmong,
@@ -37,21 +36,19 @@ export function morningsDue(agenda: Agenda, after: number, { now, zone }: Moment
   return due.sort((a, b) => a.firstRingAt - b.firstRingAt);
 }
 
-/** The mornings whose first ring a flight east has just passed over, and that have backups left. */
-export function morningsPassedOver(agenda: Agenda, moment: Moment): MorningName[] {
-  const { now, zone } = moment;
-  if ((agenda.evidence.zone ?? zone) === zone) return [];
-  return morningsDue(agenda, now - MORNING_SPAN, moment).filter(({ alarmId, firstRingAt }) => {
-    const alarm = alarmAsOf(agenda, alarmId, firstRingAt);
-    return alarm && ladder(alarm, firstRingAt).some(({ fireAt }) => fireAt > now);
-  });
-}
-
 /** Whether the alarm has a live or confirmed morning on that date, in whichever zone. */
 export const hasMorningOn = ({ waking, confirmed }: Agenda, name: MorningName) =>
   [...(waking?.mornings ?? []), ...confirmed].some(
     ({ alarmId, date }) => alarmId === name.alarmId && date === name.date,
   );
+
+/** The mornings that a flight east has just passed over, and put before the last reading. */
+export function morningsPassedOver(agenda: Agenda, { now, zone }: Moment): MorningName[] {
+  const { until, zone: oldZone = zone } = agenda.evidence;
+  if (until === null || oldZone === zone) return [];
+  const passed = morningsDue(agenda, now - MORNING_SPAN, { now: until, zone });
+  return passed.filter((name) => !hasMorningOn(agenda, name));
+}
 
 /** Does nothing for a morning that is live or confirmed, or one that the user had called off. */
 export function openIfWanted(agenda: Agenda, name: MorningName, obstacle: Obstacle = null): Agenda {

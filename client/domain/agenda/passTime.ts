@@ -6,7 +6,7 @@ import { MORNING_SPAN, type MorningKey, type Obstacle } from '../waking/morning'
 import { setBack } from '../waking/transitions';
 import { type Agenda, revise, withEvidence } from './agenda';
 import { closeEnded, switchOffIfRung } from './close';
-import { hasMorningOn, morningsDue, morningsPassedOver, openIfWanted } from './open';
+import { morningsDue, morningsPassedOver, openIfWanted } from './open';
 
 /** Undoes what lies ahead again if the clock has gone back. */
 export function rewind(agenda: Agenda, now: number): Agenda {
@@ -61,9 +61,8 @@ export function passTime(
   const from = until ?? moment.now;
   const to = Math.max(from, moment.now);
   const soonAfter = obstacle && agenda.waking ? Math.min(from + DAY, horizon, moment.now) : from;
-  const passedOver = obstacle === 'clock' ? morningsPassedOver(agenda, moment) : [];
   return [
-    ...passedOver.filter((name) => name.firstRingAt <= from && !hasMorningOn(agenda, name)),
+    ...(obstacle === 'clock' ? morningsPassedOver(agenda, moment) : []),
     ...morningsDue(agenda, from, { ...moment, now: soonAfter }),
     ...morningsDue(agenda, Math.max(from, horizon), moment),
   ].reduce(
