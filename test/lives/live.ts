@@ -101,7 +101,10 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
   async function answer(action: 'stop' | 'snooze') {
     moveOn();
     const ring = system.sounding();
-    if (ring && (await system.answer(action))) oracle.answered(action, ring);
+    if (!ring || !(await system.answer(action))) return;
+    // On iOS an open app sees the sound end before it hears of the stop.
+    if (PLATFORM === 'ios' && action === 'stop' && phone.isOpen) oracle.judgeRings();
+    oracle.answered(action, ring);
   }
 
   function jump(ms: number, to = moment.zone) {
@@ -111,6 +114,15 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
     system.clockChanged(before);
     oracle.jumped(before);
     return phone.isOpen && open();
+  }
+
+  /** A ring that is interrupted takes a few seconds to come back. */
+  async function interrupt(cause: () => void) {
+    quit();
+    oracle.interrupted(system.sounding());
+    cause();
+    await waitUntil(moment.now + 5 * SECOND);
+    oracle.interrupted(null);
   }
 
   const weeklyLabels = async () =>
@@ -138,22 +150,16 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
     },
     travel: (step) => jump(0, step.zone),
     shiftClock: ({ ms }) => jump(ms),
-    async powerCut({ ms }) {
-      quit();
-      moveOn();
-      system.powerOff();
-      oracle.poweredOff();
-      phone.tick(ms);
-      system.powerOn();
-      oracle.poweredOn();
-      // A ring that the cut interrupted takes a few seconds to come back.
-      await waitUntil(moment.now + 5 * SECOND);
-    },
-    async killProcess() {
-      quit();
-      system.killProcess?.();
-      await waitUntil(moment.now + 5 * SECOND);
-    },
+    powerCut: ({ ms }) =>
+      interrupt(() => {
+        moveOn();
+        system.powerOff();
+        oracle.poweredOff();
+        phone.tick(ms);
+        system.powerOn();
+        oracle.poweredOn();
+      }),
+    killProcess: () => interrupt(() => system.killProcess?.()),
     permission({ on }) {
       system.update({ permission: on ? 'granted' : 'denied' });
       if (!on) oracle.permissionOff();

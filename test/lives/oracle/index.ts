@@ -24,7 +24,9 @@ const describe = ({ label, kind, intensity, offersSnooze, fireAt }) =>
 export function createOracle(phone: TestPhone, verdicts: Verdicts) {
   const { moment, system } = phone;
   const { claim, count } = verdicts;
-  const model = createModel(moment, () => system.sounding()?.fireAt <= moment.now);
+  /** A ring that a kill or a power cut has interrupted, and that may be about to come back. */
+  let interrupted = null;
+  const model = createModel(moment, () => system.sounding() ?? interrupted);
   const record = createRecord(phone, verdicts);
 
   const doubts = new Set<string>();
@@ -130,9 +132,8 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
 
     answered(action: string, { label, fireAt }) {
       lastRan = moment.now;
-      const ring = model.state.waking?.past.findLast(
-        ({ morning, at }) => morning.id === label && at === fireAt,
-      );
+      const ring = model.soundedAs({ label, fireAt });
+      record.noteActivity({ label });
       if (ring) model.answer(action, ring);
       else judge('rings', false, { answered: { label, fireAt } });
     },
@@ -149,6 +150,8 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
     },
 
     edited: () => void (IS_IOS && system.sounding() && doubts.add('iosSounding')),
+
+    interrupted: (ring) => void (interrupted = ring),
 
     poweredOff: () => void (offSince = moment.now),
 

@@ -14,11 +14,13 @@ const gapOf = ({ settings }) => (settings.windowMin + 1) * MINUTE;
 const inOrder = (a, b) =>
   a.at - b.at || a.morning.first - b.morning.first || a.morning.id.localeCompare(b.morning.id);
 
-export function createModel(moment, isSounding) {
+export function createModel(moment, sounding) {
   const model = {
     alarms: {},
     /** `queue` is the rings to come, `past` those that came due, and `open` the last unanswered. */
     waking: null,
+    /** The last few rings that sounded, also of mornings that have closed. */
+    sounded: [],
     confirmed: [],
     events: [],
     now: moment.now,
@@ -28,15 +30,24 @@ export function createModel(moment, isSounding) {
     model.confirmed.some((one) => one.id === id && one.first === first);
   const liveOf = (id: string) => model.waking?.mornings.filter((one) => one.id === id) ?? [];
 
+  const soundedAs = ({ label, fireAt }) =>
+    model.sounded.findLast(({ morning, at }) => morning.id === label && at === fireAt);
+  const isLive = (ring) => model.waking?.mornings.includes(ring?.morning);
+
   function nextMorning(id: string, after = model.now) {
     const next = morningAfter(model.alarms[id], after, moment.zone);
     return next && isConfirmed(next) ? nextMorning(id, next.first) : next;
   }
 
+  function join(morning) {
+    model.waking ??= { mornings: [], queue: [], past: [], check: null };
+    model.waking.mornings.push(morning);
+    return model.waking;
+  }
+
   function begin(found) {
     const morning = { ...found, rang: false, backups: 0, snoozes: 0 };
-    const waking = (model.waking ??= { mornings: [], queue: [], past: [], check: null });
-    waking.mornings.push(morning);
+    const waking = join(morning);
     for (let step = 0; step <= morning.settings.backupCount; step++) {
       waking.queue.push({ morning, step, at: morning.first + step * gapOf(morning) });
     }
@@ -110,6 +121,7 @@ export function createModel(moment, isSounding) {
     if (alarm?.onceDay === morning.day && !nextMorning(alarm.id, at)) alarm.isSpent = true;
     morning.backups += Math.sign(step);
     waking.open = ring;
+    model.sounded = [...model.sounded.slice(-8), ring];
     return {
       label: morning.id,
       kind: KINDS[step],
@@ -142,12 +154,16 @@ export function createModel(moment, isSounding) {
       begin(morning);
     }
     ringUpTo(now);
-    closeEnded(now, isSounding());
+    closeEnded(now, sounding() && isLive(soundedAs(sounding())));
     model.now = now;
     return heard;
   }
 
-  function answer(action: string, { morning }) {
+  /** An answer counts for three hours after its ring, even if the morning has been missed by then. */
+  function answer(action: string, answered) {
+    const { morning, at } = answered;
+    if (!isLive(answered) && model.now >= at + 3 * HOUR) return;
+    if (!isLive(answered)) join(morning).past.push(answered);
     const { waking, now } = model;
     const { snoozeMin, windowMin, checkMethod } = morning.settings;
     const anchor = now + (action === 'snooze' ? snoozeMin * MINUTE : 0);
@@ -171,6 +187,7 @@ export function createModel(moment, isSounding) {
   return {
     state: model,
     nextMorning,
+    soundedAs,
     passTime,
     answer,
     openCheck,
@@ -260,12 +277,13 @@ export function createModel(moment, isSounding) {
           endOneTimeAlarm(morning);
       }
       for (const alarm of Object.values(model.alarms)) {
-        const passed = nextMorning(alarm.id, model.now - HOUR);
-        const lastAt = passed && passed.first + alarm.settings.backupCount * gapOf(passed);
+        const passed = nextMorning(alarm.id, model.now - 3 * HOUR);
         const wasUpcoming = passed && ringOn(alarm.settings, passed.day, from) > model.now;
         const known = [...liveOf(alarm.id), ...model.confirmed.filter(({ id }) => id === alarm.id)];
         const isNew = wasUpcoming && !known.some(({ day }) => day === passed.day);
-        if (isNew && passed.first <= model.now && lastAt > model.now) begin(passed);
+        if (!isNew || passed.first > model.now) continue;
+        closeEnded(passed.first);
+        begin(passed);
       }
       passTime(model.now, model.now);
     },

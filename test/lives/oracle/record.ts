@@ -27,20 +27,19 @@ export function createRecord({ disk, heard, moment, system }, { claim }) {
   /** The earliest instant that the clock has been set back to. What lay after it can be lived again. */
   let setBackTo = Infinity;
 
-  /** A miss gives way if the system sounds one of its rings after all, and keeps its counts. */
-  const rangAgain = new Set();
-  system.onRang(({ label, fireAt }) => {
-    for (const [key, { id, first, outcome, closedAt }] of known) {
-      const isOwn = id === label && first <= fireAt && fireAt <= closedAt;
-      if (outcome === 'missed' && isOwn && fireAt < moment.now) rangAgain.add(key);
-    }
-  });
-  const isKept = (key: string, old, event) =>
-    rangAgain.has(key) && old.outcome === 'missed'
-      ? event?.backups >= old.backups && event.snoozes >= old.snoozes
-      : same(event, old);
+  /** A miss gives way, keeping its counts, if one of its rings sounds or is answered after all. */
+  const activity = [];
+  const noteActivity = ({ label }) => void activity.push({ label, at: moment.now });
+  system.onRang(noteActivity);
+  const wasReopened = ({ id, outcome, closedAt }) =>
+    outcome === 'missed' &&
+    activity.some(({ label, at }) => label === id && closedAt <= at && at < closedAt + 3 * HOUR);
+  const isKept = (old, event) =>
+    same(event, old) ||
+    (wasReopened(old) && event?.backups >= old.backups && event.snoozes >= old.snoozes);
 
   return {
+    noteActivity,
     setBack: (to: number) => void (setBackTo = Math.min(setBackTo, to)),
 
     /** `expected` is null while the model has lost track. Tells whether the record is as expected. */
@@ -49,14 +48,14 @@ export function createRecord({ disk, heard, moment, system }, { claim }) {
         [...disk.values()].flatMap(eventsIn).map((event) => [keyOf(event), event]),
       );
       for (const [key, old] of known) {
-        if (old.closedAt <= setBackTo)
-          claim('kept', isKept(key, old, stored.get(key)), [old, stored.get(key)]);
+        if (Math.max(old.first, old.closedAt) <= setBackTo)
+          claim('kept', isKept(old, stored.get(key)), [old, stored.get(key)]);
       }
       const fresh = [...stored.values()].filter((event) => !same(known.get(keyOf(event)), event));
       for (const miss of fresh.filter(({ outcome }) => outcome === 'missed')) {
         const rang = heard.some(
           ({ label, fireAt }) =>
-            label === miss.id && fireAt >= miss.first && fireAt < miss.first + 3 * HOUR,
+            label === miss.id && fireAt >= miss.first && fireAt < miss.closedAt,
         );
         claim('blame', rang, miss, blameExcuse);
       }
