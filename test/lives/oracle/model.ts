@@ -2,7 +2,7 @@
  * The rules of a morning, written a second time and apart from the app. It is told only what the
  * user did, and says what must ring, which check must be open and what must be recorded.
  */
-import { HOUR, MINUTE } from '@/domain/time';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import { morningAfter, ringOn, runningPause, savedAlarm } from './alarms';
 
@@ -78,7 +78,8 @@ export function createModel(moment, sounding) {
   function succeed(success) {
     const { outcome, at } = model.waking.firstSuccess ?? success;
     for (const morning of model.waking.mornings) record(morning, outcome, at);
-    model.confirmed.push(...model.waking.mornings);
+    const recent = model.confirmed.filter(({ first }) => first > at - DAY);
+    model.confirmed = [...recent, ...model.waking.mornings];
     model.waking = null;
   }
 

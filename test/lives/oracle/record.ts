@@ -53,9 +53,9 @@ export function createRecord({ disk, heard, moment, system }, { claim }) {
       }
       const fresh = [...stored.values()].filter((event) => !same(known.get(keyOf(event)), event));
       for (const miss of fresh.filter(({ outcome }) => outcome === 'missed')) {
+        const end = Math.max(miss.closedAt, miss.first + 3 * HOUR);
         const rang = heard.some(
-          ({ label, fireAt }) =>
-            label === miss.id && fireAt >= miss.first && fireAt < miss.closedAt,
+          ({ label, fireAt }) => label === miss.id && fireAt >= miss.first && fireAt < end,
         );
         claim('blame', rang, miss, blameExcuse);
       }
