@@ -44,8 +44,7 @@ export const hasMorningOn = ({ waking, confirmed }: Agenda, name: MorningName) =
 
 /** The mornings that a flight east has just passed over, and put before the last reading. */
 export function morningsPassedOver(agenda: Agenda, { now, zone }: Moment): MorningName[] {
-  const { until, zone: oldZone = zone } = agenda.evidence;
-  if (until === null || oldZone === zone) return [];
+  const until = agenda.evidence.until ?? 0;
   const passed = morningsDue(agenda, now - MORNING_SPAN, { now: until, zone });
   return passed.filter((name) => !hasMorningOn(agenda, name));
 }

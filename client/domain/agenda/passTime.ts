@@ -61,13 +61,15 @@ export function passTime(
   const from = until ?? moment.now;
   const to = Math.max(from, moment.now);
   const soonAfter = obstacle && agenda.waking ? Math.min(from + DAY, horizon, moment.now) : from;
+  // A morning that a flight passes over comes due on landing, so it cannot join what was over by then.
+  const isFlight = obstacle === 'clock' && zone !== (agenda.evidence.zone ?? zone);
+  const dueAt = ({ firstRingAt }: MorningKey) => (isFlight ? moment.now : firstRingAt);
   return [
-    ...(obstacle === 'clock' ? morningsPassedOver(agenda, moment) : []),
+    ...(isFlight ? morningsPassedOver(agenda, moment) : []),
     ...morningsDue(agenda, from, { ...moment, now: soonAfter }),
     ...morningsDue(agenda, Math.max(from, horizon), moment),
   ].reduce(
-    (current, name) =>
-      openIfWanted(closeEnded(current, name.firstRingAt, unfinished), name, obstacle),
+    (current, name) => openIfWanted(closeEnded(current, dueAt(name), unfinished), name, obstacle),
     withEvidence(agenda, { until: to, zone, highest: Math.max(highest, to) }),
   );
 }
