@@ -35,6 +35,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
   let [awaited, unexplained] = [[], []];
   let lastRan = moment.now;
   let offSince = null;
+  const jumpedFrom = [];
   let owesDropNotice = false;
   system.onRang((ring) => unexplained.push(ring));
 
@@ -92,9 +93,8 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
   function findTrack() {
     for (const { id, enabled, onceDate, unansweredAt, pause } of phone.state.agenda.alarms) {
       const alarm = model.state.alarms[id];
-      // Only a pass that ran before a flight west has ended a pause that was over by then.
-      if (!pause && alarm.pause)
-        alarm.pause = runningPause(alarm, { ...moment, zone: alarm.pause.zone });
+      // A pause that was over before a flight or a change of clock has ended only if a pass ran then.
+      if (!pause && jumpedFrom.some((then) => !runningPause(alarm, then))) alarm.pause = null;
       if (onceDate)
         Object.assign(alarm, { on: enabled, onceDay: Date.parse(onceDate) / DAY, unansweredAt });
     }
@@ -126,7 +126,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
 
       const isFaulty = system.state.lateMs || (IS_IOS && system.state.permission !== 'granted');
       if (phone.state.agenda.waking || system.sounding() || isFaulty) return;
-      if (!isOnTrack) findTrack();
+      if (!isOnTrack || (doubts.size > 0 && !model.state.waking)) findTrack();
       if (!model.state.waking) doubts.clear();
     },
 
@@ -172,6 +172,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
     /** Called once the phone's clock or zone has changed. */
     jumped(before) {
       const { now } = moment;
+      jumpedFrom.push(before);
       if (IS_IOS && !phone.isOpen) doubts.add('iosUnseenJump');
       if (IS_IOS && system.sounding() && now - before.now >= DAY) doubts.add('iosUndatedRing');
       if (before.zone !== moment.zone) model.travelled(before.zone);

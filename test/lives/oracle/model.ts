@@ -277,13 +277,15 @@ export function createModel(moment, sounding) {
         if (ringOn(morning.settings, morning.day, moment.zone) > morning.first)
           endOneTimeAlarm(morning);
       }
-      for (const alarm of Object.values(model.alarms)) {
+      const passedOver = Object.values(model.alarms).flatMap((alarm) => {
         const passed = nextMorning(alarm.id, model.now - 3 * HOUR);
         const wasUpcoming = passed && ringOn(alarm.settings, passed.day, from) > model.now;
         const known = [...liveOf(alarm.id), ...model.confirmed.filter(({ id }) => id === alarm.id)];
         const isNew = wasUpcoming && !known.some(({ day }) => day === passed.day);
-        if (!isNew || passed.first > model.now) continue;
-        closeEnded(passed.first);
+        return isNew && passed.first <= model.now ? passed : [];
+      });
+      for (const passed of passedOver.sort((a, b) => a.first - b.first)) {
+        closeEnded(model.now);
         begin(passed);
       }
       passTime(model.now, model.now);
