@@ -2,7 +2,7 @@
 import { nextFiring } from '@/domain/rings/firing';
 import { backupGap } from '@/domain/rings/ladder';
 import { type Firing, type Ring, RING_DURATION } from '@/domain/rings/ring';
-import { DAY, MINUTE, type Moment, wholeMinute } from '@/domain/time';
+import { DAY, MINUTE, type Moment, weekdayOf, wholeMinute } from '@/domain/time';
 import { MORNING_SPAN, sameMorning } from '@/domain/waking/morning';
 
 export interface Booking {
@@ -63,14 +63,17 @@ export function trail(
   });
 }
 
-const leavesOutSameDate = ({ ring: { timing }, next }: Booking) =>
-  timing.type === 'weekly' &&
-  timing.leftOut.some((one) => Math.abs(one - next.firstRingAt) < 2 * DAY);
-
 const accountsFor = ({ kind, timing }: Ring, firstRingAt: number) =>
   timing.type === 'weekly'
     ? kind === 'main' && timing.leftOut.includes(firstRingAt)
     : timing.type === 'fixed' && timing.firstRingAt === firstRingAt;
+
+function accountsForDateOf({ kind, timing }: Ring, { date, firstRingAt }: Firing) {
+  if (timing.type === 'fixed') return timing.date === date;
+  if (timing.type !== 'weekly' || kind !== 'main' || timing.weekday !== weekdayOf(date))
+    return false;
+  return timing.leftOut.some((one) => Math.abs(one - firstRingAt) < 2 * DAY);
+}
 
 const hasNotRung = ({ alarmId }: Ring, all: Booking[]) =>
   all.some(
@@ -108,8 +111,11 @@ export function afterClockChange(
   // A morning under way keeps its instants, and the new zone does not give it a second ladder.
   const kept = hadBegun ? bookingsFor(fixedCopy(ring, next, uuid()), moment, status) : [];
   const rest = hadBegun ? withoutNext({ ...booking, ring }, moment) : rebooked;
-  const isDouble = (one: Booking) =>
-    one.next.firstRingAt <= now && (one.next.date < next.date || leavesOutSameDate(one));
+  const hasHadDateOf = (firing: Firing) =>
+    firing.date < next.date ||
+    (hadBegun && firing.date === next.date) ||
+    all.some(({ ring }) => ring.alarmId === next.alarmId && accountsForDateOf(ring, firing));
+  const isDouble = (one: Booking) => one.next.firstRingAt <= now && hasHadDateOf(one.next);
   return [...kept, ...rest.flatMap((one) => (isDouble(one) ? withoutNext(one, moment) : one))];
 }
 

@@ -30,7 +30,7 @@ export interface Observation {
 function followRings(before: Agenda, rings: PendingRing[], now: number): Agenda {
   const begun = rings.flatMap(({ next }) => (next && next.firstRingAt <= now ? next : []));
   const agenda = begun
-    .filter((name) => !hasMorningOn(before, name))
+    .filter((name) => !hasMorningOn(before, name, now))
     .reduce((current, name) => openIfWanted(current, name), before);
   const { waking } = agenda;
   if (!waking || waking.answeredAt !== null) return agenda;

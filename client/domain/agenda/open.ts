@@ -3,6 +3,7 @@ import { type Alarm, isPaused, nextOccurrence, occurrenceOn } from '../alarms/al
 import type { Moment } from '../time';
 import {
   isAmong,
+  lastStepAt,
   MORNING_SPAN,
   type MorningName,
   type Obstacle,
@@ -36,17 +37,19 @@ export function morningsDue(agenda: Agenda, after: number, { now, zone }: Moment
   return due.sort((a, b) => a.firstRingAt - b.firstRingAt);
 }
 
-/** Whether the alarm has a live or confirmed morning on that date, in whichever zone. */
-export const hasMorningOn = ({ waking, confirmed }: Agenda, name: MorningName) =>
-  [...(waking?.mornings ?? []), ...confirmed].some(
+/** Whether a morning of that alarm and date, in any zone, is confirmed or has rings to come. */
+export function hasMorningOn({ waking, confirmed }: Agenda, name: MorningName, now: number) {
+  const underWay = waking?.mornings.filter((morning) => lastStepAt(morning) > now) ?? [];
+  return [...underWay, ...confirmed].some(
     ({ alarmId, date }) => alarmId === name.alarmId && date === name.date,
   );
+}
 
 /** The mornings that a flight east has just passed over, and put before the last reading. */
 export function morningsPassedOver(agenda: Agenda, { now, zone }: Moment): MorningName[] {
   const until = agenda.evidence.until ?? 0;
   const passed = morningsDue(agenda, now - MORNING_SPAN, { now: until, zone });
-  return passed.filter((name) => !hasMorningOn(agenda, name));
+  return passed.filter((name) => !hasMorningOn(agenda, name, now));
 }
 
 /** Does nothing for a morning that is live or confirmed, or one that the user had called off. */

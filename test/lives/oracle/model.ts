@@ -277,11 +277,13 @@ export function createModel(moment, sounding) {
         if (ringOn(morning.settings, morning.day, moment.zone) > morning.first)
           endOneTimeAlarm(morning);
       }
+      const underWay = model.waking?.queue.map(({ morning }) => morning) ?? [];
+      const known = [...underWay, ...model.confirmed];
       const passedOver = Object.values(model.alarms).flatMap((alarm) => {
         const passed = nextMorning(alarm.id, model.now - 3 * HOUR);
         const wasUpcoming = passed && ringOn(alarm.settings, passed.day, from) > model.now;
-        const known = [...liveOf(alarm.id), ...model.confirmed.filter(({ id }) => id === alarm.id)];
-        const isNew = wasUpcoming && !known.some(({ day }) => day === passed.day);
+        const isNew =
+          wasUpcoming && !known.some(({ id, day }) => id === alarm.id && day === passed.day);
         return isNew && passed.first <= model.now ? passed : [];
       });
       for (const passed of passedOver.sort((a, b) => a.first - b.first)) {
