@@ -21,7 +21,8 @@ import { type Agenda, type Notices, revise, withNotices } from './agenda';
 
 function eventFor(morning: Morning, outcome: WakeEvent['outcome'], closedAt: number): WakeEvent {
   const confirmedAt = outcome === 'missed' ? null : closedAt;
-  const backups = morning.steps.filter((step) => step.kind !== 'main' && mayHaveSounded(step));
+  const heard = morning.steps.filter(mayHaveSounded);
+  const backups = heard.filter(({ kind }) => kind !== 'main');
   return {
     id: morningId(morning),
     ...nameOf(morning),
@@ -33,6 +34,7 @@ function eventFor(morning: Morning, outcome: WakeEvent['outcome'], closedAt: num
     outcome,
     backupsUsed: Math.min(backups.length, BACKUP_RANGE.max),
     snoozes: morning.snoozes,
+    ...(backups.length === heard.length && { backupsOnly: true }),
   };
 }
 

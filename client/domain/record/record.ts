@@ -6,19 +6,24 @@ import { isSuccess, type WakeEvent } from './wakeEvent';
 
 export const MEDIAN_DAYS = 30;
 
-/** A ring that comes late opens a missed morning again, which then knows only of that ring. */
-const afterMiss = (miss: WakeEvent, event: WakeEvent): WakeEvent => ({
-  ...event,
-  backupsUsed: Math.max(miss.backupsUsed, event.backupsUsed),
-  snoozes: Math.max(miss.snoozes, event.snoozes),
-});
+/** The event of a morning that has closed a second time. */
+function merge(old: WakeEvent, event: WakeEvent): WakeEvent {
+  // A clock that is set to just after a success brings its backups back, but not the morning.
+  if (isSuccess(old)) return event.backupsOnly ? old : event;
+  // A ring that comes late opens a missed morning again, which then knows only of that ring.
+  return {
+    ...event,
+    backupsUsed: Math.max(old.backupsUsed, event.backupsUsed),
+    snoozes: Math.max(old.snoozes, event.snoozes),
+  };
+}
 
-/** Newest first, one event per morning. Of two with the same id, the later in the list wins. */
+/** Newest first, one event per morning. Of two with the same id, the older must come first. */
 export function mergeEvents(events: WakeEvent[]) {
   const byId = new Map<string, WakeEvent>();
   for (const event of events) {
     const old = byId.get(event.id);
-    byId.set(event.id, old?.outcome === 'missed' ? afterMiss(old, event) : event);
+    byId.set(event.id, old ? merge(old, event) : event);
   }
   return [...byId.values()].sort((a, b) => b.firstRingAt - a.firstRingAt);
 }

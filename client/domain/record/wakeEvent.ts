@@ -22,6 +22,8 @@ export const wakeEventSchema = v.object({
   outcome: v.picklist([...SUCCESSES, 'missed']),
   backupsUsed: wholeNumber(BACKUP_RANGE),
   snoozes: v.number(),
+  /** Its main ring did not sound. */
+  backupsOnly: v.optional(v.literal(true)),
 });
 
 export type WakeEvent = v.InferOutput<typeof wakeEventSchema>;

@@ -56,7 +56,7 @@ export function createModel(moment, sounding) {
 
   function record(morning, outcome: string, closedAt: number) {
     if (!morning.rang) return;
-    const { id, first, day, backups, snoozes } = morning;
+    const { id, first, day, backups, snoozes, mainRang = false } = morning;
     model.events.push({
       id,
       first,
@@ -65,6 +65,7 @@ export function createModel(moment, sounding) {
       closedAt,
       backups: Math.min(backups, 2),
       snoozes,
+      mainRang,
     });
   }
 
@@ -117,6 +118,7 @@ export function createModel(moment, sounding) {
       waking.firstSuccess = waking.check = null;
     }
     morning.rang = true;
+    morning.mainRang ||= step === 0;
     // A one-time ring that has sounded is gone from the phone. Only the app can book it again.
     const alarm = model.alarms[morning.id];
     if (alarm?.onceDay === morning.day && !nextMorning(alarm.id, at)) alarm.isSpent = true;

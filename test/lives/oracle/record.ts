@@ -7,7 +7,7 @@ const keyOf = ({ id, first }) => `${id}@${first}`;
 
 const eventsIn = (text: string) =>
   (text.match(/^\["(events|unfiled)",.*$/gm) ?? []).map((line) => {
-    const { alarmId, firstRingAt, date, outcome, closedAt, backupsUsed, snoozes } =
+    const { alarmId, firstRingAt, date, outcome, closedAt, backupsUsed, snoozes, backupsOnly } =
       JSON.parse(line)[1];
     return {
       id: alarmId,
@@ -17,6 +17,7 @@ const eventsIn = (text: string) =>
       closedAt,
       backups: backupsUsed,
       snoozes,
+      mainRang: !backupsOnly,
     };
   });
 
@@ -59,7 +60,12 @@ export function createRecord({ disk, heard, moment, system }, { claim }) {
         );
         claim('blame', rang, miss, blameExcuse);
       }
-      const wanted = new Map(expected?.map((event) => [keyOf(event), event]));
+      const wanted = new Map();
+      for (const event of expected ?? []) {
+        // A success gives way only if its morning is lived again from the main ring.
+        const old = wanted.get(keyOf(event)) ?? known.get(keyOf(event));
+        wanted.set(keyOf(event), old && old.outcome !== 'missed' && !event.mainRang ? old : event);
+      }
       let isAsExpected = expected !== null;
       for (const key of expected ? new Set([...wanted.keys(), ...fresh.map(keyOf)]) : []) {
         const pair = { expected: wanted.get(key), stored: stored.get(key) };
