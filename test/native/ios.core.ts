@@ -1,6 +1,7 @@
 import { DAY, EVERY_DAY } from '@/domain/time';
 import { selectTally } from '@/store/selectors/rings';
 import { selectOpenCheck, selectOpenTask } from '@/store/selectors/waking';
+import { skipNext } from '@/store/thunks/alarms';
 import { rebook } from '@/store/thunks/rebook';
 
 import { heardTimes, monday, phoneWithDailyAlarm } from '../support/monday';
@@ -169,4 +170,23 @@ test('a backup that sounds after the miss gets its check, and the morning keeps 
   await answerAt(phone, monday('07:07:10'));
   await passCheck(phone);
   expect(await allEvents(phone)).toMatchObject([{ outcome: 'confirmed', backupsUsed: 2 }]);
+});
+
+test('a long ring gets its check when the open app sees it end before the stop', async () => {
+  const phone = await phoneWithDailyAlarm();
+  await phone.store.dispatch(skipNext(phone.state.agenda.alarms[0].id));
+  await phone.waitUntil(monday('07:00:30') + DAY);
+  await phone.jump({ now: monday('08:00:30') + DAY });
+  await answerAt(phone, monday('08:00:30') + DAY);
+  expect(selectOpenCheck(phone.state)?.deadline).toBe(monday('08:05:30') + DAY);
+});
+
+test('a long ring keeps its morning through a change of zone', async () => {
+  const phone = await phoneWithDailyAlarm();
+  await phone.waitUntil(monday('07:00:30'));
+  await phone.jump({ now: monday('08:00:30') });
+  await phone.jump({ zone: 'Asia/Kolkata' });
+  expect(await allEvents(phone)).toEqual([]);
+  await answerAt(phone, monday('08:00:30'));
+  expect(selectOpenCheck(phone.state)?.deadline).toBe(monday('08:05:30'));
 });
