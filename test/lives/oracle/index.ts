@@ -27,7 +27,10 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
   /** A ring that a kill or a power cut has interrupted, and that may be about to come back. */
   let interrupted = null;
   const model = createModel(moment, () => system.sounding() ?? interrupted);
-  const record = createRecord(phone, verdicts);
+  /** After a jump, iOS may yet sound a ring that was passed over, or show a mute one to be stopped. */
+  let jumpedTo = 0;
+  const mayWait = (miss) => IS_IOS && (moment.now < jumpedTo + HOUR / 4 || model.isUnderWay(miss));
+  const record = createRecord(phone, verdicts, mayWait);
 
   const doubts = new Set<string>();
   let isOnTrack = true;
@@ -173,6 +176,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
     jumped(before) {
       const { now } = moment;
       jumpedFrom.push(before);
+      jumpedTo = now;
       if (IS_IOS && !phone.isOpen) doubts.add('iosUnseenJump');
       if (IS_IOS && system.sounding() && now - before.now >= DAY) doubts.add('iosUndatedRing');
       if (before.zone !== moment.zone) model.travelled(before.zone);

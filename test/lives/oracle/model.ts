@@ -194,6 +194,7 @@ export function createModel(moment, sounding) {
     passTime,
     answer,
     openCheck,
+    isUnderWay: ({ id, first }) => liveOf(id).some((one) => one.first === first),
 
     /** The methods that the open check may have. Tap never closes a morning that asked for more. */
     methods() {

@@ -23,8 +23,10 @@ const eventsIn = (text: string) =>
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
-export function createRecord({ disk, heard, moment, system }, { claim }) {
+/** A miss need not be in storage yet while `mayWait` holds for it. */
+export function createRecord({ disk, heard, moment, system }, { claim }, mayWait) {
   let known = new Map();
+  const waiting = [];
   /** The earliest instant that the clock has been set back to. What lay after it can be lived again. */
   let setBackTo = Infinity;
 
@@ -61,7 +63,7 @@ export function createRecord({ disk, heard, moment, system }, { claim }) {
         claim('blame', rang, miss, blameExcuse);
       }
       const wanted = new Map();
-      for (const event of expected ?? []) {
+      for (const event of [...waiting.splice(0), ...(expected ?? [])]) {
         // A success gives way only if its morning is lived again from the main ring.
         const old = wanted.get(keyOf(event)) ?? known.get(keyOf(event));
         wanted.set(keyOf(event), old && old.outcome !== 'missed' && !event.mainRang ? old : event);
@@ -69,7 +71,10 @@ export function createRecord({ disk, heard, moment, system }, { claim }) {
       let isAsExpected = expected !== null;
       for (const key of expected ? new Set([...wanted.keys(), ...fresh.map(keyOf)]) : []) {
         const pair = { expected: wanted.get(key), stored: stored.get(key) };
-        if (!claim('record', same(pair.expected, pair.stored), pair, excuse)) isAsExpected = false;
+        if (!pair.stored && pair.expected.outcome === 'missed' && mayWait(pair.expected))
+          waiting.push(pair.expected);
+        else if (!claim('record', same(pair.expected, pair.stored), pair, excuse))
+          isAsExpected = false;
       }
       known = stored;
       return isAsExpected;
