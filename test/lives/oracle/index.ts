@@ -188,9 +188,10 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
       awaited = awaited.filter(({ fireAt }) => fireAt <= now);
       model.setBack(now);
       record.setBack(now);
-      const landsInMorning = Object.keys(model.state.alarms).some(
-        (id) => model.nextMorning(id, now - HOUR)?.first <= now,
-      );
+      const { alarms, sounded } = model.state;
+      const landsInMorning =
+        Object.keys(alarms).some((id) => model.nextMorning(id, now - HOUR)?.first <= now) ||
+        sounded.some(({ morning, at }) => morning.first <= now && now < at);
       const unjudged = model.state.events.some(({ closedAt }) => closedAt > now);
       if (wasLive || landsInMorning || unjudged) doubts.add('setBack');
     },
