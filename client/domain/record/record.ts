@@ -15,6 +15,7 @@ function merge(old: WakeEvent, event: WakeEvent): WakeEvent {
     ...event,
     backupsUsed: Math.max(old.backupsUsed, event.backupsUsed),
     snoozes: Math.max(old.snoozes, event.snoozes),
+    backupsOnly: old.backupsOnly && event.backupsOnly,
   };
 }
 
