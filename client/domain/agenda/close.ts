@@ -5,6 +5,7 @@ import type { Success, WakeEvent } from '../record/wakeEvent';
 import { DAY, type Moment, SECOND } from '../time';
 import {
   hasSounded,
+  isAheadAgain,
   isAmong,
   lastStepAt,
   mayHaveSounded,
@@ -94,7 +95,9 @@ export function closeEnded(agenda: Agenda, now: number, unfinished: MorningKey[]
   const end = endsAt(waking);
   const missed = mornings.filter((one) => !live.includes(one) && one.steps.some(hasSounded));
   const misses = missed.map((one) => eventFor(one, 'missed', Math.min(end, waitsUntil(one))));
-  const closed = switchOffIfRung(agenda, missed);
+  // A flight west has switched its alarm off already, so if that is on, the user wants it again.
+  const spent = missed.filter((one) => !isAheadAgain(one, agenda.evidence.zone ?? one.zone));
+  const closed = switchOffIfRung(agenda, spent);
   return {
     ...(live.length > 0 ? closed : withNotices(closed, { unconfirmed: noticeOf(waking) })),
     waking: live.length > 0 ? { ...waking, mornings: live } : null,

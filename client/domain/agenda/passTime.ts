@@ -1,8 +1,7 @@
 /** Moves the agenda from one reading of the clock to the next. */
-import { occurrenceOn } from '../alarms/alarm';
 import { isMissWithin } from '../record/wakeEvent';
 import { DAY, type Moment, SECOND } from '../time';
-import { MORNING_SPAN, type MorningKey, type Obstacle } from '../waking/morning';
+import { isAheadAgain, MORNING_SPAN, type MorningKey, type Obstacle } from '../waking/morning';
 import { setBack } from '../waking/transitions';
 import { type Agenda, revise, withEvidence } from './agenda';
 import { closeEnded, switchOffIfRung } from './close';
@@ -37,10 +36,7 @@ export function noteRelived(agenda: Agenda, now: number): Agenda {
 /** A flight west puts an alarm's time ahead again, but a one-time alarm rings once. */
 function noteFlightWest(agenda: Agenda, zone: string): Agenda {
   if (!agenda.waking || zone === agenda.evidence.zone) return agenda;
-  const aheadAgain = agenda.waking.mornings.filter(
-    ({ settings, date, firstRingAt }) =>
-      occurrenceOn(settings, date, zone).firstRingAt > firstRingAt,
-  );
+  const aheadAgain = agenda.waking.mornings.filter((morning) => isAheadAgain(morning, zone));
   return switchOffIfRung(agenda, aheadAgain);
 }
 

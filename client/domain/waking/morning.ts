@@ -6,6 +6,7 @@ import {
   type AlarmSettings,
   alarmSettingsSchema,
   nextOccurrence,
+  occurrenceOn,
   settingsOf,
 } from '../alarms/alarm';
 import { dateField, instantField, zoneField } from '../fields';
@@ -96,6 +97,10 @@ export const hasSounded = (step: Step) => step.sounded === 'yes';
 
 export const lastStepAt = ({ firstRingAt, steps }: Morning) =>
   Math.max(firstRingAt, ...steps.map(({ fireAt }) => fireAt));
+
+/** Whether a flight west to this zone has put the alarm's time on its date after its first ring. */
+export const isAheadAgain = ({ settings, date, firstRingAt }: Morning, zone: string) =>
+  occurrenceOn(settings, date, zone).firstRingAt > firstRingAt;
 
 /** Null is unlimited. */
 export const snoozesLeft = ({ settings: { snoozeLimit }, snoozes }: Morning) =>
