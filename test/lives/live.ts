@@ -101,9 +101,10 @@ export async function live({ start, zone, keepsJournal, episodes }: Life, counts
   async function answer(action: 'stop' | 'snooze') {
     moveOn();
     const ring = system.sounding();
+    // On iOS an open app sees the sound end before it hears of the stop, unless a mute ring stays.
+    const fallsSilent = PLATFORM === 'ios' && action === 'stop' && system.alerting().length === 1;
     if (!ring || !(await system.answer(action))) return;
-    // On iOS an open app sees the sound end before it hears of the stop.
-    if (PLATFORM === 'ios' && action === 'stop' && phone.isOpen) oracle.judgeRings();
+    if (fallsSilent && phone.isOpen) oracle.judgeRings();
     oracle.answered(action, ring);
   }
 

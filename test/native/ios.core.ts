@@ -8,8 +8,6 @@ import { heardTimes, monday, phoneWithDailyAlarm } from '../support/monday';
 import { createTestPhone, settle } from '../support/testPhone';
 import { allEvents, answerAt, heldRings, passCheck, save } from '../support/user';
 
-const alerting = ({ system }) => system.state.alarms.filter(({ ringing }) => ringing);
-
 const weekdaysOf = ({ system }, title) =>
   system.state.alarms.flatMap(({ ring, schedule: { weekly } }) =>
     weekly && ring.texts.title === title ? [[...weekly.weekdays].sort()] : [],
@@ -76,7 +74,7 @@ test.each([[[]], [EVERY_DAY]])(
     const phone = await phoneWithDailyAlarm({ repeatDays });
     phone.quit();
     await phone.waitUntil(monday('07:00:20'));
-    const [{ id }] = alerting(phone);
+    const [{ id }] = phone.system.alerting();
     await phone.system.answer('stop');
     await phone.waitUntil(monday('07:03'));
     phone.system.runIntent('stopIntent', id);
@@ -89,7 +87,7 @@ test.each([[[]], [EVERY_DAY]])(
 test('a sound that ends just before its intent deals one check', async () => {
   const phone = await phoneWithDailyAlarm({ checkMethod: 'math', repeatDays: [] });
   await phone.waitUntil(monday('07:00:59.900'));
-  const [{ id }] = alerting(phone);
+  const [{ id }] = phone.system.alerting();
   phone.system.silence();
   await settle();
   const dealt = selectOpenTask(phone.state);
@@ -108,9 +106,9 @@ test('a stop also ends the mute rings that the last one took over from', async (
   const phone = await phoneWithDailyAlarm();
   phone.quit();
   await phone.waitUntil(monday('07:12:10'));
-  expect(alerting(phone)).toHaveLength(3);
+  expect(phone.system.alerting()).toHaveLength(3);
   await phone.system.answer('stop');
-  expect(alerting(phone)).toEqual([]);
+  expect(phone.system.alerting()).toEqual([]);
 });
 
 test('a stop in the instant that a ring came early gets its check', async () => {

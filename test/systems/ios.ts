@@ -144,6 +144,7 @@ export function createIosSystem({ moment, settle }) {
     nextEventAt,
     catchUp,
     runIntent,
+    alerting,
     sounding: () => (audible() ? heardAs(audible().ring, audible().ringing.dueAt) : null),
     appStarted: () => void (appIsRunning = true),
     appEnded() {

@@ -27,9 +27,9 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
   /** A ring that a kill or a power cut has interrupted, and that may be about to come back. */
   let interrupted = null;
   const model = createModel(moment, () => system.sounding() ?? interrupted);
-  /** After a jump, iOS may yet sound a ring that was passed over, or show a mute one to be stopped. */
+  /** After a jump, iOS may yet sound a ring that was passed over. */
   let jumpedTo = 0;
-  const mayWait = (miss) => IS_IOS && (moment.now < jumpedTo + HOUR / 4 || model.isUnderWay(miss));
+  const mayWait = () => IS_IOS && moment.now < jumpedTo + HOUR / 4;
   const record = createRecord(phone, verdicts, mayWait);
 
   const doubts = new Set<string>();
@@ -39,6 +39,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
   let lastRan = moment.now;
   let offSince = null;
   const jumpedFrom = [];
+  let zoneChangedInRing = false;
   let owesDropNotice = false;
   system.onRang((ring) => unexplained.push(ring));
 
@@ -58,6 +59,8 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
   function judgeRings() {
     if (IS_IOS && moment.now > lastRan + 27 * DAY) doubts.add('iosStandIns');
     if (IS_IOS && isPausedAbroad()) doubts.add('iosPauseAbroad');
+    if (zoneChangedInRing && !phone.isOpen) doubts.add('iosSounding');
+    zoneChangedInRing &&= system.sounding() !== null;
     if (offSince === null) expectRings(model.passTime(moment.now));
     unexplained = unexplained.filter((ring) => {
       if (ring.fireAt > moment.now) return true;
@@ -128,7 +131,8 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
       owesDropNotice = false;
 
       const isFaulty = system.state.lateMs || (IS_IOS && system.state.permission !== 'granted');
-      if (phone.state.agenda.waking || system.sounding() || isFaulty) return;
+      const isRinging = system.sounding() || unexplained.length > 0;
+      if (phone.state.agenda.waking || isRinging || isFaulty) return;
       if (!isOnTrack || (doubts.size > 0 && !model.state.waking)) findTrack();
       if (!model.state.waking) doubts.clear();
     },
@@ -177,6 +181,7 @@ export function createOracle(phone: TestPhone, verdicts: Verdicts) {
       const { now } = moment;
       jumpedFrom.push(before);
       jumpedTo = now;
+      zoneChangedInRing ||= IS_IOS && before.zone !== moment.zone && system.sounding() !== null;
       if (IS_IOS && !phone.isOpen) doubts.add('iosUnseenJump');
       if (IS_IOS && system.sounding() && now - before.now >= DAY) doubts.add('iosUndatedRing');
       if (before.zone !== moment.zone) model.travelled(before.zone);

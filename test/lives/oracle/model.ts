@@ -69,6 +69,8 @@ export function createModel(moment, sounding) {
     });
   }
 
+  const isAheadAgain = ({ settings, day, first }) => ringOn(settings, day, moment.zone) > first;
+
   function endOneTimeAlarm({ id, day, first, rang, settings: { hour, minute } }) {
     const alarm = model.alarms[id];
     const isOwn =
@@ -103,7 +105,7 @@ export function createModel(moment, sounding) {
       const stays = !isOver && now < waitsUntil;
       if (stays) return true;
       record(morning, 'missed', Math.min(end, waitsUntil));
-      endOneTimeAlarm(morning);
+      if (!isAheadAgain(morning)) endOneTimeAlarm(morning);
       return false;
     });
     if (waking.mornings.length === 0) model.waking = null;
@@ -194,7 +196,6 @@ export function createModel(moment, sounding) {
     passTime,
     answer,
     openCheck,
-    isUnderWay: ({ id, first }) => liveOf(id).some((one) => one.first === first),
 
     /** The methods that the open check may have. Tap never closes a morning that asked for more. */
     methods() {
@@ -276,10 +277,7 @@ export function createModel(moment, sounding) {
 
     /** A morning whose first ring the new zone has passed keeps the backups still ahead. */
     travelled(from: string) {
-      for (const morning of model.waking?.mornings ?? []) {
-        if (ringOn(morning.settings, morning.day, moment.zone) > morning.first)
-          endOneTimeAlarm(morning);
-      }
+      model.waking?.mornings.filter(isAheadAgain).forEach(endOneTimeAlarm);
       const underWay = model.waking?.queue.map(({ morning }) => morning) ?? [];
       const known = [...underWay, ...model.confirmed];
       const passedOver = Object.values(model.alarms).flatMap((alarm) => {

@@ -22,7 +22,7 @@ const eventsIn = (text: string) =>
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
-/** A miss need not be in storage yet while `mayWait` holds for it. */
+/** A miss need not be in storage yet while `mayWait` holds. */
 export function createRecord({ disk, heard, moment, system }, { claim }, mayWait) {
   let known = new Map();
   const waiting = [];
@@ -71,7 +71,7 @@ export function createRecord({ disk, heard, moment, system }, { claim }, mayWait
       for (const key of expected ? new Set([...wanted.keys(), ...fresh.map(keyOf)]) : []) {
         const pair = { expected: wanted.get(key), stored: stored.get(key) };
         const isAbsentMiss = !pair.stored && pair.expected.outcome === 'missed';
-        if (isAbsentMiss && !excuse && mayWait(pair.expected)) waiting.push(pair.expected);
+        if (isAbsentMiss && !excuse && mayWait()) waiting.push(pair.expected);
         else if (!claim('record', same(pair.expected, pair.stored), pair, excuse))
           isAsExpected = false;
       }
