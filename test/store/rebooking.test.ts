@@ -6,7 +6,7 @@ import { ringTexts } from '@/locales/ringTexts';
 import { skipNext, switchOff, switchOn } from '@/store/thunks/alarms';
 
 import { openTestPhone, settle, type TestPhone } from '../support/testPhone';
-import { alarmNamed, allEvents, answerAt, heldRings, save } from '../support/user';
+import { alarmNamed, allEvents, answerAt, heldRings, passCheck, save } from '../support/user';
 import { fail, holdUp, SCHEDULER_WRITES, watch } from './calls';
 
 let phone: TestPhone;
@@ -146,3 +146,14 @@ test.each([{ zone: 'America/New_York' }, { now: '2027-01-11T02:00+01:00' }])(
     expect(alarmNamed(phone, 'Work').pause).toMatchObject({ from: '2027-01-11' });
   },
 );
+
+test('Skip takes the morning that a clock set back has revived, though no pass has run', async () => {
+  await answerAt(phone, '2027-01-11T07:00:20+01:00');
+  await passCheck(phone);
+  const endOutage = fail(phone, 'scheduler.readActivity');
+  await phone.jump({ now: '2027-01-10T22:00+01:00' });
+  await phone.store.dispatch(skipNext(alarmNamed(phone, 'Work').id));
+  endOutage();
+  await phone.resume();
+  expect((await heldRings(phone))[0].fireAt).toBe(Date.parse('2027-01-12T07:00+01:00'));
+});

@@ -1,7 +1,13 @@
 /** Moves the agenda from one reading of the clock to the next. */
 import { isMissWithin } from '../record/wakeEvent';
 import { DAY, type Moment, SECOND } from '../time';
-import { isAheadAgain, MORNING_SPAN, type MorningKey, type Obstacle } from '../waking/morning';
+import {
+  isAheadAgain,
+  MORNING_SPAN,
+  type MorningKey,
+  type Obstacle,
+  stillConfirmed,
+} from '../waking/morning';
 import { setBack } from '../waking/transitions';
 import { type Agenda, revise, withEvidence } from './agenda';
 import { closeEnded, switchOffIfRung } from './close';
@@ -18,8 +24,7 @@ export function rewind(agenda: Agenda, now: number): Agenda {
         : alarm,
     ),
     waking: agenda.waking && setBack(agenda.waking, now),
-    // A clock that goes back further than this was wrong, so the morning is still to be lived.
-    confirmed: agenda.confirmed.filter(({ firstRingAt }) => firstRingAt <= now + MORNING_SPAN),
+    confirmed: stillConfirmed(agenda.confirmed, now),
   };
 }
 

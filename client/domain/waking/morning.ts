@@ -65,10 +65,15 @@ export const sameMorning = (a: MorningKey, b: MorningKey) =>
 export const isAmong = (key: MorningKey, keys: MorningKey[]) =>
   keys.some((other) => sameMorning(key, other));
 
+/** A clock that goes back further than this was wrong, so the morning is still to be lived. */
+export const stillConfirmed = <Key extends MorningKey>(confirmed: Key[], now: number) =>
+  confirmed.filter(({ firstRingAt }) => firstRingAt <= now + MORNING_SPAN);
+
 /** The alarm's next morning. One that is confirmed can lie ahead after the clock was set back. */
 export function nextMorning(alarm: Alarm, confirmed: MorningKey[], moment: Moment) {
+  const done = stillConfirmed(confirmed, moment.now);
   let next = nextOccurrence(alarm, moment);
-  while (next && isAmong({ alarmId: alarm.id, ...next }, confirmed)) {
+  while (next && isAmong({ alarmId: alarm.id, ...next }, done)) {
     next = nextOccurrence(alarm, { ...moment, now: next.firstRingAt });
   }
   return next;
