@@ -106,8 +106,10 @@ export function closeEnded(agenda: Agenda, now: number, unfinished: MorningKey[]
 }
 
 /** Ends spent pauses, and switches off each one-time alarm that has no morning, live or ahead. */
-export function retireAlarms(agenda: Agenda, moment: Moment): Agenda {
-  const { waking, confirmed } = agenda;
+export function retireAlarms(agenda: Agenda, { now, zone }: Moment): Agenda {
+  const { waking, confirmed, evidence } = agenda;
+  // Mornings due since the last reading are still to be opened, from the alarms as they were.
+  const moment = { now: Math.min(now, evidence.until ?? now), zone };
   function retire(alarm: Alarm): Alarm {
     if (alarm.pause && !remainingPause(alarm, moment)) return { ...alarm, pause: null };
     if (!alarm.enabled || alarm.onceDate === null) return alarm;
