@@ -104,6 +104,7 @@ export function createModel(moment, sounding) {
       const waitsUntil = rings.findLast((ring) => ring.morning === morning).at + 3 * HOUR;
       const stays = !isOver && now < waitsUntil;
       if (stays) return true;
+      if (waking.check) (waking.check.closedMornings ??= []).push(morning);
       record(morning, 'missed', Math.min(end, waitsUntil));
       if (!isAheadAgain(morning)) endOneTimeAlarm(morning);
       return false;
@@ -175,9 +176,10 @@ export function createModel(moment, sounding) {
     waking.queue.forEach(
       (ring, index) => (ring.at = minuteOf(anchor) + (index + 1) * gapOf(morning)),
     );
-    const method = openCheck()?.method ?? checkMethod;
     waking.check =
-      action === 'stop' ? { from: now, deadline: now + windowMin * MINUTE, method } : null;
+      action === 'stop'
+        ? { method: checkMethod, ...openCheck(), from: now, deadline: now + windowMin * MINUTE }
+        : null;
     Object.assign(waking, { open: null, answeredAt: now });
     if (action === 'stop') return;
     waking.queue.unshift({ morning, step: 0, at: anchor });
@@ -200,7 +202,7 @@ export function createModel(moment, sounding) {
     /** The methods that the open check may have. Tap never closes a morning that asked for more. */
     methods() {
       const { check, mornings, firstSuccess } = model.waking;
-      const harder = mornings
+      const harder = [...mornings, ...(check.closedMornings ?? [])]
         .map(({ settings }) => settings.checkMethod)
         .filter((one) => one !== 'tap');
       return check.method === 'tap' && harder.length > 0 && !firstSuccess ? harder : [check.method];
@@ -282,7 +284,12 @@ export function createModel(moment, sounding) {
       const known = [...underWay, ...model.confirmed];
       const passedOver = Object.values(model.alarms).flatMap((alarm) => {
         const passed = nextMorning(alarm.id, model.now - 3 * HOUR);
-        const wasUpcoming = passed && ringOn(alarm.settings, passed.day, from) > model.now;
+        if (!passed) return [];
+        // A one-time alarm that has not rung is still booked, even if an earlier jump passed over it.
+        const lastAt = passed.first + alarm.settings.backupCount * gapOf(alarm);
+        const wasUpcoming =
+          ringOn(alarm.settings, passed.day, from) > model.now ||
+          (alarm.onceDay !== null && lastAt > model.now);
         const isNew =
           wasUpcoming && !known.some(({ id, day }) => id === alarm.id && day === passed.day);
         return isNew && passed.first <= model.now ? passed : [];
