@@ -1,13 +1,7 @@
 /** Moves the agenda from one reading of the clock to the next. */
 import { isMissWithin } from '../record/wakeEvent';
 import { DAY, type Moment, SECOND } from '../time';
-import {
-  isAheadAgain,
-  MORNING_SPAN,
-  type MorningKey,
-  type Obstacle,
-  stillConfirmed,
-} from '../waking/morning';
+import { isAheadAgain, type MorningKey, type Obstacle, stillConfirmed } from '../waking/morning';
 import { setBack } from '../waking/transitions';
 import { type Agenda, revise, withEvidence } from './agenda';
 import { closeEnded, switchOffIfRung } from './close';
